@@ -1,0 +1,17 @@
+import type { TimeRange } from '../../types/scoring';
+
+/** One word as the learner said it. */
+export interface HeardWord {
+  /** Lower case. A word of the line, however badly said, has the spelling of its reading. */
+  text: string;
+  /** For a word of the line, the chance that it was said well; for an extra, that it was said. */
+  confidence: number;
+  window: TimeRange | null;
+  /** What a doubtful word sounded like instead, when that was another word. */
+  soundedLike: string | null;
+  /** The one sound that was swapped, in a learner's terms: "r, not l". */
+  swap: string | null;
+}
+
+/** The dictionary's pronunciations of a lower-case word, as space-separated phones. */
+export type Pronounce = (word: string) => string[];

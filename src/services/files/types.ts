@@ -1,0 +1,33 @@
+/** A file outside app storage: one that the learner picked, or a bundled asset. */
+export interface OutsideFile {
+  name: string;
+  uri: string;
+  size: number;
+}
+
+/** Random access to a file too large to read whole. */
+export interface RangeReader {
+  size: number;
+  read(start: number, end: number): Promise<Uint8Array>;
+  close(): void;
+}
+
+/** App storage. Paths are relative, as "folder/name". */
+export interface FileStore {
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  read(path: string): Promise<Uint8Array>;
+  /** Brings a file in without holding it in memory. */
+  bringIn(file: OutsideFile, path: string): Promise<void>;
+  readOutside(file: OutsideFile): Promise<Uint8Array>;
+  open(path: string): Promise<RangeReader>;
+  /** An address that a player can load, or null when the file is gone. */
+  playableUri(path: string): Promise<string | null>;
+  /** Does nothing when the file is already gone. */
+  remove(path: string): Promise<void>;
+  /** The paths of a folder's files. */
+  list(folder: string): Promise<string[]>;
+  freeBytes(): Promise<number>;
+}
+
+/** Where each kind of file is kept. */
+export const FOLDERS = { videos: 'videos', subtitles: 'subtitles', takes: 'takes' } as const;

@@ -1,0 +1,71 @@
+import type { Score } from './scoring';
+
+export type VideoFormat = 'mp4' | 'mov' | 'mkv';
+export type SubtitleFormat = 'srt' | 'vtt' | 'smi' | 'manual';
+
+/** A local calendar day, written YYYY-MM-DD. */
+export type Day = string;
+
+export interface Movie {
+  id: string;
+  title: string;
+  /** Relative to app storage, whose own path changes between app updates. */
+  videoPath: string | null;
+  videoFormat: VideoFormat | null;
+  /** The film's length, when its video is playable. */
+  durationMs: number | null;
+  subtitleFormat: SubtitleFormat;
+  /** Added to every line's times at playback; stored times stay as parsed. */
+  subtitleOffsetMs: number;
+  isSample: boolean;
+  hasKorean: boolean;
+  createdAt: string;
+}
+
+/** A line as parsed or typed, before it is stored. */
+export interface LineDraft {
+  startMs: number | null;
+  endMs: number | null;
+  textEn: string;
+  textKo: string | null;
+}
+
+export interface Line extends LineDraft {
+  id: string;
+  movieId: string;
+  index: number;
+  starred: boolean;
+  bestScore: number | null;
+}
+
+/** Why a take has no score. Only an 'unavailable' one is worth scoring again. */
+export type UnscoredReason = 'no-speech' | 'different-line' | 'unavailable';
+
+export interface Attempt {
+  id: string;
+  lineId: string;
+  /** Null once the learner has deleted their recordings. */
+  audioPath: string | null;
+  durationMs: number;
+  overall: number | null;
+  unscoredReason: UnscoredReason | null;
+  transcript: string;
+  createdAt: string;
+}
+
+export interface AttemptDetail extends Attempt {
+  score: Score | null;
+}
+
+export interface Review {
+  lineId: string;
+  stage: number;
+  nextDue: Day;
+  lastReviewed: Day | null;
+}
+
+export interface PlayerSettings {
+  scope: 'all' | 'starred';
+  perLineRepeats: number;
+  listRepeats: number;
+}
