@@ -69,3 +69,20 @@ export interface PlayerSettings {
   perLineRepeats: number;
   listRepeats: number;
 }
+
+export interface MovieSummary extends Movie {
+  lineCount: number;
+  dueCount: number;
+}
+
+/** Enough to open a line. */
+export interface LineAddress {
+  movieId: string;
+  lineId: string;
+}
+
+/** A starred line, as Favourites lists it. */
+export interface Favourite extends Review, LineAddress {
+  movieTitle: string;
+  textEn: string;
+}

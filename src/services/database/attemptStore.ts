@@ -1,0 +1,116 @@
+import type { Attempt, AttemptDetail } from '../../types/library';
+import type { StressPoint, StressResult, TakeResult, WordResult } from '../../types/scoring';
+import type { Connection } from './connection';
+
+export interface AttemptStore {
+  /** Stores a take as yet unscored, so that it outlives anything that goes wrong in scoring. */
+  add(take: Pick<Attempt, 'id' | 'lineId' | 'audioPath' | 'durationMs' | 'createdAt'>): Promise<void>;
+  /** Only the first result counts: a score once shown never changes. */
+  saveResult(id: string, result: TakeResult): Promise<void>;
+  /** Newest first. */
+  list(lineId: string): Promise<Attempt[]>;
+  find(id: string): Promise<AttemptDetail | null>;
+  /** Unlinks every recording and gives their files. Scores stay. */
+  forgetAudio(): Promise<string[]>;
+}
+
+interface StressColumns {
+  stressSource: StressResult['source'];
+  stressMatch: number | null;
+  flatVoice: number;
+}
+type WordRow = Omit<WordResult, 'window'> & { startMs: number | null; endMs: number | null };
+
+const COLUMNS = 'id, lineId, audioPath, durationMs, overall, unscoredReason, transcript, createdAt';
+
+const toWordResult = ({ startMs, endMs, ...word }: WordRow): WordResult => ({
+  ...word,
+  window: startMs === null || endMs === null ? null : { startMs, endMs },
+});
+
+/** Attempts, with their word results and stress points. */
+export function createAttemptStore(connection: Connection): AttemptStore {
+  return {
+    add: ({ id, lineId, audioPath, durationMs, createdAt }) =>
+      connection.run(
+        `INSERT INTO attempts (${COLUMNS}) VALUES (?, ?, ?, ?, NULL, 'unavailable', '', ?)`,
+        id,
+        lineId,
+        audioPath,
+        durationMs,
+        createdAt,
+      ),
+
+    saveResult: (id, result) =>
+      connection.transaction(async (sql) => {
+        const score = result.outcome === 'scored' ? result : null;
+        const [attempt] = await sql.getAllAsync<{ lineId: string }>(
+          `UPDATE attempts
+           SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, flatVoice = ?
+           WHERE id = ? AND unscoredReason = 'unavailable' RETURNING lineId`,
+          [
+            score?.overall ?? null,
+            score ? null : result.outcome,
+            result.outcome === 'no-speech' ? '' : result.transcript,
+            score?.stress.source ?? null,
+            score?.stress.match ?? null,
+            score && Number(score.stress.flat),
+            id,
+          ],
+        );
+        if (!attempt || !score) return;
+        await sql.runAsync(
+          `INSERT INTO wordResults
+           SELECT ?, key, value ->> 'expected', value ->> 'heard', value ->> 'status', value ->> 'confidence',
+             value ->> '$.window.startMs', value ->> '$.window.endMs', value ->> 'hint'
+           FROM json_each(?)`,
+          [id, JSON.stringify(score.words)],
+        );
+        await sql.runAsync(
+          `INSERT INTO stressPoints SELECT ?, key, value ->> 'expected', value ->> 'user' FROM json_each(?)`,
+          [id, JSON.stringify(score.stress.points)],
+        );
+        await sql.runAsync('UPDATE lines SET bestScore = max(ifnull(bestScore, 0), ?) WHERE id = ?', [
+          score.overall,
+          attempt.lineId,
+        ]);
+      }),
+
+    list: (lineId) =>
+      connection.all<Attempt>(
+        `SELECT ${COLUMNS} FROM attempts WHERE lineId = ? ORDER BY createdAt DESC, rowid DESC`,
+        lineId,
+      ),
+
+    async find(id) {
+      const row = await connection.first<Attempt & StressColumns>(
+        `SELECT ${COLUMNS}, stressSource, stressMatch, flatVoice FROM attempts WHERE id = ?`,
+        id,
+      );
+      if (!row) return null;
+      const { stressSource: source, stressMatch: match, flatVoice, ...attempt } = row;
+      if (attempt.overall === null) return { ...attempt, score: null };
+      const words = await connection.all<WordRow>(
+        `SELECT expected, heard, status, confidence, startMs, endMs, hint
+         FROM wordResults WHERE attemptId = ? ORDER BY position`,
+        id,
+      );
+      const points = await connection.all<StressPoint>(
+        'SELECT expected, user FROM stressPoints WHERE attemptId = ? ORDER BY position',
+        id,
+      );
+      const stress = { source, match, flat: flatVoice === 1, points };
+      return { ...attempt, score: { overall: attempt.overall, words: words.map(toWordResult), stress } };
+    },
+
+    forgetAudio: () =>
+      connection.transaction(async (sql) => {
+        const rows = await sql.getAllAsync<{ audioPath: string }>(
+          'SELECT audioPath FROM attempts WHERE audioPath IS NOT NULL',
+          [],
+        );
+        await sql.execAsync('UPDATE attempts SET audioPath = NULL');
+        return rows.map(({ audioPath }) => audioPath);
+      }),
+  };
+}

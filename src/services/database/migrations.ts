@@ -1,0 +1,99 @@
+import type { Connection } from './connection';
+
+/** Entry n takes the database from version n to n + 1. Released entries never change. */
+const MIGRATIONS = [
+  `CREATE TABLE movies (
+     id TEXT PRIMARY KEY NOT NULL,
+     title TEXT NOT NULL,
+     videoPath TEXT,
+     videoFormat TEXT,
+     durationMs INTEGER,
+     subtitleFormat TEXT NOT NULL,
+     subtitleOffsetMs INTEGER NOT NULL,
+     isSample INTEGER NOT NULL,
+     hasKorean INTEGER NOT NULL,
+     lineCount INTEGER NOT NULL,
+     createdAt TEXT NOT NULL
+   );
+   CREATE TABLE lines (
+     id TEXT PRIMARY KEY NOT NULL,
+     movieId TEXT NOT NULL REFERENCES movies ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     startMs INTEGER,
+     endMs INTEGER,
+     textEn TEXT NOT NULL,
+     textKo TEXT,
+     bestScore INTEGER,
+     UNIQUE (movieId, position)
+   );
+   CREATE TABLE attempts (
+     id TEXT PRIMARY KEY NOT NULL,
+     lineId TEXT NOT NULL REFERENCES lines ON DELETE CASCADE,
+     audioPath TEXT,
+     durationMs INTEGER NOT NULL,
+     overall INTEGER,
+     unscoredReason TEXT,
+     transcript TEXT NOT NULL,
+     stressSource TEXT,
+     stressMatch INTEGER,
+     flatVoice INTEGER,
+     createdAt TEXT NOT NULL
+   );
+   CREATE INDEX attemptsByLine ON attempts (lineId, createdAt);
+   CREATE TABLE wordResults (
+     attemptId TEXT NOT NULL REFERENCES attempts ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     expected TEXT,
+     heard TEXT,
+     status TEXT NOT NULL,
+     confidence REAL NOT NULL,
+     startMs INTEGER,
+     endMs INTEGER,
+     hint TEXT,
+     PRIMARY KEY (attemptId, position)
+   ) WITHOUT ROWID;
+   CREATE TABLE stressPoints (
+     attemptId TEXT NOT NULL REFERENCES attempts ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     expected INTEGER NOT NULL,
+     user INTEGER,
+     PRIMARY KEY (attemptId, position)
+   ) WITHOUT ROWID;
+   CREATE TABLE reviews (
+     lineId TEXT PRIMARY KEY NOT NULL REFERENCES lines ON DELETE CASCADE,
+     stage INTEGER NOT NULL,
+     nextDue TEXT NOT NULL,
+     lastReviewed TEXT
+   ) WITHOUT ROWID;
+   CREATE INDEX reviewsByDay ON reviews (nextDue);
+   CREATE TABLE playerSettings (
+     movieId TEXT PRIMARY KEY NOT NULL REFERENCES movies ON DELETE CASCADE,
+     scope TEXT NOT NULL,
+     perLineRepeats INTEGER NOT NULL,
+     listRepeats INTEGER NOT NULL
+   ) WITHOUT ROWID;
+   CREATE TABLE actorReadings (
+     lineId TEXT PRIMARY KEY NOT NULL REFERENCES lines ON DELETE CASCADE,
+     videoPath TEXT NOT NULL,
+     subtitleOffsetMs INTEGER NOT NULL,
+     words TEXT NOT NULL
+   ) WITHOUT ROWID;`,
+];
+
+/** Brings the database up to this release's version, wholly or not at all. */
+export function migrate(connection: Connection): Promise<void> {
+  return connection.transaction(async (sql) => {
+    const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
+      'PRAGMA user_version',
+      [],
+    );
+    if (version > MIGRATIONS.length) {
+      throw new Error('Your library was saved by a newer version of this app. Update the app to open it.');
+    }
+    if (version < MIGRATIONS.length) {
+      await sql.execAsync(
+        `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
+      );
+    }
+  });
+}

@@ -1,0 +1,130 @@
+import type { Day, LineDraft, Movie, MovieSummary, PlayerSettings } from '../../types/library';
+import type { Connection } from './connection';
+
+export interface MovieStore {
+  /** Stores a movie and all its lines, or nothing. */
+  add(movie: Movie, lines: LineDraft[]): Promise<void>;
+  find(id: string): Promise<Movie | null>;
+  findSample(): Promise<Movie | null>;
+  /** Newest first. */
+  list(today: Day): Promise<MovieSummary[]>;
+  rename(id: string, title: string): Promise<void>;
+  setSubtitleOffset(id: string, offsetMs: number): Promise<void>;
+  attachVideo(id: string, video: Pick<Movie, 'videoPath' | 'videoFormat' | 'durationMs'>): Promise<void>;
+  /** Removes the movie and all rows under it, and gives the files that they pointed to. */
+  remove(id: string): Promise<string[]>;
+  playerSettings(id: string): Promise<PlayerSettings>;
+  savePlayerSettings(id: string, settings: PlayerSettings): Promise<void>;
+}
+
+type Stored<Row> = Omit<Row, 'isSample' | 'hasKorean'> & { isSample: number; hasKorean: number };
+
+const COLUMNS = `id, title, videoPath, videoFormat, durationMs, subtitleFormat, subtitleOffsetMs,
+  isSample, hasKorean, createdAt`;
+const DEFAULT_PLAYER_SETTINGS: PlayerSettings = { scope: 'all', perLineRepeats: 1, listRepeats: 1 };
+
+const withFlags = <Row extends Stored<Movie>>(row: Row) => ({
+  ...row,
+  isSample: row.isSample === 1,
+  hasKorean: row.hasKorean === 1,
+});
+
+/** Movies, and what is kept once for each. */
+export function createMovieStore(connection: Connection, newId: () => string): MovieStore {
+  const findWhere = async (condition: string, ...params: string[]): Promise<Movie | null> => {
+    const row = await connection.first<Stored<Movie>>(
+      `SELECT ${COLUMNS} FROM movies WHERE ${condition}`,
+      ...params,
+    );
+    return row && withFlags(row);
+  };
+
+  return {
+    add: (movie, lines) =>
+      connection.transaction(async (sql) => {
+        await sql.runAsync(
+          `INSERT INTO movies (${COLUMNS}, lineCount) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+          [
+            movie.id,
+            movie.title,
+            movie.videoPath,
+            movie.videoFormat,
+            movie.durationMs,
+            movie.subtitleFormat,
+            movie.subtitleOffsetMs,
+            Number(movie.isSample),
+            Number(movie.hasKorean),
+            movie.createdAt,
+            lines.length,
+          ],
+        );
+        // A film's line ids share a prefix, so they sit together in the index however large it grows.
+        await sql.runAsync(
+          `INSERT INTO lines (id, movieId, position, startMs, endMs, textEn, textKo)
+           SELECT printf('%s%06x', ?, key), ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+           FROM json_each(?)`,
+          [
+            newId().slice(0, -6),
+            movie.id,
+            JSON.stringify(lines.map((line) => [line.startMs, line.endMs, line.textEn, line.textKo])),
+          ],
+        );
+      }),
+
+    find: (id) => findWhere('id = ?', id),
+    findSample: () => findWhere('isSample'),
+
+    async list(today) {
+      const rows = await connection.all<Stored<MovieSummary>>(
+        `SELECT ${COLUMNS}, lineCount, ifnull(dueCount, 0) AS dueCount
+         FROM movies LEFT JOIN (
+           SELECT movieId, count(*) AS dueCount FROM reviews CROSS JOIN lines ON lines.id = lineId
+           WHERE nextDue <= ? GROUP BY movieId
+         ) ON movieId = id
+         ORDER BY createdAt DESC`,
+        today,
+      );
+      return rows.map(withFlags);
+    },
+
+    rename: (id, title) => connection.run('UPDATE movies SET title = ? WHERE id = ?', title, id),
+
+    setSubtitleOffset: (id, offsetMs) =>
+      connection.run('UPDATE movies SET subtitleOffsetMs = ? WHERE id = ?', offsetMs, id),
+
+    attachVideo: (id, { videoPath, videoFormat, durationMs }) =>
+      connection.run(
+        'UPDATE movies SET videoPath = ?, videoFormat = ?, durationMs = ? WHERE id = ?',
+        videoPath,
+        videoFormat,
+        durationMs,
+        id,
+      ),
+
+    remove: (id) =>
+      connection.transaction(async (sql) => {
+        const files = await sql.getAllAsync<{ path: string | null }>(
+          `SELECT videoPath AS path FROM movies WHERE id = ?
+           UNION SELECT audioPath FROM lines JOIN attempts ON lineId = lines.id WHERE movieId = ?`,
+          [id, id],
+        );
+        await sql.runAsync('DELETE FROM movies WHERE id = ?', [id]);
+        return files.flatMap(({ path }) => path ?? []);
+      }),
+
+    playerSettings: async (id) =>
+      (await connection.first<PlayerSettings>(
+        'SELECT scope, perLineRepeats, listRepeats FROM playerSettings WHERE movieId = ?',
+        id,
+      )) ?? DEFAULT_PLAYER_SETTINGS,
+
+    savePlayerSettings: (id, { scope, perLineRepeats, listRepeats }) =>
+      connection.run(
+        'REPLACE INTO playerSettings VALUES (?, ?, ?, ?)',
+        id,
+        scope,
+        perLineRepeats,
+        listRepeats,
+      ),
+  };
+}
