@@ -1,0 +1,43 @@
+import type { ModelFileName } from '../../src/constants/modelFiles';
+
+/** Moonshine's models come inside a large package of which nothing else is used, so it is no dependency. */
+export const MOONSHINE_PACKAGE = {
+  spec: '@moonshine-ai/moonshine-js@0.1.29',
+  sha512: 'Gx1B3mJcbM68ihSy/LyJEuEkGq7sYMqTb04zNdcIeidU0URVlSmXP0GyiQOTTAqDZQXlIC7k+bky+FdXk0UPlg==',
+};
+
+/** A file inside Moonshine's tarball. */
+export interface PackedSource {
+  entry: string;
+  sha256: string;
+}
+
+/** A file under `node_modules`, which the lock file already pins. */
+export interface InstalledSource {
+  installed: string;
+}
+
+const MOONSHINE = 'package/dist/model/tiny/quantized';
+const ALIGNER = 'soundswallower/model/en-us';
+
+/** Where each model file comes from. */
+export const SOURCES: Record<ModelFileName, PackedSource | InstalledSource> = {
+  'moonshine_encoder.onnx': {
+    entry: `${MOONSHINE}/encoder_model.onnx`,
+    sha256: 'c6fc4b7bc5af75c0591fd157a1f3829b533d18e9769a888fd95a62e470dd4f4a',
+  },
+  'moonshine_decoder.onnx': {
+    entry: `${MOONSHINE}/decoder_model_merged.onnx`,
+    sha256: 'eed87831c3a6103534aae7d47a5d485025c659a1323901513961c39fe8a1a367',
+  },
+  'onnxruntime.wasm': { installed: 'onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
+  'soundswallower.wasm': { installed: 'soundswallower/soundswallower.web.wasm' },
+  'aligner_dict.bin': { installed: `${ALIGNER}/dict.txt` },
+  'aligner_feat_params.bin': { installed: `${ALIGNER}/feat_params.json` },
+  'aligner_mdef.bin': { installed: `${ALIGNER}/mdef` },
+  'aligner_means.bin': { installed: `${ALIGNER}/means` },
+  'aligner_noisedict.bin': { installed: `${ALIGNER}/noisedict.txt` },
+  'aligner_sendump.bin': { installed: `${ALIGNER}/sendump` },
+  'aligner_transition_matrices.bin': { installed: `${ALIGNER}/transition_matrices` },
+  'aligner_variances.bin': { installed: `${ALIGNER}/variances` },
+};
