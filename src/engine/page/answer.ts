@@ -1,0 +1,58 @@
+import { toByteArray } from 'base64-js';
+import { proxy, type Remote, transfer } from 'comlink';
+
+import type { EngineAnswers, EngineRequest } from '../../types/engineMessages';
+import { decodeCut } from './decodeCut';
+import { dialogueMixes } from './dialogue';
+import { readUrl } from './readUrl';
+import type { EngineWorker } from './worker';
+
+type Handler<Type extends EngineRequest['type']> = (
+  worker: Remote<EngineWorker>,
+  request: Extract<EngineRequest, { type: Type }>,
+) => Promise<EngineAnswers[Type]>;
+
+const INT16_SCALE = 32_768;
+
+const start: Handler<'start'> = async (worker, { fileUrls }) => {
+  if (typeof WebAssembly === 'undefined') {
+    throw new Error('WebAssembly is switched off on this device, as it is in Lockdown Mode.');
+  }
+  // A worker may not read files where its page may.
+  const readFile = async (name: string): Promise<Uint8Array> => {
+    const buffer = name in fileUrls ? await readUrl(fileUrls[name]) : null;
+    if (!buffer) throw new Error(`The model file ${name} could not be read.`);
+    return transfer(new Uint8Array(buffer), [buffer]);
+  };
+  await worker.start(proxy(readFile));
+  return null;
+};
+
+const scoreTake: Handler<'scoreTake'> = (worker, { int16Base64, text, actorStress }) => {
+  const int16 = new Int16Array(toByteArray(int16Base64).buffer);
+  const samples = new Float32Array(int16).map((sample) => sample / INT16_SCALE);
+  return worker.scoreTake(transfer({ samples, text, actorStress }, [samples.buffer]));
+};
+
+const studyActor: Handler<'studyActor'> = async (worker, { cutBase64, startMs, context }) => {
+  for (const samples of dialogueMixes(await decodeCut(toByteArray(cutBase64)))) {
+    const words = await worker.studyActor({ ...context, samples, startMs });
+    if (words) return words;
+  }
+  return null;
+};
+
+/** Turns a request's text back into audio, and has the worker answer it. */
+export async function answer(
+  worker: Remote<EngineWorker>,
+  request: EngineRequest,
+): Promise<EngineAnswers[keyof EngineAnswers]> {
+  switch (request.type) {
+    case 'start':
+      return start(worker, request);
+    case 'scoreTake':
+      return scoreTake(worker, request);
+    case 'studyActor':
+      return studyActor(worker, request);
+  }
+}

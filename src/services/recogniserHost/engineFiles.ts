@@ -1,0 +1,39 @@
+import { Asset } from 'expo-asset';
+
+import type { ModelFileName } from '../../constants/modelFiles';
+
+/** Where the engine page and its model files can be read. On a phone these are all in one folder. */
+export interface EngineFiles {
+  pageUrl: string;
+  fileUrls: Record<string, string>;
+}
+
+// Metro bundles an asset only where its path is spelled out.
+const PAGE: number = require('../../../assets/engine/engine.html');
+const MODELS: Record<ModelFileName, number> = {
+  'moonshine_encoder.onnx': require('../../../assets/engine/moonshine_encoder.onnx'),
+  'moonshine_decoder.onnx': require('../../../assets/engine/moonshine_decoder.onnx'),
+  'onnxruntime.wasm': require('../../../assets/engine/onnxruntime.wasm'),
+  'soundswallower.wasm': require('../../../assets/engine/soundswallower.wasm'),
+  'aligner_dict.bin': require('../../../assets/engine/aligner_dict.bin'),
+  'aligner_feat_params.bin': require('../../../assets/engine/aligner_feat_params.bin'),
+  'aligner_mdef.bin': require('../../../assets/engine/aligner_mdef.bin'),
+  'aligner_means.bin': require('../../../assets/engine/aligner_means.bin'),
+  'aligner_noisedict.bin': require('../../../assets/engine/aligner_noisedict.bin'),
+  'aligner_sendump.bin': require('../../../assets/engine/aligner_sendump.bin'),
+  'aligner_transition_matrices.bin': require('../../../assets/engine/aligner_transition_matrices.bin'),
+  'aligner_variances.bin': require('../../../assets/engine/aligner_variances.bin'),
+};
+
+/** Despite its name, `downloadAsync` only copies a release build's asset out of the Android package. */
+async function locate(module: number): Promise<string> {
+  const asset = await Asset.fromModule(module).downloadAsync();
+  return asset.localUri ?? asset.uri;
+}
+
+/** Finds the bundled engine. Call it for every start, since Android may have purged its copies. */
+export async function locateEngineFiles(): Promise<EngineFiles> {
+  const pageUrl = await locate(PAGE);
+  const entries = Object.entries(MODELS).map(async ([name, module]) => [name, await locate(module)]);
+  return { pageUrl, fileUrls: Object.fromEntries(await Promise.all(entries)) };
+}

@@ -1,0 +1,3 @@
+export { createRecogniserHost, type ViewableRecogniserHost } from './createRecogniserHost';
+export { RecogniserView } from './RecogniserView';
+export type { AudioCut, RecogniserHost } from './types';

@@ -1,0 +1,26 @@
+import type { ActorWord, CueInContext, Stress, TakeResult } from './scoring';
+
+/** What the app asks of the engine page, as JSON. It asks one thing at a time, and `start` first. */
+export type EngineRequest =
+  | { type: 'start'; fileUrls: Record<string, string> }
+  | { type: 'scoreTake'; int16Base64: string; text: string; actorStress: Stress[] | null }
+  | { type: 'studyActor'; cutBase64: string; startMs: number; context: CueInContext };
+
+/** The answer to each kind of request. */
+export interface EngineAnswers {
+  start: null;
+  scoreTake: TakeResult;
+  studyActor: ActorWord[] | null;
+}
+
+/** What the engine page tells the app, as JSON. */
+export type PageMessage =
+  | { type: 'loaded' }
+  | { type: 'answer'; value: EngineAnswers[keyof EngineAnswers] }
+  /** The request's audio is at fault. The engine is well, and asking again would not help. */
+  | { type: 'refused'; cause: string }
+  /** The engine is at fault, and cannot be trusted until the page is loaded again. */
+  | { type: 'failed'; cause: string };
+
+/** The page's global function, through which a phone's web view passes it a request. */
+export const PAGE_INBOX = 'receiveFromApp';
