@@ -1,0 +1,51 @@
+import { casualForms } from './casualForms';
+import { readInContext } from './context';
+import { contract } from './contractions';
+import { distinct, type Phrases } from './phrases';
+import { plainSpelling } from './spelling';
+import type { Reading, Wording } from './types';
+import { findWrittenWords } from './writtenWords';
+
+/** The ways to run two words together: "I will" as "I'll", and "he's not" as "he isn't". */
+function runTogether(first: Phrases, second: Phrases): Phrases {
+  const joined = first.flatMap((left) =>
+    second.flatMap((right) => {
+      const head = left.split(' ');
+      const [opening, ...tail] = right.split(' ');
+      const [closing] = head.splice(-1);
+      const shortForms = [...contract(closing, opening), ...casualForms(`${closing} ${opening}`)];
+      return shortForms.map((short) => [...head, short, ...tail].join(' '));
+    }),
+  );
+  return distinct(joined);
+}
+
+function toReadings(phrases: Phrases, from: number, to: number): Reading[] {
+  return phrases.map((phrase) => ({ from, to, spoken: phrase.split(' ') }));
+}
+
+/** Finds a line's written words and every accepted way to say them. */
+export function parseWording(text: string): Wording {
+  const words = findWrittenWords(text);
+  const spellings = words.map((word) => plainSpelling(word.text));
+  const capitalsMatter = words.length === 1 || spellings.some((word) => /[a-z]/.test(word));
+  const alone = words.map(({ end }, index) => {
+    const phrases = readInContext({
+      word: spellings[index],
+      previous: spellings[index - 1] ?? '',
+      next: spellings[index + 1] ?? '',
+      hasFullStop: text[end] === '.',
+      capitalsMatter,
+    }).filter((phrase) => /[a-z]/.test(phrase));
+    // A rare letter with no plain twin, such as "Ʒ", still needs a reading.
+    return phrases.length > 0 ? phrases : ['uh'];
+  });
+
+  const readings = words.flatMap((word, index) => {
+    const next = words[index + 1];
+    const runsOn = next !== undefined && text.slice(word.end, next.start).trim() === '';
+    const together = runsOn ? runTogether(alone[index], alone[index + 1]) : [];
+    return [...toReadings(alone[index], index, index + 1), ...toReadings(together, index, index + 2)];
+  });
+  return { text, words, readings };
+}
