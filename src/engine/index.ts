@@ -1,0 +1,23 @@
+import { createScorer } from '../features/scoring';
+import { parseWording } from '../features/wording';
+import { studyActor } from './actor';
+import { createRecogniser } from './recogniser';
+import type { Engine, ReadModelFile } from './types';
+
+/** Loads the models and joins the recogniser to the Scorer. */
+export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
+  const recogniser = await createRecogniser(readFile);
+  const scorer = createScorer(recogniser.pronounce);
+  return {
+    async scoreTake({ samples, text, actorStress }) {
+      const wording = parseWording(text);
+      // Whatever was said, it was not a line that has nothing to say.
+      if (wording.words.length === 0) return { outcome: 'different-line', transcript: '' };
+      const recognition = await recogniser.recognise(samples, wording);
+      if (recognition.outcome !== 'heard') return recognition;
+      const score = scorer.score({ wording, heard: recognition.words, samples, actorStress });
+      return { outcome: 'scored', transcript: recognition.transcript, ...score };
+    },
+    studyActor: (clip) => studyActor(recogniser, clip),
+  };
+}

@@ -1,0 +1,58 @@
+import type { Score, Stress, StressPoint, WordResult, WordStatus } from '../../types/scoring';
+import type { Wording } from '../wording/types';
+import { measureStress } from './loudness';
+import type { HeardWord, Pronounce } from './types';
+import { typicalStress } from './typicalStress';
+import { judgeWords } from './wordResults';
+
+/** A line, and a recording of it with the words that were heard there. */
+export interface HeardTake {
+  wording: Wording;
+  heard: HeardWord[];
+  samples: Float32Array;
+  /** One for each written word, or null to use the typical pattern. */
+  actorStress: Stress[] | null;
+}
+
+/** Turns heard words into statuses, a percentage and stress dots. */
+export interface Scorer {
+  score(take: HeardTake): Score;
+}
+
+function overallScore(words: WordResult[]): number {
+  const count = (status: WordStatus): number => words.filter((word) => word.status === status).length;
+  const targetWords = words.length - count('extra');
+  if (targetWords === 0) return 0;
+  return Math.round(
+    (100 * (count('correct') + 0.5 * count('mispronounced'))) / (targetWords + 0.5 * count('extra')),
+  );
+}
+
+/** The words strong in both rows, over the smaller count of strong words. Missing words are left out. */
+function stressMatch(points: StressPoint[]): number | null {
+  const said = points.filter(({ user }) => user !== null);
+  const expectedStrong = said.filter(({ expected }) => expected === 1);
+  if (expectedStrong.length === 0 || expectedStrong.length === said.length) return null;
+  const userStrong = said.filter(({ user }) => user === 1);
+  const bothStrong = expectedStrong.filter(({ user }) => user === 1);
+  return Math.round((100 * bothStrong.length) / Math.min(expectedStrong.length, userStrong.length));
+}
+
+/** Makes the Scorer, which tells homophones by the given dictionary. */
+export function createScorer(pronounce: Pronounce): Scorer {
+  return {
+    score({ wording, heard, samples, actorStress }) {
+      const words = judgeWords(wording, heard, pronounce);
+      const windows = words.filter(({ status }) => status !== 'extra').map(({ window }) => window);
+      const { pattern, flat } = measureStress(samples, windows);
+      const actorFits = actorStress?.length === wording.words.length;
+      const expectedRow = actorFits ? actorStress : typicalStress(wording);
+      const points = expectedRow.map((expected, index) => ({ expected, user: pattern[index] }));
+      return {
+        overall: overallScore(words),
+        words,
+        stress: { source: actorFits ? 'actor' : 'typical', match: stressMatch(points), flat, points },
+      };
+    },
+  };
+}
