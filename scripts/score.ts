@@ -1,0 +1,63 @@
+// Scores recorded takes with the app's engine: npm run -s score -- TAKES.jsonl
+import path from 'node:path';
+
+import { SAMPLE_RATE } from '../src/constants/audio';
+import { createEngine } from '../src/engine';
+import type { Engine } from '../src/engine/types';
+import type { Stress, TakeResult } from '../src/types/scoring';
+import { readModelFile } from './lib/modelFiles';
+import { decodeAudio, readRows } from './lib/takes';
+
+interface TakeRow {
+  id: string;
+  audio: string;
+  text: string;
+  /** The actor saying the line. */
+  original?: string;
+}
+
+/** WebAssembly is compiled for speed only once it has run for a while. */
+const WARM_UP_RUNS = 3;
+
+async function studyActor(engine: Engine, samples: Float32Array, text: string): Promise<Stress[] | null> {
+  const cue = { text, startMs: 0, endMs: (samples.length / SAMPLE_RATE) * 1000 };
+  const words = await engine.studyActor({ samples, startMs: 0, cue, before: null, after: null });
+  return words?.map(({ stress }) => stress) ?? null;
+}
+
+function describe(result: TakeResult, actorStress: Stress[] | null): object {
+  if (result.outcome !== 'scored') {
+    const stress = { source: actorStress ? 'actor' : 'typical', match: null, points: [] };
+    return { ...result, overall: null, words: [], stress };
+  }
+  return { ...result, words: result.words.map(({ hint, ...word }) => (hint ? { ...word, hint } : word)) };
+}
+
+async function main(file: string | undefined): Promise<void> {
+  if (!file) throw new Error('Usage: npm run -s score -- TAKES.jsonl');
+  const rows = readRows<TakeRow>(file);
+  const read = (audio: string): Float32Array => decodeAudio(path.resolve(path.dirname(file), audio));
+  const engine = await createEngine(readModelFile);
+
+  for (const [index, { id, audio, text, original }] of rows.entries()) {
+    if (typeof audio !== 'string' || typeof text !== 'string') {
+      throw new Error(`Row ${index + 1} of ${file} needs "audio" and "text".`);
+    }
+    const samples = read(audio);
+    const actorSamples = original ? read(original) : null;
+    for (let run = 0; index === 0 && run < WARM_UP_RUNS; run++) {
+      await engine.scoreTake({ samples, text, actorStress: null });
+    }
+
+    const start = performance.now();
+    const actorStress = actorSamples && (await studyActor(engine, actorSamples, text));
+    const result = await engine.scoreTake({ samples, text, actorStress });
+    const ms = Math.round(performance.now() - start);
+    console.log(JSON.stringify({ id, ...describe(result, actorStress), ms }));
+  }
+}
+
+main(process.argv[2]).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,99 @@
+import { type InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+
+import { Prediction } from './prediction';
+import { START_TOKEN, VOCABULARY_SIZE } from './vocabulary';
+
+const LAYERS = 6;
+const HEADS = 8;
+const HEAD_SIZE = 36;
+/** Each token of a pass costs 128 KB of scores in a heap that never shrinks. */
+const MOST_TOKENS_A_PASS = 24;
+
+type Cache = Record<string, Tensor>;
+
+const cacheNames = (attention: 'decoder' | 'encoder'): string[] =>
+  Array.from({ length: LAYERS }, (_, layer) => [
+    `${layer}.${attention}.key`,
+    `${layer}.${attention}.value`,
+  ]).flat();
+const TEXT_CACHE = cacheNames('decoder');
+const AUDIO_CACHE = cacheNames('encoder');
+
+/** The decoder's state after one token. Together, the steps make a tree of every text tried so far. */
+interface Step {
+  prediction: Prediction;
+  /** The attention cache of the pass that made this step, which may run on past it. */
+  textCache: Cache;
+  length: number;
+  next: Map<number, Step>;
+}
+
+function truncate(cached: Tensor, length: number): Tensor {
+  const cachedLength = cached.dims[2];
+  if (cachedLength === length) return cached;
+  const source = cached.data as Float32Array;
+  const kept = new Float32Array(HEADS * length * HEAD_SIZE);
+  for (let head = 0; head < HEADS; head++) {
+    const start = head * cachedLength * HEAD_SIZE;
+    kept.set(source.subarray(start, start + length * HEAD_SIZE), head * length * HEAD_SIZE);
+  }
+  return new Tensor('float32', kept, [1, HEADS, length, HEAD_SIZE]);
+}
+
+const pick = (outputs: InferenceSession.ReturnType, names: string[]): Cache =>
+  Object.fromEntries(names.map((name) => [name, outputs[`present.${name}`]]));
+
+/** Runs the decoder over one piece of audio. Texts that begin alike share the work of their beginning. */
+export class Decoding {
+  private readonly first = new Map<number, Step>();
+  private audioCache: Cache = {};
+
+  constructor(
+    private readonly decoder: InferenceSession,
+    private readonly audio: Tensor,
+  ) {}
+
+  /** What the decoder expects before each of `tokens`, and after the last. */
+  async predict(tokens: number[]): Promise<Prediction[]> {
+    const text = [START_TOKEN, ...tokens];
+    const steps: Step[] = [];
+    while (steps.length < text.length) {
+      const last: Step | undefined = steps[steps.length - 1];
+      const known = (last?.next ?? this.first).get(text[steps.length]);
+      if (known) steps.push(known);
+      else await this.extend(last, text.slice(steps.length, steps.length + MOST_TOKENS_A_PASS));
+    }
+    return steps.map((step) => step.prediction);
+  }
+
+  private async extend(from: Step | undefined, tokens: number[]): Promise<void> {
+    const feeds: Cache = {
+      input_ids: new Tensor('int64', BigInt64Array.from(tokens, BigInt), [1, tokens.length]),
+      encoder_hidden_states: this.audio,
+      use_cache_branch: new Tensor('bool', [from !== undefined]),
+    };
+    const empty = new Tensor('float32', [], [0, HEADS, 1, HEAD_SIZE]);
+    for (const name of TEXT_CACHE) {
+      feeds[`past_key_values.${name}`] = from ? truncate(from.textCache[name], from.length) : empty;
+    }
+    for (const name of AUDIO_CACHE) feeds[`past_key_values.${name}`] = this.audioCache[name] ?? empty;
+
+    const outputs = await this.decoder.run(feeds);
+    if (!from) this.audioCache = pick(outputs, AUDIO_CACHE);
+    const textCache = pick(outputs, TEXT_CACHE);
+    const logits = outputs.logits.data as Float32Array;
+    let siblings = from?.next ?? this.first;
+    tokens.forEach((token, index) => {
+      const length = (from?.length ?? 0) + index + 1;
+      const row = logits.subarray(index * VOCABULARY_SIZE, (index + 1) * VOCABULARY_SIZE);
+      const step: Step = {
+        prediction: new Prediction(row, length === 1),
+        textCache,
+        length,
+        next: new Map(),
+      };
+      siblings.set(token, step);
+      siblings = step.next;
+    });
+  }
+}

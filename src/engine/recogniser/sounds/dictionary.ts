@@ -1,0 +1,53 @@
+import type { ReadModelFile } from '../../types';
+import { soundOut } from './spelling';
+
+/** One way to say a word, in the CMU dictionary's phones. */
+export type Pronunciation = string[];
+
+const SIBILANTS = ['S', 'Z', 'SH', 'ZH', 'CH', 'JH'];
+const VOICELESS = ['P', 'T', 'K', 'F', 'TH'];
+
+function withFinalS(stem: Pronunciation): Pronunciation {
+  const last = stem[stem.length - 1];
+  if (SIBILANTS.includes(last)) return [...stem, 'IH', 'Z'];
+  return [...stem, VOICELESS.includes(last) ? 'S' : 'Z'];
+}
+
+/** The CMU pronouncing dictionary, searched in place: a table of its 135,000 words would cost 30 MB. */
+export class Dictionary {
+  /** The file's lines, grouped by their first two characters. */
+  private readonly sections = new Map<string, string>();
+
+  constructor(text: string) {
+    for (const [section, prefix] of text.matchAll(/\n([a-z'][a-z' (]).*(?:\n\1.*)*/g)) {
+      this.sections.set(prefix, (this.sections.get(prefix) ?? '') + section);
+    }
+  }
+
+  /** The listed pronunciations of a lower-case word; none when it is not listed. */
+  lookUp(word: string): Pronunciation[] {
+    const found: Pronunciation[] = [];
+    for (;;) {
+      const heading = found.length === 0 ? `${word} ` : `${word}(${found.length + 1}) `;
+      const section = this.sections.get(heading.slice(0, 2)) ?? '';
+      const start = section.indexOf(`\n${heading}`);
+      if (start < 0) return found;
+      const [line] = section.slice(start + 1 + heading.length).split('\n', 1);
+      found.push(line.split(' '));
+    }
+  }
+
+  /** How a word may be said: as listed, or else built from its stem or its spelling. Never empty. */
+  soundsOf(word: string): Pronunciation[] {
+    const listed = this.lookUp(word);
+    if (listed.length > 0) return listed;
+    const stem = word.replace(/'?s$/, '');
+    const hasStem = stem !== word && (word.endsWith("'s") || this.lookUp(stem).length > 0);
+    return hasStem ? this.soundsOf(stem).map(withFinalS) : soundOut(word);
+  }
+}
+
+/** Reads the bundled dictionary. */
+export async function loadDictionary(readFile: ReadModelFile): Promise<Dictionary> {
+  return new Dictionary(new TextDecoder().decode(await readFile('aligner_dict.bin')));
+}
