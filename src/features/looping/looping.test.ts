@@ -1,0 +1,123 @@
+import { createPlaylist, cueInContext, linePlayRange, playRanges } from '.';
+
+const line = (startMs, endMs, more = {}) => ({
+  startMs,
+  endMs,
+  textEn: `at ${startMs}`,
+  starred: false,
+  ...more,
+});
+const film = { durationMs: 10_000, subtitleOffsetMs: 0 };
+
+describe('a line’s range', () => {
+  test('has 150 ms either side, clamped to the film', () => {
+    expect(linePlayRange(line(1000, 2000), film)).toEqual({ startMs: 850, endMs: 2150 });
+    expect(linePlayRange(line(100, 9950), film)).toEqual({ startMs: 0, endMs: 10_000 });
+  });
+
+  test('moves with the subtitle offset, and so do its neighbours', () => {
+    const shifted = { ...film, subtitleOffsetMs: -500 };
+    expect(linePlayRange(line(1000, 2000), shifted)).toEqual({ startMs: 350, endMs: 1650 });
+    expect(cueInContext([line(1000, 2000), line(3000, 4000)], 1, shifted)).toEqual({
+      before: { startMs: 500, endMs: 1500, text: 'at 1000' },
+      cue: { startMs: 2500, endMs: 3500, text: 'at 3000' },
+      after: null,
+    });
+  });
+
+  test('is null for a typed line and for one outside the film', () => {
+    expect(linePlayRange(line(null, null), film)).toBeNull();
+    expect(linePlayRange(line(10_000, 11_000), film)).toBeNull();
+    expect(linePlayRange(line(0, 400), { ...film, subtitleOffsetMs: -500 })).toBeNull();
+  });
+});
+
+describe('the looper', () => {
+  const RANGE = { startMs: 1000, endMs: 2000 };
+
+  function start(rangeOfPass = () => RANGE) {
+    const player = { calls: [], position: 0, onTick: null, onMediaEnd: null };
+    const stop = new AbortController();
+    const transport = {
+      playFrom: (ms) => player.calls.push((player.position = ms)),
+      pause: () => player.calls.push('pause'),
+      positionMs: () => player.position,
+      listen(onTick, onMediaEnd) {
+        Object.assign(player, { onTick, onMediaEnd });
+        return () => Object.assign(player, { onTick: null, onMediaEnd: null });
+      },
+    };
+    const play = (...times) => times.forEach((ms) => player.onTick((player.position = ms)));
+    const stale = (...times) => times.forEach((ms) => player.onTick(ms));
+    return { player, play, stale, stop, over: playRanges(transport, rangeOfPass, stop.signal) };
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('repeats any number of times without a timer, and pauses when stopped', async () => {
+    jest.useFakeTimers();
+    const { player, play, stop, over } = start();
+    for (let pass = 0; pass < 500; pass++) play(1000, 1990, 2010);
+    expect(jest.getTimerCount()).toBe(0);
+    stop.abort();
+    await over;
+    expect(player.calls).toEqual([...Array(501).fill(1000), 'pause']);
+    expect(player.onTick).toBeNull();
+  });
+
+  test('pauses after the last pass', async () => {
+    const { player, play, over } = start((pass) => (pass < 2 ? RANGE : null));
+    play(1000, 2000, 1000, 2000);
+    await over;
+    expect(player.calls).toEqual([1000, 1000, 'pause']);
+  });
+
+  test('ignores ticks from before a seek, even when some fall inside the range', () => {
+    const { player, play, stale } = start();
+    stale(1980, 2000, 2020);
+    play(1000, 2005);
+    stale(2025, 2045);
+    expect(player.calls).toEqual([1000, 1000]);
+  });
+
+  test('repeats once when a line ends where the film does, whichever event comes first', () => {
+    const { player, play } = start();
+    play(1000, 1990);
+    player.onMediaEnd();
+    play(1000, 2000);
+    player.onMediaEnd();
+    expect(player.calls).toEqual([1000, 1000, 1000]);
+  });
+
+  test('seeks again when a seek is lost, or the lock screen scrubs away', () => {
+    const { player, play } = start();
+    play(5000, 5500);
+    expect(player.calls).toEqual([1000]);
+    play(6000, 1000, 200);
+    expect(player.calls).toEqual([1000, 1000, 1000]);
+  });
+});
+
+describe('a playlist', () => {
+  const lines = [
+    line(1000, 2000, { starred: true }),
+    line(3000, 4000),
+    line(20_000, 21_000, { starred: true }),
+  ];
+  const starts = (settings) => {
+    const { stepAt } = createPlaylist(lines, film, settings);
+    const found = [];
+    while (stepAt(found.length)) found.push(stepAt(found.length).line.startMs / 1000);
+    return found;
+  };
+
+  test('multiplies its repeats and skips lines outside the film', () => {
+    expect(starts({ scope: 'all', perLineRepeats: 3, listRepeats: 2 })).toEqual([
+      1, 1, 1, 3, 3, 3, 1, 1, 1, 3, 3, 3,
+    ]);
+  });
+
+  test('can hold only the starred lines', () => {
+    expect(starts({ scope: 'starred', perLineRepeats: 1, listRepeats: 2 })).toEqual([1, 1]);
+  });
+});
