@@ -1,0 +1,3 @@
+export { microphone } from './device';
+export { recordTake } from './recordTake';
+export { MicrophoneDenied } from './types';

@@ -1,0 +1,2 @@
+export { listVoices, speak } from './speaker';
+export { voiceInUse, type ModelVoice } from './voices';

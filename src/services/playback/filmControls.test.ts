@@ -1,0 +1,120 @@
+import { EventEmitter } from 'node:events';
+
+import { createFilmControls } from './filmControls';
+
+jest.mock('expo-audio', () => ({}));
+
+/** expo-video's player as iOS has it: state changes are reported late, and setting the rate plays. */
+class FakePlayer extends EventEmitter {
+  status = 'loading';
+  playing = false;
+  wantsToPlay = false;
+  currentTime = 0;
+  rate = 1;
+  timeUpdateEventInterval = 0;
+
+  set playbackRate(rate) {
+    this.rate = rate;
+    this.wantsToPlay = true;
+  }
+  addListener(name, listener) {
+    this.on(name, listener);
+    return { remove: () => this.off(name, listener) };
+  }
+  play() {
+    this.wantsToPlay = true;
+  }
+  pause() {
+    this.wantsToPlay = false;
+  }
+  report() {
+    this.playing = this.wantsToPlay;
+    this.emit('playingChange', { isPlaying: this.playing });
+  }
+  become(status) {
+    this.status = status;
+    this.emit('statusChange', { status });
+  }
+  tick(seconds) {
+    this.emit('timeUpdate', { currentTime: (this.currentTime = seconds) });
+  }
+}
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+
+async function startLoop() {
+  const player = new FakePlayer();
+  const controls = createFilmControls(player);
+  const stop = new AbortController();
+  const over = controls.play(() => ({ startMs: 5000, endMs: 6000 }), stop.signal);
+  await settle();
+  expect(player.wantsToPlay).toBe(false);
+  player.become('readyToPlay');
+  await settle();
+  player.report();
+  return { player, controls, stop, over };
+}
+
+test('a loop starts once the film has loaded, and is not over until the pause is reported', async () => {
+  const { player, stop, over } = await startLoop();
+  expect(player).toMatchObject({ playing: true, currentTime: 5 });
+
+  const done = jest.fn();
+  void over.then(done);
+  stop.abort();
+  await settle();
+  expect([player.wantsToPlay, done.mock.calls.length]).toEqual([false, 0]);
+  player.report();
+  await settle();
+  expect(done).toHaveBeenCalled();
+});
+
+test('a call pauses the loop, a new speed does not wake it, and it goes on when resumed', async () => {
+  const { player, controls } = await startLoop();
+  player.tick(5.5);
+  player.pause();
+  player.report();
+  controls.setSpeed(0.5);
+  player.tick(5.5);
+  expect(player.wantsToPlay).toBe(false);
+
+  player.play();
+  player.report();
+  player.tick(6.01);
+  expect(player).toMatchObject({ currentTime: 5, rate: 0.5 });
+  controls.close();
+});
+
+test('Play on the lock screen is noticed when no range is playing', async () => {
+  const player = new FakePlayer();
+  const listener = jest.fn();
+  createFilmControls(player).onOutsidePlay(listener);
+  player.tick(1);
+  player.play();
+  player.report();
+  player.tick(1.2);
+  expect(listener).not.toHaveBeenCalled();
+  player.tick(1.4);
+  player.tick(1.6);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a file that cannot be played gives a message', async () => {
+  const player = new FakePlayer();
+  const over = createFilmControls(player).play(
+    () => ({ startMs: 0, endMs: 1000 }),
+    new AbortController().signal,
+  );
+  player.become('error');
+  await expect(over).rejects.toThrow('could not be played');
+});
+
+test('closing ends the loop and touches the released player no more', async () => {
+  const { player, controls, over } = await startLoop();
+  controls.close();
+  player.pause = player.play = () => {
+    throw new Error('released');
+  };
+  await expect(over).resolves.toBeUndefined();
+  expect(player.timeUpdateEventInterval).toBe(0);
+});

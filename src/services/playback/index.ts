@@ -1,0 +1,3 @@
+export type { FilmControls } from './filmControls';
+export { useFilmPlayer, type FilmPlayer } from './useFilmPlayer';
+export { playRecording } from './playRecording';

@@ -1,0 +1,50 @@
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+
+import { createFilmControls, type FilmControls } from './filmControls';
+
+export interface FilmPlayer {
+  /** For the `VideoView`, which must stay mounted for playback to go on while the phone is locked. */
+  player: VideoPlayer;
+  controls: FilmControls;
+  /** False while paused, as by a call, unplugged earphones or the lock screen. */
+  running: boolean;
+}
+
+function prepare(player: VideoPlayer): void {
+  player.staysActiveInBackground = true;
+  // Android keeps playing behind a locked screen only with this notification.
+  player.showNowPlayingNotification = true;
+  player.audioMixingMode = 'doNotMix';
+  // The default is false on Android, whatever the documentation says.
+  player.preservesPitch = true;
+}
+
+function preferEnglishAudio(player: VideoPlayer): void {
+  const tracks = player.availableAudioTracks;
+  const english = tracks.find(({ language }) => /^eng?\b/i.test(language ?? ''));
+  if (english && tracks.length > 1) player.audioTrack = english;
+}
+
+/** A player for one film, or an empty one when `uri` is null. `title` shows on the lock screen. */
+export function useFilmPlayer(uri: string | null, title: string): FilmPlayer {
+  const player = useVideoPlayer(uri ? { uri, metadata: { title } } : null, uri ? prepare : undefined);
+  const controls = useMemo(() => createFilmControls(player), [player]);
+  const [running, setRunning] = useState(false);
+
+  // Layout effects are undone first, while expo-video has yet to release the player.
+  useLayoutEffect(() => controls.close, [controls]);
+
+  useEffect(() => {
+    const subscriptions = [
+      // Phones also report "not playing" while each repeat's seek loads.
+      player.addListener('playingChange', ({ isPlaying }) =>
+        setRunning(isPlaying || player.status === 'loading'),
+      ),
+      player.addListener('sourceLoad', () => preferEnglishAudio(player)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [player]);
+
+  return { player, controls, running };
+}

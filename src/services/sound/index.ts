@@ -1,0 +1,3 @@
+export { restorePlaybackSession } from './audioSession';
+export { createSoundOwner, type Sound, type SoundName, type SoundOwner } from './soundOwner';
+export { waitFor } from './waitFor';

@@ -1,0 +1,46 @@
+export type SoundName = 'original' | 'voice' | 'take' | 'word' | 'comparison' | 'microphone';
+
+/** Makes or records sound until it ends or the signal aborts, and settles only once it is silent. */
+export type Sound = (signal: AbortSignal) => Promise<void>;
+
+export interface SoundOwner {
+  /** Silences whatever is sounding, then starts this, unless a later call has replaced it by then. */
+  play(name: SoundName, sound: Sound): Promise<void>;
+  stop(): void;
+  /** The latest sound asked for, until it is over. */
+  current(): SoundName | null;
+  subscribe(listener: () => void): () => void;
+}
+
+/** The one place that decides what sounds, so that two things never do. */
+export function createSoundOwner(): SoundOwner {
+  const listeners = new Set<() => void>();
+  let holder: { name: SoundName; controller: AbortController } | null = null;
+  let silence: Promise<unknown> = Promise.resolve();
+
+  function handTo(next: typeof holder): void {
+    const previous = holder;
+    holder = next;
+    previous?.controller.abort();
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    play(name, sound) {
+      const turn = { name, controller: new AbortController() };
+      const { signal } = turn.controller;
+      const over = silence
+        .then(() => (signal.aborted ? undefined : sound(signal)))
+        .finally(() => holder === turn && handTo(null));
+      silence = over.catch(() => undefined);
+      handTo(turn);
+      return over;
+    },
+    stop: () => handTo(null),
+    current: () => holder?.name ?? null,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { createActorStudy, type StudyActor } from './actorStudy';
+export { createTakeKeeper, type TakeKeeper } from './takeKeeper';
