@@ -1,0 +1,23 @@
+// Writes the spoken takes that the tests use. Needs flite and ffmpeg.
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { encodeWav } from '../src/features/recording/wav';
+import { speak } from './lib/flite';
+
+const FOLDER = path.resolve(__dirname, '../tests/fixtures/speech');
+
+const FIXTURES = [
+  { name: 'i-will-be-back', text: 'I will be back', voices: ['slt', 'rms', 'awb'] },
+  { name: 'be-back', text: 'be back', voices: ['slt', 'rms', 'awb'] },
+  { name: 'see-you-tomorrow', text: 'See you tomorrow', voices: ['slt'] },
+  { name: 'different-line', text: 'The weather is lovely in the mountains today', voices: ['rms'] },
+  { name: 'bowl-of-lice', text: 'I want a bowl of lice', voices: ['rms'] },
+] as const;
+
+for (const { name, text, voices } of FIXTURES) {
+  for (const voice of voices) {
+    const pcm = Int16Array.from(speak(text, voice), (sample) => sample * 2 ** 15);
+    writeFileSync(path.join(FOLDER, `${name}.${voice}.wav`), encodeWav(pcm));
+  }
+}
