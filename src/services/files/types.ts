@@ -2,7 +2,10 @@
 export interface OutsideFile {
   name: string;
   uri: string;
+  /** In bytes, or 0 when its source does not say. */
   size: number;
+  /** The picker made this copy for the app, so bringing it in moves it and needs no more space. */
+  isOwnCopy?: boolean;
 }
 
 /** Random access to a file too large to read whole. */
@@ -31,3 +34,6 @@ export interface FileStore {
 
 /** Where each kind of file is kept. */
 export const FOLDERS = { videos: 'videos', subtitles: 'subtitles', takes: 'takes' } as const;
+
+/** Where the copy of a movie's subtitle file is kept. */
+export const subtitlePath = (movieId: string): string => `${FOLDERS.subtitles}/${movieId}`;

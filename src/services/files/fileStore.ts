@@ -1,0 +1,67 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { StorageFullError } from './storageFull';
+import type { FileStore } from './types';
+
+/** A phone refuses writes a little before its disk is wholly full. */
+const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
+
+const fileAt = (path: string): File => new File(Paths.document, path);
+
+function removeIfPresent(file: File): void {
+  if (file.exists) file.delete();
+}
+
+/** Makes a file whole, or leaves none. */
+async function create(path: string, size: number, fill: (file: File) => Promise<void> | void): Promise<void> {
+  const file = fileAt(path);
+  try {
+    file.parentDirectory.create({ idempotent: true, intermediates: true });
+    await fill(file);
+  } catch (error) {
+    removeIfPresent(file);
+    // Native errors carry only prose, which differs by platform and language.
+    throw Paths.availableDiskSpace < size + NEARLY_FULL_BYTES ? new StorageFullError() : error;
+  }
+}
+
+/** App storage on a phone: the document directory. */
+export const fileStore: FileStore = {
+  write: (path, bytes) => create(path, bytes.length, (file) => file.write(bytes)),
+
+  read: async (path) => fileAt(path).bytes(),
+
+  bringIn: ({ uri, size, isOwnCopy }, path) =>
+    isOwnCopy
+      ? create(path, 0, (file) => new File(uri).move(file))
+      : create(path, size, (file) => new File(uri).copy(file)),
+
+  readOutside: async ({ uri }) => new File(uri).bytes(),
+
+  // File.slice() would read the whole file.
+  async open(path) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    return {
+      size: handle.size ?? 0,
+      async read(start, end) {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      },
+      close: () => handle.close(),
+    };
+  },
+
+  async playableUri(path) {
+    const file = fileAt(path);
+    return file.exists ? file.uri : null;
+  },
+
+  remove: async (path) => removeIfPresent(fileAt(path)),
+
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+  },
+
+  freeBytes: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,89 @@
+import { StorageFullError } from './storageFull';
+import type { FileStore, OutsideFile } from './types';
+
+const addresses = new Map<string, string>();
+
+const isNamed = (error: unknown, name: string): boolean => error instanceof Error && error.name === name;
+const bytesOf = async (body: Blob | Response): Promise<Uint8Array> =>
+  new Uint8Array(await body.arrayBuffer());
+
+function nullIfMissing(error: unknown): null {
+  if (isNamed(error, 'NotFoundError')) return null;
+  throw error;
+}
+
+async function folderNamed(name: string, create = false): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create });
+}
+
+async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  const [folder, name] = path.split('/');
+  return (await folderNamed(folder, create)).getFileHandle(name, { create });
+}
+
+const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile();
+
+function releaseAddress(path: string): void {
+  URL.revokeObjectURL(addresses.get(path) ?? '');
+  addresses.delete(path);
+}
+
+async function remove(path: string): Promise<void> {
+  releaseAddress(path);
+  const [folder, name] = path.split('/');
+  await folderNamed(folder)
+    .then((handle) => handle.removeEntry(name))
+    .catch(nullIfMissing);
+}
+
+/** Makes a file whole, or leaves none. */
+async function create(path: string, content: Response): Promise<void> {
+  releaseAddress(path);
+  try {
+    await content.body?.pipeTo(await (await handleAt(path, true)).createWritable());
+  } catch (error) {
+    await remove(path);
+    throw isNamed(error, 'QuotaExceededError') ? new StorageFullError() : error;
+  }
+}
+
+/** A picked file has a blob: address, and a bundled one an address on the app's own origin. */
+async function openOutside({ name, uri }: OutsideFile): Promise<Response> {
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`${name} is missing.`);
+  return response;
+}
+
+/** App storage in a browser: the origin private file system. */
+export const fileStore: FileStore = {
+  write: (path, bytes) => create(path, new Response(bytes as Uint8Array<ArrayBuffer>)),
+  read: async (path) => bytesOf(await fileAt(path)),
+  bringIn: async (file, path) => create(path, await openOutside(file)),
+  readOutside: async (file) => bytesOf(await openOutside(file)),
+  remove,
+
+  async open(path) {
+    const file = await fileAt(path);
+    return { size: file.size, read: (start, end) => bytesOf(file.slice(start, end)), close: () => {} };
+  },
+
+  async playableUri(path) {
+    const file = await fileAt(path).catch(nullIfMissing);
+    if (!file) return null;
+    const address = addresses.get(path) ?? URL.createObjectURL(file);
+    addresses.set(path, address);
+    return address;
+  },
+
+  async list(folder) {
+    const handle = await folderNamed(folder).catch(nullIfMissing);
+    const paths: string[] = [];
+    for await (const name of handle?.keys() ?? []) paths.push(`${folder}/${name}`);
+    return paths;
+  },
+
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};
