@@ -1,0 +1,2 @@
+export { readSubtitles } from './readSubtitles';
+export type { SubtitleError, Subtitles } from './types';

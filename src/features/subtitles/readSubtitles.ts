@@ -1,0 +1,46 @@
+import { MAX_SUBTITLE_BYTES } from '../../constants/subtitles';
+import { decodeText } from './decodeText';
+import { linesOf } from './lines';
+import { parseSmi } from './smi';
+import { parseSrt } from './srt';
+import type { ParsedFile, SubtitleError, Subtitles } from './types';
+import { parseVtt } from './vtt';
+
+type Format = Subtitles['format'];
+
+const PARSERS: Record<Format, (text: string) => ParsedFile | 'too-large'> = {
+  srt: parseSrt,
+  vtt: parseVtt,
+  smi: parseSmi,
+};
+
+/** Whichever format's mark comes first decides, since dialogue may quote another's. */
+const FORMAT_MARK = /(WEBVTT)|(<SAMI\b|<SYNC\s)|\d[ \t]{0,9}[-–—]{1,3} ?>/i;
+
+function formatOf(text: string): Format | null {
+  const mark = FORMAT_MARK.exec(text);
+  if (!mark) return null;
+  if (mark[1]) return 'vtt';
+  return mark[2] ? 'smi' : 'srt';
+}
+
+/** Reads an SRT, VTT or SMI file, told apart by content, into English lines with any Korean beside them. */
+export function readSubtitles(bytes: Uint8Array): Subtitles | { error: SubtitleError } {
+  if (bytes.length > MAX_SUBTITLE_BYTES) return { error: 'too-large' };
+  const text = decodeText(bytes);
+  if (text === null) return { error: 'unparseable' };
+  const format = formatOf(text);
+  if (!format) return { error: text.trim() ? 'unparseable' : 'empty' };
+
+  const parsed = PARSERS[format](text);
+  if (parsed === 'too-large') return { error: parsed };
+  const { skippedCues } = parsed;
+  const tracks = parsed.tracks.filter(({ cues }) => cues.length > 0);
+  if (tracks.length === 0) {
+    const isRecognised = format !== 'srt' || parsed.tracks.length > 0;
+    return { error: isRecognised && skippedCues === 0 ? 'empty' : 'unparseable' };
+  }
+
+  const lines = linesOf(tracks);
+  return lines.length > 0 ? { format, lines, skippedCues } : { error: 'no-english' };
+}
