@@ -1,0 +1,46 @@
+import { EncodedPacketSink, type Input } from 'mediabunny';
+
+import type { FileStore } from '../files/types';
+import { codecOf, familiarName, playsOn, sampleEntryOf } from './codecs';
+import { englishTrackOf } from './englishTrack';
+import { withFilm } from './openFilm';
+
+/** Why a film cannot be played. */
+export type FilmFault =
+  | { fault: 'unreadable' | 'incomplete' | 'protected' | 'no-audio' }
+  | { fault: 'audio-codec' | 'video-codec'; codec: string };
+
+/** A playable film's length, or its fault. */
+export type Probe = { durationMs: number } | FilmFault;
+
+/** Common Encryption's sample entries, and FairPlay's. */
+const ENCRYPTED_ENTRIES = ['enca', 'encv', 'drms', 'drmi', 'aavd'];
+
+async function probe(input: Input, platform: string): Promise<Probe> {
+  const tracks = await input.getTracks();
+  if (tracks.length === 0) return { fault: 'unreadable' };
+  const entries = await Promise.all(tracks.map(sampleEntryOf));
+  if (entries.some((entry) => ENCRYPTED_ENTRIES.includes(entry))) return { fault: 'protected' };
+
+  const audio = await englishTrackOf(input);
+  if (!audio) return { fault: 'no-audio' };
+  const audioCodec = await codecOf(audio);
+  if (!playsOn(platform, audioCodec)) return { fault: 'audio-codec', codec: familiarName(audioCodec) };
+
+  // Chapter thumbnails are video tracks too, so one playable track is enough.
+  const videoCodecs = await Promise.all((await input.getVideoTracks()).map(codecOf));
+  if (videoCodecs.length > 0 && !videoCodecs.some((codec) => playsOn(platform, codec))) {
+    return { fault: 'video-codec', codec: familiarName(videoCodecs[0]) };
+  }
+
+  // A copy that stopped early can have a whole index, but not the last packet that it lists.
+  const lastPacket = await new EncodedPacketSink(audio).getPacket(Infinity);
+  if (!lastPacket) return { fault: 'incomplete' };
+  const seconds = (await input.getDurationFromMetadata()) || lastPacket.timestamp + lastPacket.duration;
+  return { durationMs: Math.round(seconds * 1000) };
+}
+
+/** Reads a film's index, and one packet, to judge whether a platform can play it. */
+export function probeFilm(files: FileStore, videoPath: string, platform: string): Promise<Probe> {
+  return withFilm(files, videoPath, (input) => probe(input, platform)).catch(() => ({ fault: 'unreadable' }));
+}

@@ -1,0 +1,2 @@
+export { cutAudio } from './cut';
+export { probeFilm } from './probe';

@@ -1,0 +1,104 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Movie } from '../../types/library';
+import type { MovieStore } from '../database';
+import { StorageFullError } from '../files/storageFull';
+import { subtitlePath, type FileStore, type OutsideFile } from '../files/types';
+import { titleFromFileName } from './fileNames';
+import { unsavedMessage } from './messages';
+import { sampleFiles } from './sampleFiles';
+import { loadSubtitles } from './subtitleFile';
+import { storeVideo } from './videoFile';
+
+interface ImportRequest {
+  title: string;
+  video: OutsideFile;
+  subtitles: OutsideFile;
+}
+
+interface Imported {
+  movie: Movie;
+  /** Cues left out because their times could not be read. */
+  skippedCues: number;
+}
+
+/** Brings films into the library. Every rejection has a message that is ready to show, and leaves nothing behind. */
+export interface Importer {
+  importMovie(request: ImportRequest): Promise<Imported>;
+  /** Gives the sample that is already there, if there is one. */
+  importSample(): Promise<Movie>;
+  /** Attaches another film to a movie, keeping its lines and progress. */
+  replaceVideo(movie: Movie, video: OutsideFile): Promise<void>;
+}
+
+interface ImporterParts {
+  files: FileStore;
+  movies: Pick<MovieStore, 'add' | 'find' | 'findSample' | 'attachVideo'>;
+  newId?: () => string;
+}
+
+/** SQLite's words for a full disk. */
+const DATABASE_FULL = /disk is full/;
+
+/** Files are written first and rows last, so an import that is cut off leaves only files that no row points to. */
+export function createImporter({ files, movies, newId = randomUUID }: ImporterParts): Importer {
+  let sampleUnderWay: Promise<Movie> | null = null;
+
+  // A file that cannot be removed now is swept at the next launch.
+  const discard = (paths: string[]): Promise<unknown> =>
+    Promise.allSettled(paths.map((path) => files.remove(path)));
+
+  async function saveOrDiscard(paths: string[], save: () => Promise<void>): Promise<void> {
+    try {
+      await save();
+    } catch (cause) {
+      await discard(paths);
+      const isFull = cause instanceof StorageFullError || DATABASE_FULL.test(String(cause));
+      throw isFull ? new StorageFullError() : new Error(unsavedMessage(cause), { cause });
+    }
+  }
+
+  async function add({ title, video, subtitles }: ImportRequest, isSample: boolean): Promise<Imported> {
+    // Subtitles go first: they are quick to check, and a refusal leaves the picked film ready for another try.
+    const { bytes, format, lines, skippedCues } = await loadSubtitles(files, subtitles);
+    const stored = await storeVideo(files, video, newId());
+    const movie: Movie = {
+      ...stored,
+      id: newId(),
+      title: title.trim() || titleFromFileName(video.name),
+      subtitleFormat: format,
+      subtitleOffsetMs: 0,
+      isSample,
+      hasKorean: lines.some(({ textKo }) => textKo !== null),
+      createdAt: new Date().toISOString(),
+    };
+    await saveOrDiscard([stored.videoPath, subtitlePath(movie.id)], async () => {
+      await files.write(subtitlePath(movie.id), bytes);
+      await movies.add(movie, lines);
+    });
+    return { movie, skippedCues };
+  }
+
+  const findOrAddSample = async (): Promise<Movie> =>
+    (await movies.findSample()) ?? (await add(await sampleFiles(), true)).movie;
+
+  return {
+    importMovie: (request) => add(request, false),
+
+    importSample() {
+      sampleUnderWay ??= findOrAddSample().finally(() => (sampleUnderWay = null));
+      return sampleUnderWay;
+    },
+
+    async replaceVideo({ id }, video) {
+      const stored = await storeVideo(files, video, newId());
+      await saveOrDiscard([stored.videoPath], async () => {
+        // Read again, since the movie may have changed or gone while the film was being copied.
+        const current = await movies.find(id);
+        if (!current) throw new Error('it has been deleted');
+        await movies.attachVideo(id, stored);
+        if (current.videoPath) await discard([current.videoPath]);
+      });
+    },
+  };
+}

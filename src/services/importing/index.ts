@@ -1,0 +1,2 @@
+export { checkSubtitleName, checkVideoName, titleFromFileName } from './fileNames';
+export { createImporter, type Importer } from './importer';

@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import type { OutsideFile } from '../files/types';
+
+async function pickDocument(): Promise<OutsideFile | null> {
+  // No filter by type: systems label .mkv, .srt and .smi files inconsistently, and would grey them out.
+  // No copy: Android makes it on the main thread, and base64 would hold a whole film in memory.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });
+  const picked = assets?.[0];
+  if (!picked) return null;
+  // iOS hands over a temporary copy whatever is asked, and Android the learner's own file.
+  return { name: picked.name, uri: picked.uri, size: picked.size ?? 0, isOwnCopy: Platform.OS === 'ios' };
+}
+
+/** Asks for a film in the system file browser. Null when the learner cancels. */
+export const pickVideoFile: () => Promise<OutsideFile | null> = pickDocument;
+
+/** Asks for subtitles in the system file browser. Null when the learner cancels. */
+export const pickSubtitleFile: () => Promise<OutsideFile | null> = pickDocument;
+
+/** Asks for a film in the photo library, which needs no permission. Null when the learner cancels. */
+export async function pickVideoFromLibrary(): Promise<OutsideFile | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['videos'] });
+  const picked = assets?.[0];
+  if (!picked) return null;
+  return {
+    name: picked.fileName ?? (picked.mimeType === 'video/quicktime' ? 'Video.mov' : 'Video.mp4'),
+    uri: picked.uri,
+    size: picked.fileSize ?? 0,
+    isOwnCopy: Platform.OS !== 'web',
+  };
+}
