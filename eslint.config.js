@@ -24,6 +24,8 @@ const layer = (folder, above, packages = []) => ({
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', '.cache', 'assets', 'test-results'] },
   expo,
+  // TypeScript checks these, and they misread re-exported native modules.
+  { rules: { 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' } },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

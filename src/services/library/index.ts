@@ -1,7 +1,7 @@
 import { firstReview, nextReview, today, type Verdict } from '../../features/review';
 import type { Movie, Review } from '../../types/library';
 import type { Database } from '../database';
-import { FOLDERS, type FileStore } from '../files/types';
+import { FOLDERS, subtitlePath, type FileStore } from '../files/types';
 
 export interface Library {
   /** Makes a movie with no video, one line for each text. */
@@ -14,8 +14,6 @@ export interface Library {
   /** Removes the files that an interrupted import, take or delete left without a row. */
   sweep(): Promise<void>;
 }
-
-const subtitlePath = (movieId: string): string => `${FOLDERS.subtitles}/${movieId}`;
 
 /**
  * Changes to the learner's library. Files are written before their rows and removed after them, so

@@ -1,0 +1,5 @@
+export { Icon, type IconName } from './Icon';
+export { Pill } from './Pill';
+export { shared } from './surfaces';
+export { Tappable, type TappableProps } from './Tappable';
+export { Words, type Colour } from './Words';

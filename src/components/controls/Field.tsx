@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { COLOURS, RADIUS, SPACE, TYPE } from '../../constants/theme';
+import { Words } from '../basics';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+}
+
+/** A labelled text box, with its error beneath it. */
+export function Field({ label, error, ...input }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Words type="strong">{label}</Words>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={COLOURS.supporting}
+        {...input}
+        style={[styles.box, input.multiline && styles.tall, !!error && styles.invalid]}
+      />
+      {!!error && (
+        <Words type="supporting" colour="red" role="alert">
+          {error}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.s },
+  box: {
+    backgroundColor: COLOURS.card,
+    borderColor: COLOURS.supporting,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    color: COLOURS.text,
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: 14,
+  },
+  tall: { height: 180, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
+  invalid: { borderColor: COLOURS.red },
+});

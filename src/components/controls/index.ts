@@ -1,0 +1,6 @@
+export { Button } from './Button';
+export { Field } from './Field';
+export { IconButton } from './IconButton';
+export { MenuRow } from './MenuRow';
+export { Segments } from './Segments';
+export { Stepper } from './Stepper';

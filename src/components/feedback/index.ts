@@ -1,0 +1,5 @@
+export { announceOnIos } from './announceOnIos';
+export { Banner } from './Banner';
+export { EmptyState } from './EmptyState';
+export { FailurePage } from './FailurePage';
+export { ToastView } from './ToastView';

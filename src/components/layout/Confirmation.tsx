@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { shared, Words } from '../basics';
+import { Button } from '../controls';
+
+interface ConfirmationProps {
+  consequence: string;
+  action: string;
+  onConfirm: () => Promise<unknown>;
+  onCancel: () => void;
+}
+
+/** A sheet's content that asks before something which cannot be undone. */
+export function Confirmation({ consequence, action, onConfirm, onCancel }: ConfirmationProps): ReactElement {
+  const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm });
+  return (
+    <>
+      <Words>{consequence}</Words>
+      {error && (
+        <Words type="supporting" colour="red" role="alert">
+          {error.message}
+        </Words>
+      )}
+      <View style={shared.row}>
+        <Button label="Cancel" kind="outline" onPress={onCancel} style={shared.fill} />
+        <Button label={action} kind="danger" busy={isPending} onPress={() => mutate()} style={shared.fill} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLOURS, COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { shared, Words } from '../basics';
+import { IconButton } from '../controls';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel over the bottom of the screen, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.l }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={[shared.row, styles.heading]}>
+            <Words type="dialogTitle" role="heading" numberOfLines={2} style={shared.fill}>
+              {title}
+            </Words>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', backgroundColor: COLOURS.scrim, flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    backgroundColor: COLOURS.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    flexShrink: 1,
+    maxWidth: COLUMN_WIDTH,
+    width: '100%',
+  },
+  heading: { paddingLeft: SPACE.gutter, paddingRight: SPACE.s, paddingTop: SPACE.m },
+  content: { gap: SPACE.l, padding: SPACE.gutter, paddingTop: SPACE.s },
+});

@@ -1,0 +1,7 @@
+export { Confirmation } from './Confirmation';
+export { Group } from './Group';
+export { Page } from './Page';
+export { PageTitle } from './PageTitle';
+export { Sheet } from './Sheet';
+export { TopBar } from './TopBar';
+export { useWindowShape } from './useWindowShape';

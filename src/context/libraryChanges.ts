@@ -1,0 +1,81 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Verdict } from '../features/review';
+import type { OutsideFile } from '../services/files/types';
+import type { Services } from '../services/openServices';
+import type { Line, Movie, PlayerSettings } from '../types/library';
+import type { TakeResult } from '../types/scoring';
+import { useServices } from './services';
+
+function createChanges({ database, library, importer }: Services, cache: QueryClient) {
+  const refresh = (...keys: string[][]): Promise<unknown> =>
+    Promise.all(keys.map((queryKey) => cache.invalidateQueries({ queryKey })));
+
+  async function thenRefresh<Result>(change: Promise<Result>, ...keys: string[][]): Promise<Result> {
+    const result = await change;
+    await refresh(...keys);
+    return result;
+  }
+
+  // One row changed, and reading a film's thousands again would be felt.
+  async function refreshLine({ id, movieId }: Line): Promise<void> {
+    const fresh = await database.lines.find(id);
+    if (!fresh) return;
+    cache.setQueryData<Line[]>(['lines', movieId], (lines) =>
+      lines?.map((line) => (line.id === id ? fresh : line)),
+    );
+  }
+
+  return {
+    importSample: () => thenRefresh(importer.importSample(), ['movies']),
+
+    importMovie: (request: Parameters<typeof importer.importMovie>[0]) =>
+      thenRefresh(importer.importMovie(request), ['movies']),
+
+    addTypedLines: (title: string, texts: string[]) =>
+      thenRefresh(library.addTypedLines(title, texts), ['movies']),
+
+    replaceVideo: (movie: Movie, video: OutsideFile) =>
+      thenRefresh(importer.replaceVideo(movie, video), ['movie', movie.id], ['movies']),
+
+    renameMovie: (id: string, title: string) =>
+      thenRefresh(database.movies.rename(id, title), ['movie', id], ['movies'], ['favourites']),
+
+    deleteMovie: (id: string) => thenRefresh(library.deleteMovie(id), ['movies'], ['line'], ['favourites']),
+
+    deleteRecordings: () => thenRefresh(library.deleteRecordings(), ['attempts'], ['attempt']),
+
+    setSubtitleOffset: (id: string, offsetMs: number) =>
+      thenRefresh(database.movies.setSubtitleOffset(id, offsetMs), ['movie', id]),
+
+    savePlayerSettings: (id: string, settings: PlayerSettings) =>
+      thenRefresh(database.movies.savePlayerSettings(id, settings), ['playerSettings', id]),
+
+    async setStarred(line: Line, starred: boolean) {
+      await library.setStarred(line.id, starred);
+      await refreshLine(line);
+      await refresh(['movies'], ['favourites']);
+    },
+
+    markReviewed: (lineId: string, verdict: Verdict) =>
+      thenRefresh(library.markReviewed(lineId, verdict), ['movies'], ['favourites']),
+
+    /** The attempt is listed whether or not its scoring succeeds. */
+    async saveResult(line: Line, attemptId: string, scoring: Promise<TakeResult>) {
+      try {
+        await database.attempts.saveResult(attemptId, await scoring);
+      } finally {
+        cache.setQueryData(['attempt', attemptId], await database.attempts.find(attemptId));
+        await Promise.all([refresh(['attempts', line.id]), refreshLine(line)]);
+      }
+    },
+  };
+}
+
+/** Every change that a screen can make. Each resolves once the screens that show it have it. */
+export function useLibraryChanges(): ReturnType<typeof createChanges> {
+  const services = useServices();
+  const cache = useQueryClient();
+  return useMemo(() => createChanges(services, cache), [services, cache]);
+}

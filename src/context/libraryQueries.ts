@@ -1,0 +1,77 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type {
+  Attempt,
+  AttemptDetail,
+  Favourite,
+  Line,
+  Movie,
+  MovieSummary,
+  PlayerSettings,
+} from '../types/library';
+import { useServices } from './services';
+import { useToday } from './today';
+
+// Each hook gives undefined while it loads, and null for something that does not exist.
+
+export function useMovies(): MovieSummary[] | undefined {
+  const { movies } = useServices().database;
+  const day = useToday();
+  return useQuery({
+    queryKey: ['movies', day],
+    queryFn: () => movies.list(day),
+    placeholderData: keepPreviousData,
+  }).data;
+}
+
+export function useMovie(id: string): Movie | null | undefined {
+  const { movies } = useServices().database;
+  return useQuery({ queryKey: ['movie', id], queryFn: () => movies.find(id) }).data;
+}
+
+export function usePlayerSettings(movieId: string): PlayerSettings | undefined {
+  const { movies } = useServices().database;
+  return useQuery({ queryKey: ['playerSettings', movieId], queryFn: () => movies.playerSettings(movieId) })
+    .data;
+}
+
+export function useLines(movieId: string): Line[] | undefined {
+  const { lines } = useServices().database;
+  return useQuery({
+    queryKey: ['lines', movieId],
+    queryFn: () => lines.list(movieId),
+    structuralSharing: false,
+  }).data;
+}
+
+export function useLine(id: string | null): Line | null | undefined {
+  const { lines } = useServices().database;
+  return useQuery({ queryKey: ['line', id], queryFn: () => (id === null ? null : lines.find(id)) }).data;
+}
+
+export function useAttempts(lineId: string): Attempt[] | undefined {
+  const { attempts } = useServices().database;
+  return useQuery({ queryKey: ['attempts', lineId], queryFn: () => attempts.list(lineId) }).data;
+}
+
+export function useAttempt(id: string | null): AttemptDetail | null | undefined {
+  const { attempts } = useServices().database;
+  return useQuery({ queryKey: ['attempt', id], queryFn: () => (id === null ? null : attempts.find(id)) })
+    .data;
+}
+
+export function useFavourites(): Favourite[] | undefined {
+  const { reviews } = useServices().database;
+  return useQuery({ queryKey: ['favourites'], queryFn: () => reviews.favourites() }).data;
+}
+
+/** Null for a movie with nothing to play: typed lines, an MKV, or a file that has gone missing. */
+export function useVideoUri(movie: Movie | null | undefined): string | null | undefined {
+  const { files } = useServices();
+  const path = movie?.videoFormat === 'mkv' ? null : movie?.videoPath;
+  return useQuery({
+    queryKey: ['videoUri', path],
+    queryFn: () => (path ? files.playableUri(path) : null),
+    staleTime: 0,
+  }).data;
+}

@@ -1,0 +1,31 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+
+interface RevealScroll {
+  scroller: RefObject<ScrollView | null>;
+  onScrollerLayout(event: LayoutChangeEvent): void;
+  onTargetLayout(event: LayoutChangeEvent): void;
+}
+
+/** Enough for the score and a row of words. */
+const REVEALED_HEIGHT = 200;
+
+/** Scrolls just far enough to show the start of a target whenever `subject` changes; to the top for null. */
+export function useRevealScroll(subject: string | null): RevealScroll {
+  const scroller = useRef<ScrollView>(null);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [targetTop, setTargetTop] = useState(0);
+
+  useEffect(() => {
+    const y = subject === null ? 0 : Math.max(0, targetTop - Math.max(0, viewHeight - REVEALED_HEIGHT));
+    // The target has its full height only on the next frame.
+    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y }));
+    return () => cancelAnimationFrame(frame);
+  }, [subject, targetTop, viewHeight]);
+
+  return {
+    scroller,
+    onScrollerLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+    onTargetLayout: ({ nativeEvent }) => setTargetTop(nativeEvent.layout.y),
+  };
+}

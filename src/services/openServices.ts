@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { prepareDatabase, type Database } from './database';
+import { fileStore } from './files';
+import type { FileStore } from './files/types';
+import { cutAudio } from './film';
+import { createImporter } from './importing';
+import { createLibrary, type Library } from './library';
+import { createRecogniserHost } from './recogniserHost';
+import { claimStorage } from './storageLock';
+import { createSoundOwner, restorePlaybackSession, type SoundOwner } from './sound';
+import { createActorStudy, createTakeKeeper, type StudyActor, type TakeKeeper } from './takes';
+
+/** Everything that lives as long as the app does. */
+export interface Services {
+  database: Database;
+  files: FileStore;
+  library: Library;
+  importer: ReturnType<typeof createImporter>;
+  recogniser: ReturnType<typeof createRecogniserHost>;
+  takes: TakeKeeper;
+  studyActor: StudyActor;
+  sound: SoundOwner;
+}
+
+/** Opens the learner's library and wires the services together. The engine is left unstarted. */
+export async function openServices(): Promise<Services> {
+  await claimStorage();
+  const database = await prepareDatabase(await openDatabaseAsync('library.db'), randomUUID);
+  const library = createLibrary(database, fileStore, randomUUID);
+  const recogniser = createRecogniserHost();
+
+  // Launch waits for neither. If one fails, the next launch or take does it again.
+  restorePlaybackSession().catch(() => undefined);
+  const swept = library.sweep().catch(() => undefined);
+
+  // A new file has no row at first, so the sweep would take it for an orphan.
+  const files: FileStore = {
+    ...fileStore,
+    write: (path, bytes) => swept.then(() => fileStore.write(path, bytes)),
+    bringIn: (file, path) => swept.then(() => fileStore.bringIn(file, path)),
+  };
+
+  return {
+    database,
+    files,
+    library,
+    recogniser,
+    importer: createImporter({ files, movies: database.movies }),
+    takes: createTakeKeeper(database, files, randomUUID),
+    studyActor: createActorStudy(database, recogniser, (videoPath, range) =>
+      cutAudio(files, videoPath, range),
+    ),
+    sound: createSoundOwner(),
+  };
+}
