@@ -29,7 +29,7 @@ export function Stepper({
     onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
   return (
     <View style={shared.wrappingRow}>
-      <Words style={[shared.grow, shared.shrink]}>{label}</Words>
+      <Words style={styles.label}>{label}</Words>
       <View style={styles.buttons}>
         <IconButton
           icon="remove"
@@ -56,6 +56,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
+  label: { flexBasis: 84, flexGrow: 1 },
   buttons: { alignItems: 'center', flexDirection: 'row' },
-  value: { fontVariant: ['tabular-nums'], minWidth: 64 },
+  value: { fontVariant: ['tabular-nums'], minWidth: 56 },
 });

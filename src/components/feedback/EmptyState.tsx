@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { COLOURS, RADIUS, SPACE } from '../../constants/theme';
 import { Icon, shared, Words, type IconName } from '../basics';
+import { useWindowShape } from '../layout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -12,9 +13,14 @@ interface EmptyStateProps {
 
 /** Stands where content will be, and says how to get some. */
 export function EmptyState({ icon, title, sentence }: EmptyStateProps): ReactElement {
+  const { landscape, short } = useWindowShape();
   return (
-    <View style={[shared.centred, shared.stack, shared.grow, styles.space]}>
-      <Icon name={icon} colour="supporting" size={64} />
+    <View style={[shared.centred, shared.stack, shared.grow]}>
+      {!(landscape && short) && (
+        <View style={[shared.centred, styles.disc, short && styles.smallDisc]}>
+          <Icon name={icon} colour="blueMark" size={short ? 32 : 56} />
+        </View>
+      )}
       <Words type="line" centred>
         {title}
       </Words>
@@ -25,4 +31,7 @@ export function EmptyState({ icon, title, sentence }: EmptyStateProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ space: { paddingVertical: SPACE.l } });
+const styles = StyleSheet.create({
+  disc: { backgroundColor: COLOURS.blueTint, borderRadius: RADIUS.round, height: 120, width: 120 },
+  smallDisc: { height: 64, width: 64 },
+});

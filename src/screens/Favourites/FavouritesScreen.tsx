@@ -12,6 +12,7 @@ import { groupFavourites, reviewQueue, type FavouriteGroup } from '../../feature
 import type { Favourite } from '../../types/library';
 import { useStack } from '../navigation/routes';
 import { FavouriteRow } from './components/FavouriteRow';
+import { Tally } from './components/Tally';
 
 type Row = FavouriteGroup | Favourite;
 
@@ -56,6 +57,7 @@ export function FavouritesScreen(): ReactElement {
         ListHeaderComponent={
           <View style={[shared.listItem, styles.title]}>
             <PageTitle>Favourites</PageTitle>
+            <Tally favourites={favourites} day={day} />
           </View>
         }
         renderItem={({ item }) => (
@@ -74,4 +76,7 @@ export function FavouritesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingTop: SPACE.l }, heading: { paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({
+  title: { gap: SPACE.l, paddingTop: SPACE.l },
+  heading: { paddingTop: SPACE.xs },
+});

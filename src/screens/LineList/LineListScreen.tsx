@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../components/basics';
@@ -36,7 +37,21 @@ export function LineListScreen({ route }: ScreenProps<'LineList'>): ReactElement
 function Lines({ movie, lines }: { movie: Movie; lines: Line[] }): ReactElement {
   const { settings, changeSettings } = useSettings();
   const { lastLineId, subtitleLang } = settings;
-  const [firstIndex] = useState(() => lines.findIndex(({ id }) => id === lastLineId));
+  const latestIndex = useMemo(() => lines.findIndex(({ id }) => id === lastLineId), [lines, lastLineId]);
+  const [firstIndex] = useState(latestIndex);
+  const list = useRef<FlashListRef<Line>>(null);
+  const focused = useIsFocused();
+
+  // Practice may have moved on many lines while this screen was beneath it.
+  useEffect(() => {
+    if (!focused || latestIndex < 0 || latestIndex === firstIndex) return;
+    const frame = requestAnimationFrame(() => {
+      const visible = list.current?.computeVisibleIndices();
+      if (visible && latestIndex >= visible.startIndex && latestIndex <= visible.endIndex) return;
+      void list.current?.scrollToIndex({ index: latestIndex, viewPosition: 0.5 });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [focused, latestIndex, firstIndex]);
 
   const renderRow = useCallback(
     ({ item }: { item: Line }) => (
@@ -59,6 +74,7 @@ function Lines({ movie, lines }: { movie: Movie; lines: Line[] }): ReactElement 
         )}
       </View>
       <FlashList
+        ref={list}
         data={lines}
         keyExtractor={(line) => line.id}
         renderItem={renderRow}

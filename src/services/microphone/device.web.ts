@@ -5,9 +5,14 @@ const UNPROCESSED = { echoCancellation: false, autoGainControl: false, noiseSupp
 
 const TAP_SOURCE = `registerProcessor('tap', class extends AudioWorkletProcessor {
   chunk = [];
+  open = true;
+  constructor() {
+    super();
+    this.port.onmessage = () => (this.open = false);
+  }
   process([[samples = []]]) {
     if (this.chunk.push(...samples) >= 1024) this.port.postMessage(Float32Array.from(this.chunk.splice(0)));
-    return samples.length > 0;
+    return this.open;
   }
 })`;
 
@@ -44,6 +49,7 @@ export const microphone: Microphone = {
     source.connect(tap);
     return async () => {
       tap.port.onmessage = null;
+      tap.port.postMessage('close');
       source.disconnect();
       stream.getTracks().forEach((track) => track.stop());
     };

@@ -74,7 +74,7 @@ test('a microphone that is in use is explained, and the loudspeaker given back',
 
 test('a microphone that never delivers is closed and explained', async () => {
   const { outcome } = await start();
-  jest.advanceTimersByTime(2000);
+  jest.advanceTimersByTime(5000);
   expect((await outcome).message).toMatch('gave no sound');
   expect(mockPhone.streaming).toBe(false);
 });

@@ -6,6 +6,8 @@ import type { Microphone, OnSamples } from './types';
 
 /** A call stops the phone's stream without any event. */
 const STALL_MS = 2000;
+/** Bluetooth earphones can take seconds to switch to their microphone. */
+const WAKING_MS = 5000;
 
 /**
  * Records until the take is complete, the signal aborts, the app is left or the stream stalls.
@@ -30,7 +32,7 @@ export async function recordTake(
     await waitFor(signal, (done, fail) => {
       const onStall = (): void =>
         take ? done() : fail(new Error('The microphone gave no sound. Try again.'));
-      let watchdog = setTimeout(onStall, STALL_MS);
+      let watchdog = setTimeout(onStall, WAKING_MS);
       afterChunk = () => {
         clearTimeout(watchdog);
         if (take?.complete) done();

@@ -1,3 +1,5 @@
+import './interruptedPlay';
+
 export type { FilmControls } from './filmControls';
 export { useFilmPlayer, type FilmPlayer } from './useFilmPlayer';
 export { playRecording } from './playRecording';

@@ -92,8 +92,12 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
                 onModelVoice={replay.modelVoice}
               />
             </LineCard>
-            {!landscape && <View onLayout={onTargetLayout}>{result}</View>}
             <VideoBanner movie={movie} />
+            {!landscape && (
+              <View onLayout={onTargetLayout} style={shared.grow}>
+                {result}
+              </View>
+            )}
           </ScrollView>
           <RecordDock recorder={recorder} steps={steps} speakable={speakable}>
             {!landscape && prompts}
@@ -115,6 +119,6 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  content: { gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   second: { paddingLeft: 0 },
 });

@@ -24,13 +24,20 @@ export function LineCard({ line, original, children }: LineCardProps): ReactElem
   const { landscape, short } = useWindowShape();
   const korean = useSettings().settings.subtitleLang === 'ko';
   const thumbnail = !!original && landscape && short;
-  const type = short || line.textEn.length > LONG_LINE ? 'header' : 'line';
+  const long = line.textEn.length > LONG_LINE;
+  const type = short && long ? 'strong' : short || long ? 'header' : 'line';
 
   return (
     <View style={shared.card}>
       <View style={thumbnail && styles.sideBySide}>
         {original && (
-          <View style={[styles.picture, thumbnail ? styles.thumbnail : styles.banner]}>
+          <View
+            style={[
+              styles.picture,
+              thumbnail ? styles.thumbnail : styles.banner,
+              thumbnail && long && styles.stamp,
+            ]}
+          >
             <FilmView player={original.player} />
             {original.passes > 0 && (
               <View
@@ -68,6 +75,7 @@ const styles = StyleSheet.create({
   picture: { aspectRatio: 16 / 9, backgroundColor: COLOURS.cinema, overflow: 'hidden' },
   banner: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, width: '100%' },
   thumbnail: { borderRadius: RADIUS.thumbnail, marginVertical: SPACE.m, width: '42%' },
-  passes: { position: 'absolute', right: SPACE.s, top: SPACE.s },
+  stamp: { width: '24%' },
+  passes: { bottom: SPACE.s, left: SPACE.s, position: 'absolute' },
   text: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
 });

@@ -24,12 +24,12 @@ export function RecordDock({
   speakable,
   children,
 }: RecordDockProps): ReactElement {
-  const { short } = useWindowShape();
+  const { landscape, short } = useWindowShape();
   const size = short ? 56 : 72;
   const step = { colour: 'blueText', fill: 'blueTint', style: styles.step } as const;
 
   return (
-    <View style={[shared.column, styles.dock, short && styles.shortDock]}>
+    <View style={[shared.column, styles.dock, short && styles.shortDock, !landscape && shared.ruled]}>
       {children}
       {live && <Waveform take={live} />}
       <View style={styles.buttons}>

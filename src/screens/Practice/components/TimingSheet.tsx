@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Words } from '../../../components/basics';
-import { Button, Stepper } from '../../../components/controls';
+import { shared, Words } from '../../../components/basics';
+import { Button } from '../../../components/controls';
 import { Sheet } from '../../../components/layout';
 import { useLibraryChanges } from '../../../context/libraryChanges';
 import { useToast } from '../../../context/toast';
 import type { Movie } from '../../../types/library';
 
-const LIMITS = { min: -600_000, max: 600_000 };
+const NUDGES_MS = [-1000, -100, 100, 1000];
 
-const formatOffset = (ms: number): string =>
-  `${ms > 0 ? '+' : ms < 0 ? '−' : ''}${(Math.abs(ms) / 1000).toFixed(1)} s`;
+const signedSeconds = (ms: number): string => `${ms > 0 ? '+' : ms < 0 ? '−' : ''}${Math.abs(ms) / 1000}`;
 
 /** Shifts all of a movie's subtitles. The loop goes on behind it, so each change is heard. */
 export function TimingSheet({ movie, onClose }: { movie: Movie; onClose: () => void }): ReactElement {
@@ -26,16 +26,31 @@ export function TimingSheet({ movie, onClose }: { movie: Movie; onClose: () => v
     });
   }
 
-  const offset = { ...LIMITS, value: offsetMs, onChange: change };
   return (
     <Sheet title="Subtitle timing" onClose={onClose}>
       <Words type="supporting" colour="supporting">
         If the loop starts before the actor speaks, add time. If it misses the first words, take time away.
         This applies to the whole movie.
       </Words>
-      <Stepper label="Offset" {...offset} step={100} format={formatOffset} />
-      <Stepper label="By whole seconds" {...offset} step={1000} format={() => '1 s'} />
-      <Button label="Reset" kind="plain" disabled={offsetMs === 0} onPress={() => change(0)} />
+      <View style={shared.row}>
+        <Words type="score" colour="blueText" aria-live="polite" style={shared.fill}>
+          {signedSeconds(offsetMs)} s
+        </Words>
+        <Button label="Reset" kind="plain" small disabled={offsetMs === 0} onPress={() => change(0)} />
+      </View>
+      <View style={shared.wrappingRow}>
+        {NUDGES_MS.map((nudge) => (
+          <Button
+            key={nudge}
+            label={signedSeconds(nudge)}
+            aria-label={`${Math.abs(nudge) / 1000} s ${nudge < 0 ? 'earlier' : 'later'}`}
+            kind="tinted"
+            small
+            style={shared.grow}
+            onPress={() => change(offsetMs + nudge)}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }

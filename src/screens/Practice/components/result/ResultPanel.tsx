@@ -9,6 +9,7 @@ import { bestBefore, summariseAttempt } from '../../../../features/attempts';
 import type { Replay } from '../../hooks/useReplay';
 import type { Scoring } from '../../hooks/useScoring';
 import { AttemptList } from './AttemptList';
+import { Invitation } from './Invitation';
 import { ScoreCard } from './ScoreCard';
 import { UnscoredBanner } from './UnscoredBanner';
 
@@ -40,17 +41,11 @@ export function ResultPanel({
   useEffect(() => announceOnIos(summary), [summary, attempt?.id]);
 
   return (
-    <View style={shared.stack}>
+    <View style={[shared.stack, shared.grow]}>
       <Words aria-live="polite" style={styles.forScreenReaders}>
         {summary}
       </Words>
-      {!state && (
-        <Words type="supporting" colour="supporting" centred style={styles.note}>
-          {speakable
-            ? 'Listen, then tap the microphone and say the line.'
-            : 'There is nothing to say in this line.'}
-        </Words>
-      )}
+      {!state && <Invitation speakable={speakable} />}
       {state?.working && (
         <View style={[shared.card, shared.row, shared.centred, styles.note]}>
           <ActivityIndicator color={COLOURS.blueFill} aria-hidden />

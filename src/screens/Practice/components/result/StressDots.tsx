@@ -47,7 +47,7 @@ export function StressLegend({ source, match }: Pick<StressResult, 'source' | 'm
         </View>
       ))}
       <Words type="caption" colour="supporting" style={styles.match}>
-        {match === null ? 'Stress, estimated' : `Stress match about ${match}%`}
+        {match === null ? 'Estimated stress' : `Est. stress match ${match}%`}
       </Words>
     </View>
   );

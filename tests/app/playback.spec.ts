@@ -1,0 +1,110 @@
+import { film, srt } from '../harness/learner';
+import { expect, test } from './fixtures';
+
+const CUES = [
+  [5000, 5400, 'The first line.'],
+  [9000, 9400, 'The second line.'],
+  [129_500, 131_000, 'The very end.'],
+  [200_000, 201_000, 'After the credits.'],
+];
+
+test.beforeEach(async ({ app }) => {
+  await app.importMovie(film('plain.mp4'), srt(CUES));
+  await app.page.evaluate(() => {
+    window.seeks = [];
+    document.addEventListener(
+      'seeking',
+      ({ target }) => window.seeks.push(Number(target.currentTime.toFixed(1))),
+      true,
+    );
+  });
+});
+
+const seeks = (app) => app.page.evaluate(() => window.seeks);
+const passes = (app, count) => app.page.getByRole('img', { name: `Played ${count} times` });
+
+test('a line loops from the moment it opens, slows down, and stops at its end with Loop off', async ({
+  app,
+}) => {
+  await app.openLine('The first line.');
+  await expect(passes(app, 3)).toBeVisible();
+  await app.tap('Speed 1×');
+  await expect.poll(app.video).toMatchObject({ paused: false, playbackRate: 0.75 });
+
+  await app.page.getByRole('switch', { name: 'Loop' }).click();
+  await expect(app.button('Play Original')).toBeVisible();
+  const { paused, currentTime } = await app.video();
+  expect([paused, currentTime >= 5.55, currentTime < 9]).toEqual([true, true, true]);
+});
+
+test('a line that ends with the film loops, and one beyond it says why it cannot', async ({ app }) => {
+  await app.openLine('The very end.');
+  await expect(passes(app, 3)).toBeVisible();
+  await app.tap('Next line');
+  await expect(app.text(/lies outside the video/)).toBeVisible();
+  await expect(app.button('Play Original')).toBeDisabled();
+  await expect.poll(app.video).toMatchObject({ paused: true });
+});
+
+test('the subtitle offset moves the loop but not the listed times', async ({ app }) => {
+  await app.openLine('The first line.');
+  await app.tap('Subtitle timing');
+  await app.tap('1 s later');
+  await app.tap('0.1 s earlier');
+  await expect(app.text('+0.9 s')).toBeVisible();
+  await expect.poll(async () => (await seeks(app)).at(-1)).toBeCloseTo(5.75, 0.5);
+  await app.tap('Close');
+  await app.tap('Back');
+  await expect(app.text('1 · 0:05.0 – 0:05.4')).toBeVisible();
+});
+
+test('a pause from outside the app shows, and Play from outside loops the line again', async ({ app }) => {
+  await app.openLine('The first line.');
+  await expect(passes(app, 2)).toBeVisible();
+  await app.page.locator('video').evaluate((video) => video.pause());
+  await app.tap('Play Original');
+  await app.tap('Stop Original');
+  await expect.poll(app.video).toMatchObject({ paused: true });
+  await app.page.locator('video').evaluate((video) => void video.play());
+  await expect(app.button('Stop Original')).toBeVisible();
+});
+
+test('a missing video offers Re-import, which keeps all progress', async ({ app }) => {
+  await app.tap('Star line 1');
+  await expect(app.button('Unstar line 1')).toBeVisible();
+  await app.removeStoredFolder('videos');
+  await app.openLine('The first line.');
+  await expect(app.text('The video file is missing')).toBeVisible();
+  await expect(app.button('Play Original')).toBeDisabled();
+
+  await app.choose('Re-import video', film('plain.mp4'));
+  await expect(passes(app, 2)).toBeVisible();
+  await expect(app.button('Unstar line 1')).toBeVisible();
+});
+
+test('the Landscape Player repeats starred lines and the list, and remembers its settings', async ({
+  app,
+}) => {
+  const openPlayer = async () => {
+    await app.tap('Movie menu');
+    await app.tap(/Open Landscape Player/);
+  };
+  await openPlayer();
+  await expect(app.text('The second line.')).toBeVisible();
+  await app.tap('Player settings');
+  await app.page.getByRole('radio', { name: 'Starred only' }).click();
+  await app.tap('Increase repeats per line');
+  await app.tap('Increase repeats of the list');
+  await app.tap('Done');
+  await expect(app.text(/No starred lines to play/)).toBeVisible();
+
+  await app.tap('Back');
+  await app.tap('Star line 1');
+  await app.tap('Star line 2');
+  await expect(app.button(/^Unstar/)).toHaveCount(2);
+  await app.page.evaluate(() => (window.seeks = []));
+  await openPlayer();
+  await expect(app.text('Round 2 / 2')).toBeVisible();
+  await expect(app.button('Play')).toBeVisible();
+  expect((await seeks(app)).map(Math.round)).toEqual([5, 5, 9, 9, 5, 5, 9, 9]);
+});

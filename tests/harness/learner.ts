@@ -1,0 +1,90 @@
+import { expect } from '@playwright/test';
+
+export const speech = (name) => `tests/fixtures/speech/${name}.wav`;
+export const film = (name) => `tests/fixtures/films/${name}`;
+export const textFile = (name, text) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+
+/** An SRT file of `[startMs, endMs, text]` cues. */
+export function srt(cues, name = 'film.srt') {
+  const time = (ms) => new Date(ms).toISOString().slice(11, 23).replace('.', ',');
+  return textFile(
+    name,
+    cues.map(([from, to, text], at) => `${at + 1}\n${time(from)} --> ${time(to)}\n${text}\n`).join('\n'),
+  );
+}
+
+/** What a learner does, in the words that they see. */
+export function learnerAt(page, device) {
+  const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+  const text = (content) =>
+    page.getByText(content, { exact: typeof content === 'string' }).filter({ visible: true });
+  const tap = (name) => button(name).click();
+
+  async function choose(name, file) {
+    const chooser = page.waitForEvent('filechooser');
+    await tap(name);
+    await (await chooser).setFiles(file);
+  }
+
+  async function fillImport(video, subtitles) {
+    await tap(/Import Movie/);
+    await choose(/Choose video/, video);
+    await choose(/Choose subtitles/, subtitles);
+  }
+
+  return {
+    page,
+    button,
+    text,
+    tap,
+    choose,
+    fillImport,
+    result: page.getByRole('region', { name: 'Result' }),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    openLine: (content) => page.getByRole('button').filter({ hasText: content }).click(),
+
+    async importMovie(video, subtitles) {
+      await fillImport(video, subtitles);
+      await tap('Import');
+      await expect(button('Movie menu')).toBeVisible({ timeout: 60_000 });
+    },
+
+    async typeLines(title, ...lines) {
+      await tap('Enter Lines Manually');
+      await page.getByLabel('Title').fill(title);
+      await page.getByLabel('Lines', { exact: true }).fill(lines.join('\n'));
+      await tap('Save');
+      await expect(button('Movie menu')).toBeVisible();
+    },
+
+    /** Records a take and lets the silence rule end it. */
+    async say(wav) {
+      device.willHear(wav);
+      await tap('Record');
+      await expect(button('Stop recording')).toBeVisible();
+      await expect(button('Record')).toBeVisible({ timeout: 35_000 });
+    },
+
+    video: () =>
+      page
+        .locator('video')
+        .evaluate(({ currentTime, paused, playbackRate }) => ({ currentTime, paused, playbackRate })),
+
+    /** The paths of the films, subtitles and takes in app storage. */
+    storedFiles: () =>
+      page.evaluate(async () => {
+        const paths = [];
+        for await (const folder of (await navigator.storage.getDirectory()).values()) {
+          if (!['videos', 'subtitles', 'takes'].includes(folder.name)) continue;
+          for await (const name of folder.keys()) paths.push(`${folder.name}/${name}`);
+        }
+        return paths.sort();
+      }),
+
+    removeStoredFolder: (name) =>
+      page.evaluate(async (folderName) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
+        for (const file of await Array.fromAsync(folder.keys())) await folder.removeEntry(file);
+      }, name),
+  };
+}
