@@ -1,0 +1,72 @@
+import { chunk, range } from 'es-toolkit';
+import FFT from 'fft.js';
+
+import { SAMPLE_RATE } from '../../constants/audio';
+
+const FRAME = 1024;
+const HOP = FRAME / 4;
+const HANN = Float32Array.from({ length: FRAME }, (_, at) => Math.sin((Math.PI * at) / FRAME) ** 2);
+/** What the squares of Hann windows add up to at this hop. */
+const OVERLAP_GAIN = 1.5;
+
+/** A held note fills most of the frames this far around a moment, and a syllable does not. */
+const REACH = Math.round((0.5 * SAMPLE_RATE) / HOP);
+/** The background changes slowly, so one estimate serves this many frames. */
+const FRAMES_PER_ESTIMATE = 8;
+const BACKGROUND_QUANTILE = 0.3;
+const OVERSUBTRACTION = 2;
+const LEAST_GAIN = 0.15;
+
+/** Pauses this far below the speech hold nothing that could sway a word's window or loudness. */
+const CLEAN_RANGE_DB = 25;
+
+function quantile(values: Float32Array, share: number): number {
+  return values.slice().sort()[Math.floor(share * values.length)];
+}
+
+/** Whether music or noise goes on through the pauses. */
+export function hasBackground(samples: Float32Array): boolean {
+  const energies = Float32Array.from(range(0, samples.length - FRAME, FRAME), (start) =>
+    samples.subarray(start, start + FRAME).reduce((energy, sample) => energy + sample ** 2, 0),
+  );
+  return 10 * Math.log10(quantile(energies, 0.9) / quantile(energies, 0.05)) < CLEAN_RANGE_DB;
+}
+
+/** Spectral subtraction at one pitch. A spectrum holds that pitch's real part at `real`, then the imaginary. */
+function subtractSteadyLevel(spectra: Float32Array[], real: number): void {
+  const levels = Float32Array.from(spectra, (spectrum) => Math.hypot(spectrum[real], spectrum[real + 1]));
+  for (const frames of chunk(range(spectra.length), FRAMES_PER_ESTIMATE)) {
+    const around = levels.subarray(Math.max(0, frames[0] - REACH), frames[0] + frames.length + REACH);
+    const background = OVERSUBTRACTION * quantile(around, BACKGROUND_QUANTILE);
+    for (const frame of frames) {
+      const gain = Math.sqrt(Math.max(LEAST_GAIN ** 2, 1 - (background / (levels[frame] || 1)) ** 2));
+      spectra[frame][real] *= gain;
+      spectra[frame][real + 1] *= gain;
+    }
+  }
+}
+
+/** Turns down music, hum and hiss: whatever holds its level at one pitch for longer than speech does. */
+export function suppressBackground(samples: Float32Array): Float32Array {
+  const fft = new FFT(FRAME);
+  const starts = range(HOP - FRAME, samples.length, HOP);
+  const spectra = starts.map((start) => {
+    const spectrum = new Float32Array(2 * FRAME);
+    const windowed = HANN.map((weight, at) => weight * (samples[start + at] ?? 0));
+    fft.realTransform(spectrum, windowed);
+    return spectrum;
+  });
+  for (let real = 0; real <= FRAME; real += 2) subtractSteadyLevel(spectra, real);
+
+  const cleaned = new Float32Array(samples.length);
+  const wave = new Float32Array(2 * FRAME);
+  spectra.forEach((spectrum, frame) => {
+    fft.completeSpectrum(spectrum);
+    fft.inverseTransform(wave, spectrum);
+    const start = starts[frame];
+    for (let at = Math.max(0, -start); at < FRAME && start + at < cleaned.length; at++) {
+      cleaned[start + at] += (HANN[at] * wave[2 * at]) / OVERLAP_GAIN;
+    }
+  });
+  return cleaned;
+}
