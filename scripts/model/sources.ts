@@ -1,4 +1,5 @@
 import type { ModelFileName } from '../../src/constants/modelFiles';
+import { slimDecoder, slimEncoder } from './slim';
 
 /** Moonshine's models come inside a large package of which nothing else is used, so it is no dependency. */
 export const MOONSHINE_PACKAGE = {
@@ -10,6 +11,8 @@ export const MOONSHINE_PACKAGE = {
 export interface PackedSource {
   entry: string;
   sha256: string;
+  /** Turns the file as published into the one that ships. */
+  prepare(bytes: Uint8Array): Uint8Array;
 }
 
 /** A file under `node_modules`, which the lock file already pins. */
@@ -25,10 +28,12 @@ export const SOURCES: Record<ModelFileName, PackedSource | InstalledSource> = {
   'moonshine_encoder.onnx': {
     entry: `${MOONSHINE}/encoder_model.onnx`,
     sha256: 'c6fc4b7bc5af75c0591fd157a1f3829b533d18e9769a888fd95a62e470dd4f4a',
+    prepare: slimEncoder,
   },
   'moonshine_decoder.onnx': {
     entry: `${MOONSHINE}/decoder_model_merged.onnx`,
     sha256: 'eed87831c3a6103534aae7d47a5d485025c659a1323901513961c39fe8a1a367',
+    prepare: slimDecoder,
   },
   'onnxruntime.wasm': { installed: 'onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
   'soundswallower.wasm': { installed: 'soundswallower/soundswallower.web.wasm' },

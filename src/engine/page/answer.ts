@@ -4,7 +4,7 @@ import { proxy, type Remote, transfer } from 'comlink';
 import type { EngineAnswers, EngineRequest } from '../../types/engineMessages';
 import { decodeCut } from './decodeCut';
 import { dialogueMixes } from './dialogue';
-import { readUrl } from './readUrl';
+import { createFileReader } from './fileReader';
 import type { EngineWorker } from './worker';
 
 type Handler<Type extends EngineRequest['type']> = (
@@ -18,13 +18,7 @@ const start: Handler<'start'> = async (worker, { fileUrls }) => {
   if (typeof WebAssembly === 'undefined') {
     throw new Error('WebAssembly is switched off on this device, as it is in Lockdown Mode.');
   }
-  // A worker may not read files where its page may.
-  const readFile = async (name: string): Promise<Uint8Array> => {
-    const buffer = name in fileUrls ? await readUrl(fileUrls[name]) : null;
-    if (!buffer) throw new Error(`The model file ${name} could not be read.`);
-    return transfer(new Uint8Array(buffer), [buffer]);
-  };
-  await worker.start(proxy(readFile));
+  await worker.start(proxy(createFileReader(fileUrls)));
   return null;
 };
 

@@ -4,6 +4,7 @@ import { expose } from 'comlink';
 import { createEngine } from '..';
 import type { Engine, ReadModelFile } from '../types';
 import { capWasmMemory } from './capWasmMemory';
+import { nudgeCollector } from './nudgeCollector';
 
 /** What the worker offers the page. `start` comes first. */
 export interface EngineWorker extends Engine {
@@ -12,11 +13,15 @@ export interface EngineWorker extends Engine {
 
 let engine: Engine;
 
+/** Clears up after a piece of work, once its result has gone on its way. */
+const thenClearUp = <Result>(work: Promise<Result>): Promise<Result> =>
+  work.finally(() => setTimeout(nudgeCollector));
+
 expose({
   async start(readFile) {
     capWasmMemory();
-    engine = await createEngine(readFile);
+    engine = await thenClearUp(createEngine(readFile));
   },
-  scoreTake: (take) => engine.scoreTake(take),
-  studyActor: (clip) => engine.studyActor(clip),
+  scoreTake: (take) => thenClearUp(engine.scoreTake(take)),
+  studyActor: (clip) => thenClearUp(engine.studyActor(clip)),
 } satisfies EngineWorker);

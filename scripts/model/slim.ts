@@ -1,0 +1,26 @@
+// The time that ONNX Runtime takes to load a model grows faster than its count of nodes, and is most of the
+// engine's start. These rewrites drop nodes, and leave every input, output and result exactly as it was.
+import { fixAttentionShapes } from './fixAttentionShapes';
+import { branchesOf, flattenDecoder } from './flattenDecoder';
+import { type Graph, onnx, valuesRead } from './onnxGraph';
+
+function rewrite(bytes: Uint8Array, change: (graph: Graph) => void): Uint8Array {
+  const model = onnx.ModelProto.decode(bytes);
+  const graph = model.graph as Graph;
+  change(graph);
+  const read = new Set(valuesRead(graph));
+  graph.initializer = graph.initializer.filter(({ name }) => read.has(name as string));
+  graph.valueInfo = graph.valueInfo.filter(({ name }) => read.has(name as string));
+  return onnx.ModelProto.encode(model).finish();
+}
+
+/** Moonshine's encoder, with fewer nodes. */
+export const slimEncoder = (bytes: Uint8Array): Uint8Array =>
+  rewrite(bytes, (encoder) => fixAttentionShapes(encoder, encoder.initializer));
+
+/** Moonshine's decoder, with fewer nodes. */
+export const slimDecoder = (bytes: Uint8Array): Uint8Array =>
+  rewrite(bytes, (decoder) => {
+    branchesOf(decoder).forEach((network) => fixAttentionShapes(network, decoder.initializer));
+    flattenDecoder(decoder);
+  });
