@@ -10,16 +10,6 @@ const MICROPHONE_REASON =
 const PHOTOS_REASON =
   'Choose a video of your own to practise with. It is copied into the app, on this device.';
 
-/** Expo's template and libraries ask for these. The system pickers need no access to storage. */
-const UNUSED_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.VIBRATE',
-  'com.google.android.c2dm.permission.RECEIVE',
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-];
-
 const config: ExpoConfig = {
   name: 'Shadowing Coach',
   slug: 'shadowing-coach',
@@ -39,13 +29,13 @@ const config: ExpoConfig = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: BLUE },
     allowBackup: false,
-    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/icon/favicon.png' },
   plugins: [
     // First in the list runs last, so this sees the entitlement that expo-notifications adds.
     './plugins/withNoNetwork',
     './plugins/withNoBackup',
+    './plugins/withNoSparePermissions',
     './plugins/withPauseOnUnplug',
     'expo-asset',
     'expo-font',
