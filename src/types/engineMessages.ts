@@ -24,3 +24,6 @@ export type PageMessage =
 
 /** The page's global function, through which a phone's web view passes it a request. */
 export const PAGE_INBOX = 'receiveFromApp';
+
+/** A script that passes a request to the page. Quoted again, it is one string literal, whatever text it holds. */
+export const inboxScript = (json: string): string => `${PAGE_INBOX}(${JSON.stringify(json)});true`;

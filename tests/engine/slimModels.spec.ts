@@ -1,22 +1,19 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
 import { readModelFile } from '../../scripts/lib/modelFiles';
+import { readSpeech } from '../../scripts/lib/pageTakes';
 import { readPublished } from '../../scripts/model/moonshinePackage';
 import { SOURCES } from '../../scripts/model/sources';
-import { decodeWav } from '../../src/features/recording/wav';
+import { toFloatSamples } from '../../src/engine/page/pcm';
 
-const SPEECH = path.resolve(__dirname, '../fixtures/speech/different-line.rms.wav');
 const STEPS = [[1, 1126, 920], [526], [2712, 2675, 373]];
 
 /** Every number that the models give for a first step and for two steps with a cache. */
 async function resultsOf(read) {
   const encoder = await InferenceSession.create(await read('moonshine_encoder.onnx'));
   const decoder = await InferenceSession.create(await read('moonshine_decoder.onnx'));
-  const samples = Float32Array.from(decodeWav(fs.readFileSync(SPEECH)), (sample) => sample / 2 ** 15);
+  const samples = toFloatSamples(readSpeech('different-line.rms.wav'));
   const { last_hidden_state: audio } = await encoder.run({
     input_values: new Tensor(samples, [1, samples.length]),
   });

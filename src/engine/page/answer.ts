@@ -5,14 +5,13 @@ import type { EngineAnswers, EngineRequest } from '../../types/engineMessages';
 import { decodeCut } from './decodeCut';
 import { dialogueMixes } from './dialogue';
 import { createFileReader } from './fileReader';
+import { toFloatSamples } from './pcm';
 import type { EngineWorker } from './worker';
 
 type Handler<Type extends EngineRequest['type']> = (
   worker: Remote<EngineWorker>,
   request: Extract<EngineRequest, { type: Type }>,
 ) => Promise<EngineAnswers[Type]>;
-
-const INT16_SCALE = 32_768;
 
 const start: Handler<'start'> = async (worker, { fileUrls }) => {
   if (typeof WebAssembly === 'undefined') {
@@ -23,8 +22,7 @@ const start: Handler<'start'> = async (worker, { fileUrls }) => {
 };
 
 const scoreTake: Handler<'scoreTake'> = (worker, { int16Base64, text, actorStress }) => {
-  const int16 = new Int16Array(toByteArray(int16Base64).buffer);
-  const samples = new Float32Array(int16).map((sample) => sample / INT16_SCALE);
+  const samples = toFloatSamples(new Int16Array(toByteArray(int16Base64).buffer));
   return worker.scoreTake(transfer({ samples, text, actorStress }, [samples.buffer]));
 };
 

@@ -2,7 +2,7 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { PAGE_INBOX } from '../../types/engineMessages';
+import { inboxScript } from '../../types/engineMessages';
 import type { EnginePage } from './EnginePage';
 
 // The library hands any address outside its list to the system browser, so all are listed and then refused.
@@ -13,8 +13,7 @@ export function PageFrame({ page }: { page: EnginePage }): ReactElement {
   const view = useRef<WebView>(null);
 
   useLayoutEffect(() => {
-    // Quoted once more, the request enters the script as one string literal, whatever text it holds.
-    page.connect((json) => view.current?.injectJavaScript(`${PAGE_INBOX}(${JSON.stringify(json)});true`));
+    page.connect((json) => view.current?.injectJavaScript(inboxScript(json)));
   }, [page]);
 
   const onKilled = (): void => page.fail('The system closed the recogniser, probably for lack of memory.');
