@@ -1,10 +1,16 @@
 const preset = require('jest-expo/jest-preset');
 
+const SOURCE = '\\.[jt]sx?$';
+const [babel, babelOptions] = preset.transform[SOURCE];
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],
+  setupFiles: ['<rootDir>/tests/jestSetup.js'],
+  // Large libraries are loaded by import(), which Jest cannot run as it is.
+  transform: { [SOURCE]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }] },
   // These ship only as ES modules, so Babel must see them.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|'),
+    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|mediabunny|'),
   ),
 };

@@ -30,6 +30,7 @@ const BOTH_WAYS: [casual: string, careful: string][] = [
 /** Spellings of casual speech. They may be read carefully, but are not offered for careful text. */
 const carefulOnly = phraseTable({
   ya: 'you',
+  gotta: 'have got to',
   yer: "your, you're",
   cause: 'because',
   cos: "'cause, because",

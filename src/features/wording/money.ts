@@ -10,8 +10,8 @@ export const currencyNames = phraseTable({
   '₩': 'won',
 });
 
-const coinNames = phraseTable({ $: 'cents, cent', '£': 'pence, p', '€': 'cents, cent' });
-const scaleNames = phraseTable({ k: 'thousand, k, grand', m: 'million', b: 'billion', bn: 'billion' });
+const coinNames = phraseTable({ $: 'cents, cent', '£': 'pence, penny', '€': 'cents, cent' });
+const scaleNames = phraseTable({ k: 'thousand', m: 'million', b: 'billion', bn: 'billion' });
 
 function readWholeSum(symbol: string, amount: string): Phrases {
   const [plural, singular = plural] = currencyNames(symbol);
@@ -20,7 +20,8 @@ function readWholeSum(symbol: string, amount: string): Phrases {
 }
 
 function readSumWithCoins(symbol: string, whole: string, coins: string): Phrases {
-  const change = inSequence(readQuantity(coins), coinNames(symbol).slice(0, coins === '01' ? 2 : 1));
+  const [plural = '', singular = ''] = coinNames(symbol);
+  const change = inSequence(readQuantity(coins), [coins === '01' ? singular : plural]);
   if (Number(whole) === 0) return [...change, ...readQuantity(coins)];
   const sum = readWholeSum(symbol, whole).slice(0, whole === '1' ? 2 : 1);
   return [
@@ -32,7 +33,10 @@ function readSumWithCoins(symbol: string, whole: string, coins: string): Phrases
 
 /** A sum of money such as "$5.50", "£20" or "$50k". */
 export function readMoney(symbol: string, amount: string, scale = ''): Phrases {
-  if (scale) return inSequence(readAmount(amount), scaleNames(scale), [...currencyNames(symbol), '']);
+  if (scale) {
+    const endings = inSequence(scaleNames(scale), [...currencyNames(symbol), '']);
+    return inSequence(readAmount(amount), scale === 'k' ? [...endings, 'k', 'grand'] : endings);
+  }
   const plain = amount.replace(/,/g, '').replace(/\.00$/, '');
   const [, whole, coins] = /^(\d+)\.(\d\d)$/.exec(plain) ?? [];
   if (coins) return distinct(readSumWithCoins(symbol, whole, coins));

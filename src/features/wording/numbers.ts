@@ -11,7 +11,8 @@ const cardinal = (digits: string | number): string => unhyphenated(toCardinal(di
 /** "One hundred" is also "a hundred", and after "a" or "the" just "hundred". */
 function withArticle(phrase: string): Phrases {
   const rest = /^one ((?:hundred|thousand|[a-z]+illion).*)/.exec(phrase)?.[1];
-  return rest ? [phrase, `a ${rest}`, rest] : [phrase];
+  // Nobody says "a thousand nine hundred".
+  return rest && !/ hundred/.test(rest) ? [phrase, `a ${rest}`, rest] : [phrase];
 }
 
 /** A whole number as an amount: "one hundred five", "a hundred and five", "fifteen hundred". */

@@ -70,8 +70,7 @@ function readHyphenated(written: string, capitalsMatter: boolean): Phrases {
 
 /** A word of several kinds of character, read piece by piece: "R2D2", "5pm", "AT&T", "U.S.". */
 function readPieces(written: string, capitalsMatter: boolean): Phrases {
-  const pieces =
-    written.match(/[$£€¥₩]?\d+(?:[:,.]\d+)?%?(?:'s$)?|[a-z][a-z']*|[&@+=%]|\.(?=com|org|net)/gi) ?? [];
+  const pieces = written.match(/[$£€¥₩]?\d+(?:[:,.]\d+)?%?|[a-z][a-z']*|[&@+=%]|\.(?=com|org|net)/gi) ?? [];
   const readings = pieces.map((piece, index) => {
     if (piece === '.') return ['dot'];
     const units = /\d$/.test(pieces[index - 1] ?? '') ? expandUnit(piece.toLowerCase()) : [];
@@ -91,6 +90,8 @@ export function readSpelling(written: string, capitalsMatter: boolean): Phrases 
   if (numeral.length > 0) return numeral;
   if (/^(?:[a-z']+|[&@+=%])$/i.test(written)) return distinct(readLetters(written, capitalsMatter));
   if (written.includes('-')) return distinct(readHyphenated(written, capitalsMatter));
-  if (/^ph\.d/i.test(written)) return expandAbbreviation('phd');
+  if (/^ph\.d\.?$/i.test(written)) return expandAbbreviation('phd');
+  if (written.endsWith("'s"))
+    return readSpelling(written.slice(0, -2), capitalsMatter).map((way) => `${way}'s`);
   return readPieces(written, capitalsMatter);
 }

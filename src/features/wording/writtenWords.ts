@@ -17,20 +17,22 @@ const INITIALS = `(?:(?:Ph|[A-Z])(?:\\.[A-Z])+|[ap]\\.m|e\\.g|i\\.e)${WORD_END}(
 /** "$5.50", "3:05", "1/2", "90%", "#1" */
 const NUMBER = '[$£€¥₩#]?\\d+(?:[.:/]\\d+|,\\d{3}(?!\\d))*[%°¢½¼¾]?|[½¼¾]';
 const RUN = `(?:${INITIALS}|${NUMBER}|[${LETTER}])+`;
-const JOINER = `(?:${APOSTROPHE}|[-‐‑&@]|\\*+|\\.(?=(?:com|org|net)${WORD_END}))`;
+const JOINER = `(?:${APOSTROPHE}|[-‐‑](?:${APOSTROPHE}(?=\\d))?|[&@]|\\*+|\\.(?=(?:com|org|net)${WORD_END}))`;
 const WORD = new RegExp(`${RUN}(?:${JOINER}${RUN})*|[&+=@%]`, 'g');
 
 const CLIPPED_AT_FRONT = /^(?:cause|cos|em|till?|bout|round|tis|twas|n|im|fraid|scuse|kay|\d\ds?)$/i;
-const CLIPPED_AT_END = /(?:in|^ol|^o|^n)$/i;
+const CLIPPED_AT_END = /(?:[aeiouy].*in|^ol|^o|^n)$/i;
 const IS_APOSTROPHE = new RegExp(`^${APOSTROPHE}$`);
 
 /** Takes in the marks that belong to a word though they look like punctuation: 'em, goin', .45, -5. */
 function withOwnMarks(text: string, start: number, end: number): WrittenWord {
   const word = text.slice(start, end);
   const before = text.slice(Math.max(0, start - 2), start);
-  const clippedAtFront = IS_APOSTROPHE.test(text.charAt(start - 1)) && CLIPPED_AT_FRONT.test(word);
+  const afterApostrophe = IS_APOSTROPHE.test(text.charAt(start - 1));
+  const clippedAtFront = afterApostrophe && CLIPPED_AT_FRONT.test(word);
+  const isQuoted = afterApostrophe && !clippedAtFront;
   const signed = /^\d/.test(word) && /^\s?[-−.]$/.test(before);
-  const clippedAtEnd = IS_APOSTROPHE.test(text.charAt(end)) && CLIPPED_AT_END.test(word);
+  const clippedAtEnd = !isQuoted && IS_APOSTROPHE.test(text.charAt(end)) && CLIPPED_AT_END.test(word);
   const from = clippedAtFront || signed ? start - 1 : start;
   const to = clippedAtEnd ? end + 1 : end;
   return { text: text.slice(from, to), start: from, end: to };

@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { readModelFile } from '../../scripts/lib/modelFiles';
+import { SAMPLE_RATE } from '../../src/constants/audio';
+import { createEngine } from '../../src/engine';
+import type { Engine } from '../../src/engine/types';
+import { decodeWav } from '../../src/features/recording';
+
+const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
+
+let engine: Engine;
+test.beforeAll(async () => {
+  engine = await createEngine(readModelFile);
+});
+
+function speech(name: string) {
+  const file = readFileSync(path.join(__dirname, '../fixtures/speech', `${name}.wav`));
+  return Float32Array.from(decodeWav(file), (sample) => sample / 2 ** 15);
+}
+
+const take = (samples: Float32Array, text: string) => engine.scoreTake({ samples, text, actorStress: null });
+const withStatuses = (...statuses: string[]) => statuses.map((status) => ({ status }));
+
+for (const voice of ['slt', 'rms', 'awb']) {
+  test(`"I will be back" scores 100 for "I'll be back" (${voice})`, async () => {
+    expect(await take(speech(`i-will-be-back.${voice}`), "I'll be back")).toMatchObject({
+      overall: 100,
+      words: withStatuses('correct', 'correct', 'correct'),
+      stress: { source: 'typical', points: [{ expected: 0 }, { expected: 0 }, { expected: 1 }] },
+    });
+  });
+
+  test(`"be back" misses one word of three and scores 67 (${voice})`, async () => {
+    expect(await take(speech(`be-back.${voice}`), "I'll be back")).toMatchObject({
+      overall: 67,
+      words: withStatuses('missing', 'correct', 'correct'),
+    });
+  });
+}
+
+test('sound cues and speaker labels are not scored', async () => {
+  expect(await take(speech('see-you-tomorrow.slt'), '- ANNA: [yawns] See you tomorrow!')).toMatchObject({
+    overall: 100,
+    words: [{ expected: 'See' }, { expected: 'you' }, { expected: 'tomorrow' }],
+  });
+});
+
+test('a swapped sound is named', async () => {
+  expect(await take(speech('bowl-of-lice.rms'), 'I want a bowl of rice')).toMatchObject({
+    overall: 92,
+    words: [...Array(5).fill({ status: 'correct' }), { hint: 'rice sounded close to lice: r, not l' }],
+  });
+});
+
+test('a different line, silence and a line with no words get no number', async () => {
+  expect(await take(speech('different-line.rms'), "I'll be back")).toMatchObject({
+    outcome: 'different-line',
+    transcript: expect.stringMatching(/lovely in the mountains/i),
+  });
+  expect(await take(new Float32Array(2 * SAMPLE_RATE), "I'll be back")).toEqual({ outcome: 'no-speech' });
+  expect((await take(speech('be-back.slt'), '[thunder]')).outcome).toBe('different-line');
+});
+
+test.describe('the actor', () => {
+  const CLIP_START_MS = 60_000;
+  const LINE_AT_MS = 1400;
+  const cueAt = (text: string, startMs: number, endMs: number) => ({
+    text,
+    startMs: CLIP_START_MS + startMs,
+    endMs: CLIP_START_MS + endMs,
+  });
+  const before = cueAt('See you tomorrow.', 400, 1500);
+  const cue = cueAt("I'll be back.", 1500, 3000);
+
+  /** Two speakers back to back over a held chord, the second subtitle coming early. */
+  function study(context: Pick<Parameters<Engine['studyActor']>[0], 'cue' | 'before'>) {
+    const [first, second] = [speech('see-you-tomorrow.slt'), speech('i-will-be-back.rms')];
+    const chord = (at: number) =>
+      [220, 277, 330].reduce(
+        (sum, hertz) => sum + 0.02 * Math.sin((2 * Math.PI * hertz * at) / SAMPLE_RATE),
+        0,
+      );
+    const samples = Float32Array.from(
+      { length: 7 * SAMPLE_RATE },
+      (_, at) => (first[at] ?? 0) + (second[at - LINE_AT_MS * SAMPLES_PER_MS] ?? 0) + chord(at),
+    );
+    return engine.studyActor({ samples, startMs: CLIP_START_MS, after: null, ...context });
+  }
+
+  test('has the same words and stress in a mix as alone', async () => {
+    const samples = speech('i-will-be-back.rms');
+    const whole = { text: cue.text, startMs: 0, endMs: samples.length / SAMPLES_PER_MS };
+    const alone = await engine.studyActor({ samples, startMs: 0, cue: whole, before: null, after: null });
+    const mixed = await study({ cue, before });
+
+    expect(alone!.filter(({ stress }) => stress)).toHaveLength(1);
+    expect(mixed!.map(({ stress }) => stress)).toEqual(alone!.map(({ stress }) => stress));
+    mixed!.forEach(({ window }, at) => {
+      const expectedMs = CLIP_START_MS + LINE_AT_MS + alone![at].window!.startMs;
+      expect(Math.abs(window!.startMs - expectedMs)).toBeLessThan(120);
+    });
+  });
+
+  test('is not used when the subtitle has other words or the wrong time', async () => {
+    expect(await study({ cue: { ...cue, text: 'Open the window, please.' }, before })).toBeNull();
+    expect(
+      await study({ cue: cueAt(cue.text, 4500, 6000), before: cueAt(before.text, 3400, 4500) }),
+    ).toBeNull();
+    expect(await study({ cue: cueAt(cue.text, 9000, 9900), before: null })).toBeNull();
+  });
+});
