@@ -28,8 +28,9 @@ export function useModelVoice(): ModelVoiceValue {
     reading:
       (text, voiceId = settings.voiceId) =>
       async (signal) => {
-        // The first listing can take seconds, and a sound that replaces this one must not wait for it.
-        await waitFor(signal, (done, fail) => void cache.ensureQueryData(VOICES).then(() => done(), fail));
+        // A slow speech engine lists nothing at first. Asking again can take seconds, which the next sound must not wait for.
+        if (!voices?.length)
+          await waitFor(signal, (done, fail) => void cache.fetchQuery(VOICES).then(() => done(), fail));
         if (signal.aborted) return;
         const voice = voiceInUse(cache.getQueryData(VOICES.queryKey) ?? [], voiceId);
         if (!voice)

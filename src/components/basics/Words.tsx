@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
 import { COLOURS, TYPE } from '../../constants/theme';
 
@@ -9,6 +9,7 @@ interface WordsProps extends TextProps {
   type?: keyof typeof TYPE;
   colour?: Colour;
   centred?: boolean;
+  'aria-live'?: 'polite';
 }
 
 /** All of the app's text, in one of the theme's types and colours. */
@@ -16,6 +17,8 @@ export function Words({ type = 'body', colour = 'text', centred, style, ...text 
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // React Native maps aria-live for a View, but not for a Text.
+      accessibilityLiveRegion={Platform.OS === 'android' && text['aria-live'] ? 'polite' : undefined}
       {...text}
       style={[TYPE[type], { color: COLOURS[colour] }, centred && { textAlign: 'center' }, style]}
     />

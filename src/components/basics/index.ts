@@ -1,3 +1,5 @@
+export { announceOnIos } from './announceOnIos';
+export { ErrorText } from './ErrorText';
 export { Icon, type IconName } from './Icon';
 export { Pill } from './Pill';
 export { shared } from './surfaces';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLOURS, RADIUS, SPACE, TYPE } from '../../constants/theme';
-import { Words } from '../basics';
+import { ErrorText, Words } from '../basics';
 
 interface FieldProps extends TextInputProps {
   label: string;
@@ -20,11 +20,7 @@ export function Field({ label, error, ...input }: FieldProps): ReactElement {
         {...input}
         style={[styles.box, input.multiline && styles.tall, !!error && styles.invalid]}
       />
-      {!!error && (
-        <Words type="supporting" colour="red" role="alert">
-          {error}
-        </Words>
-      )}
+      {!!error && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }

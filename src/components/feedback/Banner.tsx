@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOURS, RADIUS, SPACE } from '../../constants/theme';
-import { Icon, shared, Words, type Colour, type IconName } from '../basics';
+import { announceOnIos, Icon, shared, Words, type Colour, type IconName } from '../basics';
 
 const TONES = {
   note: { fill: 'blueTint', mark: 'blueText', icon: 'information-circle' },
@@ -21,9 +21,13 @@ interface BannerProps {
 /** Something the learner should know, and what they can do about it. */
 export function Banner({ tone, title, detail, children }: BannerProps): ReactElement {
   const { fill, mark, icon } = TONES[tone];
+  const urgent = tone === 'error';
+  useEffect(() => announceOnIos(urgent ? title : undefined), [urgent, title]);
+
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      role={urgent ? 'alert' : undefined}
+      aria-live={urgent ? 'polite' : undefined}
       style={[styles.banner, { backgroundColor: COLOURS[fill] }]}
     >
       <Icon name={icon} colour={mark} size={20} />

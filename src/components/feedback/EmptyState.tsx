@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLOURS, RADIUS, SPACE } from '../../constants/theme';
+import { COLOURS, RADIUS } from '../../constants/theme';
 import { Icon, shared, Words, type IconName } from '../basics';
 import { useWindowShape } from '../layout';
 

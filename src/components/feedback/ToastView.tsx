@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOURS, RADIUS, SHADOW, SPACE } from '../../constants/theme';
 import type { ToastMessage } from '../../context/toast';
-import { shared, Words } from '../basics';
-import { announceOnIos } from './announceOnIos';
+import { announceOnIos, shared, Words } from '../basics';
 
 /** The current toast. Its live region stays mounted, or screen readers would miss the change. */
 export function ToastView({ message }: { message: ToastMessage | null }): ReactElement {

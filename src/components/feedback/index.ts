@@ -1,4 +1,3 @@
-export { announceOnIos } from './announceOnIos';
 export { Banner } from './Banner';
 export { EmptyState } from './EmptyState';
 export { FailurePage } from './FailurePage';

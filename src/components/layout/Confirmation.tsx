@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { shared, Words } from '../basics';
+import { ErrorText, shared, Words } from '../basics';
 import { Button } from '../controls';
 
 interface ConfirmationProps {
@@ -18,11 +18,7 @@ export function Confirmation({ consequence, action, onConfirm, onCancel }: Confi
   return (
     <>
       <Words>{consequence}</Words>
-      {error && (
-        <Words type="supporting" colour="red" role="alert">
-          {error.message}
-        </Words>
-      )}
+      {error && <ErrorText>{error.message}</ErrorText>}
       <View style={shared.row}>
         <Button label="Cancel" kind="outline" onPress={onCancel} style={shared.fill} />
         <Button label={action} kind="danger" busy={isPending} onPress={() => mutate()} style={shared.fill} />

@@ -18,7 +18,7 @@ export interface Database {
 
 /** Migrates an open SQLite database and gives its stores. */
 export async function prepareDatabase(sql: Sql, newId: () => string): Promise<Database> {
-  await sql.execAsync('PRAGMA foreign_keys = ON');
+  await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
   const connection = connect(sql);
   await migrate(connection);
 

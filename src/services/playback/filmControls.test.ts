@@ -75,13 +75,30 @@ test('a call pauses the loop, a new speed does not wake it, and it goes on when 
   player.pause();
   player.report();
   controls.setSpeed(0.5);
-  player.tick(5.5);
+  player.tick(6.005);
   expect(player.wantsToPlay).toBe(false);
 
   player.play();
   player.report();
   player.tick(6.01);
   expect(player).toMatchObject({ currentTime: 5, rate: 0.5 });
+  controls.close();
+});
+
+test('a stopped loop waits at its start, and plays from there without another seek', async () => {
+  const { player, controls, stop, over } = await startLoop();
+  controls.restAt(5000);
+  player.tick(5.5);
+  stop.abort();
+  await settle();
+  player.report();
+  await over;
+  expect(player.currentTime).toBe(5);
+
+  player.currentTime = 5.001;
+  void controls.play(() => ({ startMs: 5000, endMs: 6000 }), new AbortController().signal);
+  await settle();
+  expect(player).toMatchObject({ wantsToPlay: true, currentTime: 5.001 });
   controls.close();
 });
 

@@ -8,6 +8,8 @@ export interface FilmControls {
   /** Plays the range of each pass, and resolves once the player has reported its pause. */
   play(rangeOfPass: (pass: number) => TimeRange | null, signal: AbortSignal): Promise<void>;
   setSpeed(speed: number): void;
+  /** Where to wait after playing. A seek decodes from the last keyframe, so it is best done before the tap. */
+  restAt(ms: number | null): void;
   /** Calls back when the lock screen or a headset starts the film while no range is playing. */
   onOutsidePlay(listener: () => void): () => void;
   /** Ends everything. The native player throws on any call once it is released. */
@@ -24,11 +26,14 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
   const whileOpen = (action: () => void): void => void (life.signal.aborted || action());
   let speed = 1;
   let active = false;
+  let restMs: number | null = null;
+  let resting = false;
 
   const transport: Transport = {
     playFrom: (ms) =>
       whileOpen(() => {
-        player.currentTime = ms / 1000;
+        if (!resting || ms !== restMs) player.currentTime = ms / 1000;
+        resting = false;
         // Setting the rate starts playback on iOS, so it is only ever set on the way to playing.
         player.playbackRate = speed;
         player.play();
@@ -38,7 +43,8 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
     listen(onTick, onMediaEnd) {
       player.timeUpdateEventInterval = PLAYING_TICK_S;
       const subscriptions = [
-        player.addListener('timeUpdate', ({ currentTime }) => onTick(currentTime * 1000)),
+        // Ticks go on while a call or the lock screen has paused it, and must not start the next pass.
+        player.addListener('timeUpdate', ({ currentTime }) => player.playing && onTick(currentTime * 1000)),
         player.addListener('playToEnd', onMediaEnd),
       ];
       return () =>
@@ -58,6 +64,11 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
     );
     return () => subscription.remove();
   });
+
+  function rest(): void {
+    resting = restMs !== null && player.status === 'readyToPlay';
+    if (resting && restMs !== null) player.currentTime = restMs / 1000;
+  }
 
   const pauseReported = (): Promise<void> =>
     waitFor(life.signal, (done) => {
@@ -95,6 +106,7 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
         run.abort();
         await pauseReported();
         active = false;
+        whileOpen(rest);
       }
     },
 
@@ -103,12 +115,19 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
       if (active && player.playing) player.playbackRate = speed;
     },
 
+    restAt(ms) {
+      restMs = ms;
+      resting = false;
+    },
+
     onOutsidePlay(listener) {
       // A quick play and pause reports "playing" late, so it takes two such ticks in a row.
       let playingTicks = 0;
       const subscription = player.addListener('timeUpdate', () => {
         playingTicks = !active && player.playing ? playingTicks + 1 : 0;
-        if (playingTicks === 2) listener();
+        if (playingTicks !== 2) return;
+        resting = false;
+        listener();
       });
       return () => subscription.remove();
     },

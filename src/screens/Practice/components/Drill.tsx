@@ -50,20 +50,22 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
   });
 
   const working = shownId !== null && scoring.stateOf(shownId).working;
-  const revealed = landscape || recorder.live || !shownId ? null : `${shownId} ${working}`;
-  const { scroller, onScrollerLayout, onTargetLayout } = useRevealScroll(revealed);
+  const revealed = recorder.live || !shownId ? null : `${shownId} ${working}`;
+  const { scroller: resultScroller, onTargetLayout } = useRevealScroll(revealed);
   const speakable = findWrittenWords(line.textEn).length > 0;
 
   const result = (
-    <ResultPanel
-      lineId={line.id}
-      speakable={speakable}
-      shownId={shownId}
-      scoring={scoring}
-      replay={replay}
-      onShow={show}
-      onRetry={recorder.toggle}
-    />
+    <View onLayout={onTargetLayout} style={shared.grow}>
+      <ResultPanel
+        lineId={line.id}
+        speakable={speakable}
+        shownId={shownId}
+        scoring={scoring}
+        replay={replay}
+        onShow={show}
+        onRetry={recorder.toggle}
+      />
+    </View>
   );
   const prompts = (
     <>
@@ -80,8 +82,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
       <View style={styles.columns}>
         <View style={shared.fill}>
           <ScrollView
-            ref={scroller}
-            onLayout={onScrollerLayout}
+            {...(landscape ? null : resultScroller)}
             contentContainerStyle={[shared.column, styles.content]}
           >
             <LineCard line={line} original={uri ? original : null}>
@@ -93,11 +94,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
               />
             </LineCard>
             <VideoBanner movie={movie} />
-            {!landscape && (
-              <View onLayout={onTargetLayout} style={shared.grow}>
-                {result}
-              </View>
-            )}
+            {!landscape && result}
           </ScrollView>
           <RecordDock recorder={recorder} steps={steps} speakable={speakable}>
             {!landscape && prompts}
@@ -105,6 +102,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
         </View>
         {landscape && (
           <ScrollView
+            {...resultScroller}
             style={shared.fill}
             contentContainerStyle={[shared.column, styles.content, styles.second]}
           >

@@ -92,7 +92,7 @@ function Circle({ caption, on, face, ...tappable }: CircleProps): ReactElement {
   return (
     <Tappable {...tappable} style={styles.control}>
       <View style={[shared.centred, styles.circle, on && styles.on]}>{face(on ? 'onFill' : 'blueText')}</View>
-      <Words type="caption" colour="supporting">
+      <Words type="caption" colour="supporting" maxFontSizeMultiplier={1.5}>
         {caption}
       </Words>
     </Tappable>
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.m,
     rowGap: SPACE.s,
   },
-  control: { alignItems: 'center', gap: SPACE.xs, minWidth: 54, paddingHorizontal: 2 },
+  control: { alignItems: 'center', gap: SPACE.xs, minWidth: 54, paddingHorizontal: 3 },
   circle: { backgroundColor: COLOURS.blueTint, borderRadius: RADIUS.round, height: TARGET, width: TARGET },
   on: { backgroundColor: COLOURS.blueFill },
 });

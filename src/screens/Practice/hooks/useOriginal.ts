@@ -59,6 +59,8 @@ export function useOriginal(movie: Movie, line: Line, uri: string | null): Origi
     return controls.onOutsidePlay(start);
   }, [playable, start, controls]);
 
+  const startMs = range?.startMs ?? null;
+  useEffect(() => controls.restAt(startMs), [controls, startMs]);
   useEffect(() => controls.setSpeed(speed), [controls, speed]);
 
   return {

@@ -2,13 +2,13 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 interface RevealScroll {
-  scroller: RefObject<ScrollView | null>;
-  onScrollerLayout(event: LayoutChangeEvent): void;
+  /** Props for the scroll view that holds the target. */
+  scroller: { ref: RefObject<ScrollView | null>; onLayout(event: LayoutChangeEvent): void };
   onTargetLayout(event: LayoutChangeEvent): void;
 }
 
-/** Enough for the score and a row of words. */
-const REVEALED_HEIGHT = 200;
+/** Enough for the score, a row of words and a hint. */
+const REVEALED_HEIGHT = 240;
 
 /** Scrolls just far enough to show the start of a target whenever `subject` changes; to the top for null. */
 export function useRevealScroll(subject: string | null): RevealScroll {
@@ -24,8 +24,7 @@ export function useRevealScroll(subject: string | null): RevealScroll {
   }, [subject, targetTop, viewHeight]);
 
   return {
-    scroller,
-    onScrollerLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+    scroller: { ref: scroller, onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height) },
     onTargetLayout: ({ nativeEvent }) => setTargetTop(nativeEvent.layout.y),
   };
 }

@@ -54,7 +54,7 @@ function ReminderRows({ service }: { service: Reminders }): ReactElement {
         }
       >
         <Switch
-          aria-label="Daily reminder"
+          accessibilityLabel="Daily reminder"
           value={on}
           trackColor={{ true: COLOURS.blueFill }}
           onValueChange={(wanted) => change(wanted, time)}

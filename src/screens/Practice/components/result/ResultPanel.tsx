@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { shared, Words } from '../../../../components/basics';
-import { announceOnIos } from '../../../../components/feedback';
+import { announceOnIos, shared, Words } from '../../../../components/basics';
 import { COLOURS, SPACE } from '../../../../constants/theme';
 import { useAttempt, useAttempts } from '../../../../context/libraryQueries';
 import { bestBefore, summariseAttempt } from '../../../../features/attempts';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../../../components/basics';
@@ -10,8 +10,8 @@ import type { AttemptDetail } from '../../../../types/library';
 import type { Score } from '../../../../types/scoring';
 import type { Replay } from '../../hooks/useReplay';
 import { StressLegend } from './StressDots';
-import { WordChip } from './WordChip';
 import { WordDetail } from './WordDetail';
+import { WordRows } from './WordRows';
 
 interface ScoreCardProps {
   attempt: AttemptDetail;
@@ -23,12 +23,7 @@ interface ScoreCardProps {
 
 /** A scored take: the figures, each word over its stress dots, and the ways to hear it. */
 export function ScoreCard({ attempt, score, earlierBest, replay, onRetry }: ScoreCardProps): ReactElement {
-  const columns = wordColumns(score);
   const comparing = useCurrentSound() === 'comparison';
-  // The first hint is open from the start: it is what the learner came for.
-  const [chosen, setChosen] = useState(() =>
-    score.words.findIndex(({ status }) => status === 'mispronounced'),
-  );
   const { match, flat, source } = score.stress;
 
   return (
@@ -42,23 +37,16 @@ export function ScoreCard({ attempt, score, earlierBest, replay, onRetry }: Scor
         </Words>
       </View>
 
-      <View style={styles.words}>
-        {columns.map((column, index) => (
-          <WordChip
-            key={index}
-            column={column}
-            chosen={index === chosen}
-            onPress={() => setChosen(index === chosen ? -1 : index)}
-          />
-        ))}
-      </View>
+      <WordRows
+        columns={wordColumns(score)}
+        detailOf={(column) => <WordDetail column={column} attempt={attempt} replay={replay} />}
+      />
       <StressLegend source={source} match={match} />
       {flat && (
         <Words type="supporting" colour="supporting">
           Your voice was flat. Make the strong words louder and longer.
         </Words>
       )}
-      {chosen >= 0 && <WordDetail column={columns[chosen]} attempt={attempt} replay={replay} />}
 
       <View style={shared.wrappingRow}>
         <Button
@@ -79,5 +67,4 @@ export function ScoreCard({ attempt, score, earlierBest, replay, onRetry }: Scor
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.l, paddingTop: SPACE.m },
-  words: { columnGap: SPACE.xs, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s },
 });

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
-import { Icon, shared, Tappable, Words, type Colour } from '../../../../components/basics';
+import {
+  Icon,
+  shared,
+  Tappable,
+  Words,
+  type Colour,
+  type TappableProps,
+} from '../../../../components/basics';
 import { COLOURS, RADIUS, SPACE } from '../../../../constants/theme';
 import type { WordColumn } from '../../../../features/attempts';
 import type { WordStatus } from '../../../../types/scoring';
@@ -22,20 +29,23 @@ const LOOKS: Record<WordStatus, Look> = {
   extra: { fill: 'inset', edge: 'inset', text: 'supportingOnTint', line: 'line-through' },
 };
 
-interface WordChipProps {
+interface WordChipProps extends TappableProps {
   column: WordColumn;
   chosen: boolean;
-  onPress: () => void;
 }
 
 /** One word above its two stress dots. They wrap together, so the dots never lose their word. */
-export function WordChip({ column: { word, text, written }, chosen, onPress }: WordChipProps): ReactElement {
+export function WordChip({
+  column: { word, text, written },
+  chosen,
+  ...tappable
+}: WordChipProps): ReactElement {
   const look = LOOKS[word.status];
   return (
     <Tappable
       aria-label={[text, word.status, ...(written ? [describeStress(written.stress)] : [])].join(', ')}
       aria-expanded={chosen}
-      onPress={onPress}
+      {...tappable}
       style={styles.column}
     >
       <View
