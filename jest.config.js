@@ -7,10 +7,11 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],
   setupFiles: ['<rootDir>/tests/jestSetup.js'],
+  moduleNameMapper: { '^mediabunny$': '<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs' },
   // Large libraries are loaded by import(), which Jest cannot run as it is.
   transform: { [SOURCE]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }] },
   // These ship only as ES modules, so Babel must see them.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|mediabunny|'),
+    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|'),
   ),
 };

@@ -1,2 +1,2 @@
-export { readSubtitles } from './readSubtitles';
+export { parseSubtitles, readSubtitles } from './readSubtitles';
 export type { SubtitleError, Subtitles } from './types';

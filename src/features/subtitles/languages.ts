@@ -4,6 +4,8 @@ const HANGUL = /[가-힣ㄱ-ㅣ]/;
 const LATIN = /[a-z]/i;
 /** Greek to Southeast Asian scripts, then kana, Han and Hangul. */
 const OTHER_SCRIPT = /[\u0370-\u1dff\u3040-\ud7af]/;
+/** Includes the accented letters that Cyrillic or Arabic turn into when read as windows-1252. */
+const ANY_LETTER = /[a-zÀ-\u1dff\u3040-\ud7af]/i;
 const ENGLISH_LABEL = /^\W*(?:en|eg|us|영)/i;
 
 /** A Korean track has the odd English credit or lyric, and a bilingual one is half English. */
@@ -25,8 +27,7 @@ function shareOf({ cues }: Track, isOfKind: (row: string) => boolean): number {
   const step = Math.ceil(cues.length / CUES_TO_JUDGE_BY);
   // Taken in pairs, so that cues that alternate between two languages show both.
   const worded = cues.filter(
-    ({ rows }, index) =>
-      (index >> 1) % step === 0 && rows.some((row) => LATIN.test(row) || OTHER_SCRIPT.test(row)),
+    ({ rows }, index) => (index >> 1) % step === 0 && rows.some((row) => ANY_LETTER.test(row)),
   );
   return worded.length > 0 ? worded.filter(({ rows }) => rows.some(isOfKind)).length / worded.length : NaN;
 }

@@ -10,11 +10,17 @@ const byStart = (a: TimeRange, b: TimeRange): number => a.startMs - b.startMs;
 
 /** Cues in order of start, each with a length, and without exact duplicates. */
 function inOrder(cues: Cue[]): Cue[] {
+  const isTidy = cues.every(
+    (cue, index) => cue.endMs > cue.startMs && (index === 0 || cue.startMs > cues[index - 1].startMs),
+  );
+  if (isTidy) return cues;
+
   const sorted = [...cues].sort(byStart);
   let nextStartMs = Infinity;
   for (let index = sorted.length - 1; index >= 0; index--) {
     const cue = sorted[index];
-    if (sorted[index + 1]?.startMs > cue.startMs) nextStartMs = sorted[index + 1].startMs;
+    if (index + 1 < sorted.length && sorted[index + 1].startMs > cue.startMs)
+      nextStartMs = sorted[index + 1].startMs;
     if (cue.endMs <= cue.startMs) {
       sorted[index] = { ...cue, endMs: Math.min(nextStartMs, cue.startMs + GUESSED_LENGTH_MS) };
     }

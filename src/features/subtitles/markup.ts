@@ -17,46 +17,51 @@ const RUBY_NOTE = '<r[tp]\\b[^<>]*>[^<]*(?:<font[^<>]*>[^<]*)?|</r[tp]>';
 const ASS_OVERRIDE = '\\{\\\\[^{}]*\\}|\\{/?[biu]\\}';
 
 const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'gi');
-const BREAK_TAG = '</?br\\s*/?>';
+const BREAK_TAG = '</?[Bb][Rr]\\s*/?>';
 
 /** SRT has no standard, and borrows from HTML, ASS and WebVTT. */
 export const SRT_MARKUP: Markup = {
   tags: anyOf(RUBY_NOTE, KNOWN_TAG, VTT_TAG, ASS_OVERRIDE),
-  rowBreak: new RegExp(`\\n|\\\\N|${BREAK_TAG}|<BR\\s*/?>`),
+  rowBreak: new RegExp(`\\\\N|${BREAK_TAG}`),
   references: { scope: 'strict' },
 };
 
 /** WebVTT drops every tag, known or not. */
 export const VTT_MARKUP: Markup = {
   ...SRT_MARKUP,
-  tags: anyOf(RUBY_NOTE, '<[^\\s<>][^<>]*>', ASS_OVERRIDE),
+  tags: anyOf(RUBY_NOTE, `(?!${BREAK_TAG})<[^\\s<>][^<>]*>`, ASS_OVERRIDE),
 };
 
 /** SMI is loose HTML: only <br> breaks a row, and "&nbsp" needs no semicolon. */
 export const SMI_MARKUP: Markup = {
   tags: anyOf(RUBY_NOTE, KNOWN_TAG, ASS_OVERRIDE),
-  rowBreak: anyOf(BREAK_TAG),
+  rowBreak: new RegExp(BREAK_TAG),
   references: { scope: 'body' },
 };
 
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const ODD_SPACING = /[^ -~가-힣]|  /;
-const HAS_MARKUP = /[<{&\\\n]/;
+/** Anything but letters, Hangul, the punctuation that is never markup, and single spaces. */
+const NEEDS_CLEANING = /[^ -%'-;=-[\]-zÀ-ÿ‘-…가-힣]| {2}/;
 
-function tidy(row: string): string {
-  return (ODD_SPACING.test(row) ? row.replace(INVISIBLE, '').replace(/\s+/g, ' ') : row).trim();
+const isPlain = (row: string): boolean => row !== '' && !NEEDS_CLEANING.test(row);
+
+function clean(row: string, references: DecodeOptions): string {
+  if (!NEEDS_CLEANING.test(row)) return row.trim();
+  return decode(row, references).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 }
 
-/** A cue's text as rows of plain text, without the blank ones. */
-export function plainRows(text: string, { tags, rowBreak, references }: Markup): string[] {
-  if (!HAS_MARKUP.test(text)) {
-    const row = tidy(text);
-    return row ? [row] : [];
+/** A file's trimmed rows as rows of plain text, without the blank ones. */
+export function plainRows(rawRows: string[], { tags, rowBreak, references }: Markup): string[] {
+  if (rawRows.every(isPlain)) return rawRows;
+
+  const rows: string[] = [];
+  for (const raw of rawRows) {
+    // Tags go before references are decoded, so that "&lt;i&gt;" stays text.
+    const untagged = raw.replace(tags, '');
+    for (const part of rowBreak.test(untagged) ? untagged.split(rowBreak) : [untagged]) {
+      const row = clean(part, references);
+      if (row) rows.push(row);
+    }
   }
-  // Tags go first, so that "&lt;i&gt;" stays text.
-  return text
-    .replace(tags, '')
-    .split(rowBreak)
-    .map((row) => tidy(row.includes('&') ? decode(row, references) : row))
-    .filter(Boolean);
+  return rows;
 }

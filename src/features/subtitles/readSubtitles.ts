@@ -24,11 +24,8 @@ function formatOf(text: string): Format | null {
   return mark[2] ? 'smi' : 'srt';
 }
 
-/** Reads an SRT, VTT or SMI file, told apart by content, into English lines with any Korean beside them. */
-export function readSubtitles(bytes: Uint8Array): Subtitles | { error: SubtitleError } {
-  if (bytes.length > MAX_SUBTITLE_BYTES) return { error: 'too-large' };
-  const text = decodeText(bytes);
-  if (text === null) return { error: 'unparseable' };
+/** Parses SRT, VTT or SMI, told apart by content, into English lines with any Korean beside them. */
+export function parseSubtitles(text: string): Subtitles | { error: SubtitleError } {
   const format = formatOf(text);
   if (!format) return { error: text.trim() ? 'unparseable' : 'empty' };
 
@@ -43,4 +40,9 @@ export function readSubtitles(bytes: Uint8Array): Subtitles | { error: SubtitleE
 
   const lines = linesOf(tracks);
   return lines.length > 0 ? { format, lines, skippedCues } : { error: 'no-english' };
+}
+
+/** Reads a subtitle file in any supported format and encoding. It never throws. */
+export function readSubtitles(bytes: Uint8Array): Subtitles | { error: SubtitleError } {
+  return bytes.length > MAX_SUBTITLE_BYTES ? { error: 'too-large' } : parseSubtitles(decodeText(bytes));
 }

@@ -1,52 +1,60 @@
 import { MAX_CUES } from '../../constants/subtitles';
+import type { TimeRange } from '../../types/scoring';
+import { plainRows, type Markup } from './markup';
+import { timingAt } from './timing';
 import type { Cue, ParsedFile } from './types';
 
-const TIME = '(?:(\\d{1,3}):)?(\\d{1,3}):(\\d{1,2})(?:[,.:](\\d{1,9}))?';
-const ARROW = '[-–—]{1,3} ?>';
-const TIMING_ROW = new RegExp(`^\\s*${TIME}\\s*${ARROW}\\s*${TIME}(?![\\d:,.]*\\w)`);
-/** A damaged timing row, or one that the file's end cut short. */
-const BROKEN_TIMING_ROW = /^\s*(?:-?\d+:\S{0,16}\s*-->|\S{1,16}\s*-->\s*\d+:|\d+:\d+:\d+[,.]\d)/;
+/** A timing row that is damaged, or that the file's end cut short. */
+const BROKEN_TIMING = /^(?:\S{0,16}\d:\S{0,16} ?-->|\S{1,16} ?--> ?\d+:\d|\d+:\d+:\d+[,.]\d[ \d:,.-]*$)/;
+/** A carriage return that ends a row by itself, as on old Macs. */
+const LONE_RETURN = /\r(?!\r?\n)/g;
+const SPACE = 0x20;
+const BYTE_ORDER_MARK = 0xfeff;
 
-function millisecondsOf(timing: RegExpExecArray, first: number): number {
-  const seconds =
-    Number(timing[first] ?? 0) * 3600 + Number(timing[first + 1]) * 60 + Number(timing[first + 2]);
-  const fraction = timing[first + 3] ?? '';
-  return seconds * 1000 + Math.round((Number(fraction) * 1000) / 10 ** fraction.length);
-}
+const isBlank = (code: number): boolean => code <= SPACE || code === 0xa0 || code === BYTE_ORDER_MARK;
 
-/**
- * The layout that SRT and WebVTT share: a timing row, then every row up to the next one. `rowsOf` picks
- * the cue's text out of those rows, which may also hold the next cue's number.
- */
+/** Picks a cue's text out of the trimmed rows between its timing and the next. */
+export type TextPicker = (block: string[], isLast: boolean) => string[];
+
+/** Parses the layout that SRT and WebVTT share: a timing row, then a block that runs to the next one. */
 export function parseTimedBlocks(
-  text: string,
-  rowsOf: (block: string[], isLast: boolean) => string[],
+  source: string,
+  markup: Markup,
+  pickText: TextPicker,
 ): ParsedFile | 'too-large' {
+  const text = source.replace(LONE_RETURN, '\n');
   const cues: Cue[] = [];
   let cueCount = 0;
   let skippedCues = 0;
-  let timing: RegExpExecArray | null = null;
+  let timing: TimeRange | null = null;
   let block: string[] = [];
 
   function endBlock(isLast: boolean): void {
-    const rows = timing ? rowsOf(block, isLast) : [];
-    if (timing && rows.length > 0) {
-      cues.push({ startMs: millisecondsOf(timing, 1), endMs: millisecondsOf(timing, 5), rows });
+    if (timing) {
+      const rows = plainRows(pickText(block, isLast), markup);
+      if (rows.length > 0) cues.push({ startMs: timing.startMs, endMs: timing.endMs, rows });
     }
     block = [];
   }
 
-  for (const row of text.split(/\r\r?\n|[\r\n]/)) {
-    const mayBeTiming = row.includes(':');
-    const next = mayBeTiming ? TIMING_ROW.exec(row) : null;
-    if (next || (mayBeTiming && BROKEN_TIMING_ROW.test(row))) {
-      if (++cueCount > MAX_CUES) return 'too-large';
-      endBlock(false);
-      timing = next;
-      if (!next) skippedCues += 1;
-    } else {
-      block.push(row.trim());
+  for (let start = 0, rowEnd = 0; start < text.length; start = rowEnd + 1) {
+    rowEnd = text.indexOf('\n', start);
+    if (rowEnd < 0) rowEnd = text.length;
+    let end = rowEnd;
+    while (start < end && isBlank(text.charCodeAt(end - 1))) end -= 1;
+    while (start < end && isBlank(text.charCodeAt(start))) start += 1;
+
+    const next = start < end ? timingAt(text, start) : null;
+    const row = next ? '' : text.slice(start, end);
+    const isBroken = row.length > 8 && row.includes(':') && BROKEN_TIMING.test(row);
+    if (!next && !isBroken) {
+      block.push(row);
+      continue;
     }
+    if (++cueCount > MAX_CUES) return 'too-large';
+    if (isBroken) skippedCues += 1;
+    endBlock(false);
+    timing = next;
   }
   endBlock(true);
   return { tracks: cueCount > 0 ? [{ cues, labels: [] }] : [], skippedCues };

@@ -1,4 +1,4 @@
-import { plainRows, VTT_MARKUP } from './markup';
+import { VTT_MARKUP } from './markup';
 import { withoutNextNumber } from './srt';
 import { parseTimedBlocks } from './timedBlocks';
 import type { Cue, ParsedFile } from './types';
@@ -27,9 +27,7 @@ function withoutRolledRows(cues: Cue[]): Cue[] {
 
 /** Parses WebVTT. */
 export function parseVtt(text: string): ParsedFile | 'too-large' {
-  const parsed = parseTimedBlocks(text, (block, isLast) =>
-    plainRows(payloadOf(block, isLast).join('\n'), VTT_MARKUP),
-  );
+  const parsed = parseTimedBlocks(text, VTT_MARKUP, payloadOf);
   if (parsed === 'too-large' || !WORD_TIME.test(text)) return parsed;
   return {
     ...parsed,
