@@ -15,6 +15,8 @@ export type Probe = { durationMs: number } | FilmFault;
 
 /** Common Encryption's sample entries, and FairPlay's. */
 const ENCRYPTED_ENTRIES = ['enca', 'encv', 'drms', 'drmi', 'aavd'];
+/** Muxers round a track's listed length, but never by this much. */
+const MISSING_END_SECONDS = 5;
 
 async function probe(input: Input, platform: string): Promise<Probe> {
   const tracks = await input.getTracks();
@@ -33,9 +35,12 @@ async function probe(input: Input, platform: string): Promise<Probe> {
     return { fault: 'video-codec', codec: familiarName(videoCodecs[0]) };
   }
 
-  // A copy that stopped early can have a whole index, but not the last packet that it lists.
+  // A copy that stopped early can have a whole index, but not the last packets that it lists.
   const lastPacket = await new EncodedPacketSink(audio).getPacket(Infinity);
-  if (!lastPacket) return { fault: 'incomplete' };
+  const listedSeconds = (await audio.getDurationFromMetadata()) ?? 0;
+  if (!lastPacket || lastPacket.timestamp < listedSeconds - MISSING_END_SECONDS)
+    return { fault: 'incomplete' };
+
   const seconds = (await input.getDurationFromMetadata()) || lastPacket.timestamp + lastPacket.duration;
   return { durationMs: Math.round(seconds * 1000) };
 }

@@ -1,0 +1,65 @@
+import { BufferSource, Input, MP4 } from 'mediabunny';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createMemoryFileStore } from '../../../tests/fakes/memoryFileStore';
+import { cutAudio, probeFilm } from '.';
+
+async function storing(...names) {
+  const files = createMemoryFileStore();
+  for (const name of names) {
+    await files.write(
+      name,
+      new Uint8Array(readFileSync(path.join(__dirname, '../../../tests/fixtures/films', name))),
+    );
+  }
+  return files;
+}
+
+const secondsIn = ({ bytes }) =>
+  new Input({ source: new BufferSource(bytes), formats: [MP4] }).computeDuration();
+
+test.each([
+  ['ac3.mp4', 'ios', { durationMs: expect.any(Number) }],
+  ['ac3.mp4', 'android', { fault: 'audio-codec', codec: 'AC-3' }],
+  ['ac3.mp4', 'web', { fault: 'audio-codec', codec: 'AC-3' }],
+  ['hevc.mp4', 'android', { durationMs: expect.any(Number) }],
+  ['hevc.mp4', 'web', { fault: 'video-codec', codec: 'HEVC (H.265)' }],
+])('judges %s on %s', async (name, platform, probe) => {
+  expect(await probeFilm(await storing(name), name, platform)).toEqual(probe);
+});
+
+test('reads the index once, then only the packets of each line, and holds no file open', async () => {
+  const files = await storing('plain.mp4');
+  await probeFilm(files, 'plain.mp4', 'ios');
+  expect(files.usage.bytesRead).toBeLessThan(files.stored.get('plain.mp4').length / 5);
+
+  files.usage.bytesRead = 0;
+  const cut = await cutAudio(files, 'plain.mp4', { startMs: 0, endMs: 2000 });
+  expect(files.usage.bytesRead).toBeLessThan(2 * cut.bytes.length);
+  expect(files.usage.openReaders).toBe(0);
+});
+
+test('cuts asked for at once, from different films, each cover their range', async () => {
+  const films = ['plain.mp4', 'plain.mov', 'plain.mp4'];
+  const files = await storing(...films);
+  const cuts = await Promise.all(
+    films.map((name, n) => cutAudio(files, name, { startMs: n * 1000, endMs: n * 1000 + 1500 })),
+  );
+
+  for (const [n, cut] of cuts.entries()) {
+    const earlyMs = n * 1000 - cut.startMs;
+    const lateMs = cut.startMs + (await secondsIn(cut)) * 1000 - (n * 1000 + 1500);
+    expect(Math.min(earlyMs, lateMs)).toBeGreaterThanOrEqual(0);
+    expect(Math.max(earlyMs, lateMs)).toBeLessThan(150);
+  }
+});
+
+test('a line past the end, or a film that has gone, rejects and spoils no later cut', async () => {
+  const files = await storing('plain.mov');
+  await expect(cutAudio(files, 'plain.mov', { startMs: 9000, endMs: 9900 })).rejects.toThrow(/ends before/);
+  await expect(cutAudio(files, 'gone.mp4', { startMs: 0, endMs: 900 })).rejects.toThrow(/gone.mp4/);
+  expect(await secondsIn(await cutAudio(files, 'plain.mov', { startMs: 5000, endMs: 9000 }))).toBeLessThan(
+    1.3,
+  );
+});

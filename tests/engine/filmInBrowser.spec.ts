@@ -1,0 +1,93 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { chromium, expect, test } from '@playwright/test';
+import { buildSync } from 'esbuild';
+
+import { quietChromium } from '../browser';
+
+const ROOT = path.join(__dirname, '../..');
+const ORIGIN = 'http://localhost';
+
+let browser, page;
+test.beforeAll(async () => {
+  const [{ text }] = buildSync({
+    stdin: {
+      contents: `export * from './src/services/files/fileStore.web'; export * from './src/services/film';`,
+      resolveDir: ROOT,
+    },
+    bundle: true,
+    write: false,
+    globalName: 'app',
+  }).outputFiles;
+  browser = await chromium.launch(quietChromium());
+  page = await browser.newPage();
+  await page.route(`${ORIGIN}/`, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.route(`${ORIGIN}/*.mp4`, (route) =>
+    route.fulfill({ body: fs.readFileSync(path.join(ROOT, 'tests/fixtures/films/english-second.mp4')) }),
+  );
+  await page.goto(ORIGIN);
+  await page.addScriptTag({ content: text });
+});
+test.afterAll(() => browser.close());
+
+test('a cut decodes to the English track, and its start time is right to a millisecond', async () => {
+  // The English track beeps at each whole second; the Korean one before it is a steady tone.
+  const onsets = await page.evaluate(async () => {
+    await app.fileStore.bringIn({ name: 'film.mp4', uri: '/film.mp4', size: 0 }, 'videos/film.mp4');
+    const found = [];
+    for (const startMs of [0, 1500, 2777, 4900]) {
+      const cut = await app.cutAudio(app.fileStore, 'videos/film.mp4', { startMs, endMs: startMs + 900 });
+      const audio = await new OfflineAudioContext(1, 1, 16_000).decodeAudioData(cut.bytes.buffer);
+      found.push(cut.startMs + audio.getChannelData(0).findIndex((sample) => Math.abs(sample) > 0.2) / 16);
+    }
+    return found;
+  });
+
+  expect(onsets).toEqual([0, 2000, 3000, 5000].map((ms) => expect.closeTo(ms, -0.3)));
+});
+
+test("a browser's file keeps one address until it is removed", async () => {
+  const result = await page.evaluate(async () => {
+    const files = app.fileStore;
+    await files.write('takes/a', Uint8Array.of(1, 2, 3));
+    const [first, second] = await Promise.all([files.playableUri('takes/a'), files.playableUri('takes/a')]);
+    const before = {
+      isStable: first === second,
+      listed: await files.list('takes'),
+      bytes: [...(await files.read('takes/a'))],
+    };
+    await files.remove('takes/a');
+    await files.remove('nowhere/a');
+    const isReleased = await fetch(first).then(
+      () => false,
+      () => true,
+    );
+    return {
+      ...before,
+      isReleased,
+      after: await files.playableUri('takes/a'),
+      unmade: await files.list('nowhere'),
+    };
+  });
+
+  expect(result).toEqual({
+    isStable: true,
+    listed: ['takes/a'],
+    bytes: [1, 2, 3],
+    isReleased: true,
+    after: null,
+    unmade: [],
+  });
+});
+
+test('a write to full storage says so and leaves no file', async () => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: ORIGIN, quotaSize: 1e6 });
+  const result = await page.evaluate(async () => ({
+    message: await app.fileStore.write('takes/big', new Uint8Array(5e6)).catch((error) => error.message),
+    listed: await app.fileStore.list('takes'),
+  }));
+
+  expect(result).toEqual({ message: expect.stringMatching(/not enough storage space/), listed: [] });
+});
