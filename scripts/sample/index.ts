@@ -6,10 +6,10 @@ import { linkSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { smiOf } from '../lib/subtitleFiles';
 import type { Expression } from './people';
 import { SCREENPLAY, type Role } from './screenplay';
 import { drawShot, drawSnow } from './shots';
-import { smiOf } from './smi';
 import { RATE, recordSoundtrack, sampleAt, type SpokenLine } from './soundtrack';
 
 const OUTPUT = path.join(__dirname, '../../assets/sample');
@@ -62,7 +62,7 @@ const cuts = lines.map(({ startMs }) => (startMs - CUT_AHEAD_MS) / 1000).join(',
 const recipe = `-v error -y -framerate ${FRAMES_A_SECOND} -i %d.png -framerate ${FRAMES_A_SECOND} -loop 1 -i snow.png
   -f f32le -ar ${RATE} -i sound.raw
   -filter_complex [1]scroll=vertical=-0.0028[snow];[0][snow]overlay=shortest=1:format=rgb,scale=out_color_matrix=bt709,format=yuv420p
-  -c:v libx264 -preset slow -tune animation -crf 24 -x264-params aq-mode=3 -level 4.0 -g 48 -force_key_frames ${cuts}
+  -c:v libx264 -preset slow -tune animation -crf 24.5 -x264-params aq-mode=3 -level 4.0 -g 48 -force_key_frames ${cuts}
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1
   -c:a aac -b:a 64k -metadata:s:a language=eng -movflags +faststart -bitexact`;
 execFileSync('ffmpeg', [...recipe.split(/\s+/), path.join(OUTPUT, 'sample.mp4')], { cwd: scratch });

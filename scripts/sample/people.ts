@@ -55,7 +55,7 @@ const COSTUMES: Record<Role, Costume> = {
     coatShade: '#22717d',
     scarf: '#e2664c',
     scarfShade: '#bb4b40',
-    behindHead: shape('M-52 -30C-56 0 -48 26 -34 40L0 0Z', INK),
+    behindHead: shape('M-52 -30C-56 0 -46 28 -26 44L0 0Z', INK),
     overFace: [
       shape(
         'M-52 -12C-66 -56 -30 -80 4 -78C26 -88 62 -80 62 -56C62 -44 56 -36 50 -30C30 -40 6 -32 -16 -38C-18 -24 -24 -16 -26 4L-34 2Z',
@@ -117,7 +117,7 @@ function body({ coat, coatShade, scarf, scarfShade }: Costume): string {
     stroke('M-46 308L-16 282', coatShade, 9),
     shape('M-28 92L6 98L0 214L-36 210Z', scarfShade),
     stroke('M-32 212v12M-23 213v12M-14 214v12M-5 215v12', scarfShade, 4),
-    shape('M-44 56Q0 70 42 54Q56 74 46 96Q0 120 -48 96Q-58 74 -44 56Z', scarf),
+    shape('M-44 56Q-36 48 -24 54Q0 68 24 54Q36 48 42 54Q56 74 46 96Q0 120 -48 96Q-58 74 -44 56Z', scarf),
     stroke('M-42 80Q0 98 42 78', scarfShade, 3),
   ].join('');
 }
@@ -130,7 +130,7 @@ export function person(role: Role, expression: Expression): string {
     oval(0, 560, 120, 14, '#141a3a', 0.45),
     costume.luggage,
     group(nod, costume.behindHead),
-    box(-20, 30, 42, 50, costume.skinShade),
+    box(-25, 30, 48, 50, costume.skinShade),
     body(costume),
     group(nod, face(costume, expression), costume.overFace),
   ].join('');

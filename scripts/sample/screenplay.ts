@@ -22,7 +22,7 @@ const line = (role: Role, english: string, korean: string, shot: Shot = role): S
 /** The scene: a goodbye on a railway platform, on a winter night. */
 export const SCREENPLAY: SceneLine[] = [
   line('woman', 'The last train leaves in five minutes.', '막차가 5분 뒤에 떠나.', 'wide'),
-  line('man', 'I know. I can hear it coming.', '알아. 오는 소리가 들리네.'),
+  line('man', 'I know. I wish we had more time.', '알아. 시간이 더 있으면 좋을 텐데.'),
   line('woman', 'Did you remember your ticket?', '표는 잘 챙겼어?'),
   line('man', "It's right here in my pocket.", '여기 주머니에 있어.'),
   line('woman', 'This town will be so quiet without you.', '네가 없으면 이 동네가 참 조용하겠다.'),

@@ -76,7 +76,6 @@ const train = group(
   ...[112, 190, 268, 346].map((x) => box(x, 34, 60, 48, LAMPLIGHT, 9)),
   box(0, 96, 420, 4, '#c2484f'),
   box(-4, 144, 424, 26, IRON, 6),
-  shape('M6 116L-330 84V170Z', LAMPLIGHT, 0.12),
   disc(8, 118, 70, 'url(#glow)'),
   disc(8, 118, 9, '#fff8e4'),
 );
