@@ -10,8 +10,8 @@ const FIXTURES = path.join(__dirname, '../fixtures');
 const bytesOf = (...parts) => [...fs.readFileSync(path.join(FIXTURES, ...parts))];
 
 let onPhone;
-test.beforeAll(() => {
-  onPhone = loadWithHermesGlobals([
+test.beforeAll(async () => {
+  onPhone = await loadWithHermesGlobals([
     ...['subtitles', 'recording', 'review', 'looping', 'wording/writtenWords'].map(
       (name) => `src/features/${name}`,
     ),

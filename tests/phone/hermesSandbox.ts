@@ -1,7 +1,8 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -41,9 +42,19 @@ const POLYFILLS = `
   import { TextDecoder } from './node_modules/expo/src/winter/TextDecoder';
   Object.assign(globalThis, { AbortController, AbortSignal, structuredClone, TextDecoder });`;
 
+/** Packages swap in a .native.js file through a "react-native" field, which Metro reads and esbuild does not. */
+const nativeTwins = {
+  name: 'native-twins',
+  setup: (esbuild) =>
+    esbuild.onResolve({ filter: /^\..*\.js$/ }, (request) => {
+      const twin = path.join(request.resolveDir, request.path.replace(/js$/, 'native.js'));
+      return fs.existsSync(twin) ? { path: twin } : null;
+    }),
+};
+
 /** Bundles with Metro's choice of files for a phone. */
-const bundle = (contents) =>
-  buildSync({
+async function bundle(contents) {
+  const { outputFiles } = await build({
     stdin: { contents, resolveDir: ROOT },
     bundle: true,
     write: false,
@@ -53,20 +64,23 @@ const bundle = (contents) =>
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
     resolveExtensions: ['.native.ts', '.ts', '.native.js', '.js', '.json'],
+    plugins: [nativeTwins],
     logLevel: 'error',
-  }).outputFiles[0].text;
+  });
+  return outputFiles[0].text;
+}
 
 /**
  * Loads modules into a V8 context that has only a phone's globals. Gives a function that runs a
  * self-contained function there, with the modules' exports and a JSON argument, and returns its result.
  */
-export function loadWithHermesGlobals(modules: string[]) {
+export async function loadWithHermesGlobals(modules: string[]) {
   const context = vm.createContext({ ...PROVIDED });
   const run = (code) => vm.runInContext(code, context);
   run(`globalThis.window = globalThis.self = globalThis.global = globalThis; globalThis.process = { env: {} };
        ${ABSENT.map((name) => `delete ${name};`).join('')}`);
-  run(bundle(POLYFILLS));
-  run(bundle(modules.map((module) => `export * from './${module}';`).join('\n')));
+  run(await bundle(POLYFILLS));
+  run(await bundle(modules.map((module) => `export * from './${module}';`).join('\n')));
   return async (work, argument?) =>
     JSON.parse(JSON.stringify(await run(`(${work})(app, ${JSON.stringify(argument)})`)));
 }
