@@ -8,6 +8,9 @@ const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 
+/** iOS gives null when it cannot tell. */
+const freeBytes = (): number => Paths.availableDiskSpace ?? Infinity;
+
 function removeIfPresent(file: File): void {
   if (file.exists) file.delete();
 }
@@ -21,13 +24,18 @@ async function create(path: string, size: number, fill: (file: File) => Promise<
   } catch (error) {
     removeIfPresent(file);
     // Native errors carry only prose, which differs by platform and language.
-    throw Paths.availableDiskSpace < size + NEARLY_FULL_BYTES ? new StorageFullError() : error;
+    throw freeBytes() < size + NEARLY_FULL_BYTES ? new StorageFullError() : error;
   }
 }
 
 /** App storage on a phone: the document directory. */
 export const fileStore: FileStore = {
-  write: (path, bytes) => create(path, bytes.length, (file) => file.write(bytes)),
+  write: (path, bytes) =>
+    create(path, bytes.length, (file) => {
+      file.write(bytes);
+      // On Android a disk that fills part-way gives a short file and no error.
+      if (file.size !== bytes.length) throw new StorageFullError();
+    }),
 
   read: async (path) => fileAt(path).bytes(),
 
@@ -63,5 +71,5 @@ export const fileStore: FileStore = {
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  freeBytes: async () => freeBytes(),
 };
