@@ -1,4 +1,4 @@
-import { type Graph, HEAD_SIZE, HEADS, namesOf, type Node, nodesFor, onnx } from './onnxGraph';
+import { type Graph, HEAD_SIZE, HEADS, makersIn, namesOf, type Node, nodesFor, onnx } from './onnxGraph';
 
 const { FLOAT, INT64 } = onnx.TensorProto.DataType;
 
@@ -13,7 +13,7 @@ const SCALE = Math.sqrt(Math.fround(1 / Math.sqrt(HEAD_SIZE)));
  */
 export function fixAttentionShapes(graph: Graph, constants: onnx.ITensorProto[]): void {
   const nodes = graph.node as Node[];
-  const makerOf = new Map(nodes.map((node) => [node.output[0], node]));
+  const makerOf = makersIn(graph);
 
   function sizesFor(part: string): number[] {
     const constant = constants.find(({ name }) => name === part);

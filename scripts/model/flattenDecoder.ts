@@ -66,5 +66,4 @@ export function flattenDecoder(decoder: Graph): void {
     attribute: [branch('then_branch', passCaches, choices), branch('else_branch', makeCaches, choices)],
   };
   decoder.node = [choice, ...renamed(nodesFor(laterStep, otherOutputs), chosen)];
-  decoder.valueInfo = laterStep.valueInfo;
 }

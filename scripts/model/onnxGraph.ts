@@ -14,6 +14,10 @@ export const [HEADS, HEAD_SIZE] = [8, 36];
 /** The names of a graph's inputs or outputs. */
 export const namesOf = (values: onnx.IValueInfoProto[]): string[] => values.map(({ name }) => name as string);
 
+/** The node that makes each value of a graph. */
+export const makersIn = (graph: Graph): Map<string, Node> =>
+  new Map((graph.node as Node[]).map((node) => [node.output[0], node]));
+
 /** The nodes of a graph that `outputs` depend on, in their order. */
 export function nodesFor(graph: Graph, outputs: string[]): Node[] {
   const needed = new Set(outputs);
