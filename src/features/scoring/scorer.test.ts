@@ -108,6 +108,16 @@ describe('hints', () => {
   ])('explains %j', (doubt, hint) => {
     expect(score('rice', [{ ...cannedWords('rice:0.2')[0], ...doubt }]).words[0].hint).toBe(hint);
   });
+
+  it('points into a unit of several words', () => {
+    const [thirty, three] = cannedWords('thirty three:0.2');
+    expect(
+      score('33', [thirty, { ...three, soundedLike: 'tree', swap: 'th, not t' }]).words[0],
+    ).toMatchObject({
+      heard: 'thirty tree',
+      hint: 'three in 33 sounded close to tree: th, not t',
+    });
+  });
 });
 
 describe('stress', () => {

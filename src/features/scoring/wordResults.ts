@@ -49,7 +49,14 @@ function judgeReading(words: WrittenWord[], steps: ReadingStep[]): WordResult[] 
     if (!matches) return { ...said, status: 'mispronounced', hint: hintForOtherWords(expected, heard) };
     if (confidence >= CORRECT_FROM) return { ...said, status: 'correct', hint: null };
     const weakest = heardWords.reduce((a, b) => (b.confidence < a.confidence ? b : a));
-    return { ...said, status: 'mispronounced', hint: hintForDoubt(expected, weakest) };
+    const culprit = heardWords.length > 1 ? `${weakest.text} in ${expected}` : expected;
+    const asSounded = heardWords.map((word) => (word === weakest && word.soundedLike) || word.text);
+    return {
+      ...said,
+      heard: asSounded.join(' '),
+      status: 'mispronounced',
+      hint: hintForDoubt(culprit, weakest),
+    };
   });
 }
 
