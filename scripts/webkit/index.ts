@@ -52,13 +52,13 @@ function longestTake(takes: StoredTake[]): StoredTake {
 }
 
 async function withEngine<Result>(
-  use: (page: WebKitPage, memory: MemoryWatch) => Promise<Result>,
+  measure: (page: WebKitPage, memory: MemoryWatch) => Promise<Result>,
 ): Promise<Result> {
   const page = await openInWebKit(ENGINE_PAGE);
   const memory = watchMemory(page.webProcess);
   try {
     await page.ask({ type: 'start', fileUrls: FILE_URLS });
-    return await use(page, memory);
+    return await measure(page, memory);
   } finally {
     memory.stop();
     await page.close();

@@ -8,7 +8,7 @@ export interface EngineFiles {
   fileUrls: Record<string, string>;
 }
 
-// Metro bundles an asset only where its path is spelled out.
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset only where its path is spelled out. */
 const PAGE: number = require('../../../assets/engine/engine.html');
 const MODELS: Record<ModelFileName, number> = {
   'moonshine_encoder.onnx': require('../../../assets/engine/moonshine_encoder.onnx'),
