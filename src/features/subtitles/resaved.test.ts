@@ -63,3 +63,19 @@ test.each(['UTF-8', 'windows-1252'])('finds the only accent at the end of a long
   const { lines } = readSubtitles(WESTERN[encoding](srtOf(long)));
   expect(lines.at(-1).textEn).toBe('It is at the café in the station.');
 });
+
+test.each([
+  [
+    'a banner of symbols',
+    (smi) => smi.replace('<HEAD>', `<HEAD><!--${'\n★━━━━━━━━━━━━━━━━━━★'.repeat(12)}-->`),
+  ],
+  [
+    'English with curly quotes',
+    (smi) =>
+      smiOf(koreanCues.map((cue) => ({ ...cue, english: 'That’s the thing, isn’t it', korean: '' }))) + smi,
+  ],
+])('CP949 is recognised when the file opens with %s', (_, open) => {
+  const film = inventedCues(300).map((cue) => ({ ...cue, english: 'And then we went to the station.' }));
+  const { lines } = readSubtitles(KOREAN.CP949(open(smiOf(film))));
+  expect(lines.at(-1).textKo).toBe(film.at(-1).korean);
+});
