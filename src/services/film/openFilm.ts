@@ -27,6 +27,10 @@ function inputFor(files: FileStore, path: string): Input {
     getSize: () => reader.size,
     read: (start, end) => reader.read(start, end),
     maxCacheSize: CACHE_BYTES,
+    // A line is some 200 tiny packets, and a browser takes milliseconds over each read.
+    prefetchProfile: 'fileSystem',
+    // Reading ahead may outlast the open file, and nothing waits for it.
+    handleUnhandledError: () => undefined,
   });
   lastFilm = { files, path, input: new Input({ source, formats: [MP4, QTFF] }) };
   return lastFilm.input;

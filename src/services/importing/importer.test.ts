@@ -13,7 +13,11 @@ jest.mock('./sampleFiles', () => ({ sampleFiles: jest.fn() }));
 
 const projectFile = (name) => readFileSync(path.join(__dirname, '../../..', name));
 const film = (name) => projectFile(`tests/fixtures/films/${name}`);
+const fairPlay = Buffer.from(film('plain.mov').toString('latin1').replace('mp4a', 'drms'), 'latin1');
 const SRT = srtOf(inventedCues(120));
+
+// The first import also compiles the parsers and mediabunny.
+jest.setTimeout(60_000);
 
 async function setUp(options?) {
   const files = createMemoryFileStore(options);
@@ -70,6 +74,7 @@ test.each(
   [
     ['video', 'film.avi', film('plain.mp4'), /not a supported video/],
     ['video', 'film.mp4', film('protected.mp4'), /copy-protected/],
+    ['video', 'film.mov', fairPlay, /copy-protected/],
     ['video', 'film.mp4', film('ac3.mp4'), /cannot play the video’s AC-3 audio/],
     ['video', 'film.mp4', film('no-audio.mp4'), /no sound/],
     ['video', 'film.mp4', film('junk.mp4'), /could not be read/],
