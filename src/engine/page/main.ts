@@ -4,6 +4,7 @@ import { wrap } from 'comlink';
 import { answer } from './answer';
 import { listenToApp, tellApp } from './appLink';
 import { UndecodableError } from './decodeCut';
+import { nudgeCollector } from './nudgeCollector';
 import type { EngineWorker } from './worker';
 
 function report(error: unknown): void {
@@ -18,6 +19,9 @@ thread.onerror = ({ message }) => report(message ?? 'its worker could not start.
 const worker = wrap<EngineWorker>(thread);
 
 listenToApp((request) => {
-  answer(worker, request).then((value) => tellApp({ type: 'answer', value }), report);
+  // The page has a heap of its own, which fills with the text of each take.
+  void answer(worker, request)
+    .then((value) => tellApp({ type: 'answer', value }), report)
+    .finally(nudgeCollector);
 });
 tellApp({ type: 'loaded' });
