@@ -21,7 +21,6 @@ function bundle(entry: string): string {
     target: ['safari16.5', 'chrome91'],
     // ONNX Runtime builds a URL from this, which throws for a worker that was started from a file.
     define: { 'import.meta.url': '"app://engine/"' },
-    alias: { 'blob-polyfill': path.join(SOURCE, 'blobPolyfill.ts') },
   });
   const code = outputFiles[0].text;
   if (code.includes('<!--'))

@@ -13,9 +13,9 @@ export function readRows<Row>(file: string): Row[] {
     .map((line) => JSON.parse(line) as Row);
 }
 
-/** Decodes any file that ffmpeg reads to the mono samples that the engine takes. */
-export function decodeAudio(file: string): Float32Array {
-  const format = ['-vn', '-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 'f32le'];
+/** Decodes any file that ffmpeg reads to the mono samples that the engine takes, through an ffmpeg filter. */
+export function decodeAudio(file: string, filter = 'anull'): Float32Array {
+  const format = ['-vn', '-af', filter, '-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 'f32le'];
   const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...format, '-'], {
     maxBuffer: LARGEST_AUDIO_BYTES,
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -7,15 +7,13 @@ import { ENGINE_FOLDER } from '../lib/modelFiles';
 import { readPublished } from './moonshinePackage';
 import { SOURCES } from './sources';
 
-const NODE_MODULES = path.resolve(__dirname, '../../node_modules');
+const ROOT = path.resolve(__dirname, '../..');
 
 fs.mkdirSync(ENGINE_FOLDER, { recursive: true });
 for (const name of MODEL_FILES) {
   const source = SOURCES[name];
   const bytes =
-    'installed' in source
-      ? fs.readFileSync(path.join(NODE_MODULES, source.installed))
-      : source.prepare(readPublished(source));
+    'path' in source ? fs.readFileSync(path.join(ROOT, source.path)) : source.prepare(readPublished(source));
   const target = path.join(ENGINE_FOLDER, name);
   if (!fs.existsSync(target) || !fs.readFileSync(target).equals(bytes)) fs.writeFileSync(target, bytes);
 }

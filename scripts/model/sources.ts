@@ -15,16 +15,15 @@ export interface PackedSource {
   prepare(bytes: Uint8Array): Uint8Array;
 }
 
-/** A file under `node_modules`, which the lock file already pins. */
-export interface InstalledSource {
-  installed: string;
+/** A file of this project, or of a package that the lock file already pins. */
+export interface LocalSource {
+  path: string;
 }
 
 const MOONSHINE = 'package/dist/model/tiny/quantized';
-const ALIGNER = 'soundswallower/model/en-us';
 
 /** Where each model file comes from. */
-export const SOURCES: Record<ModelFileName, PackedSource | InstalledSource> = {
+export const SOURCES: Record<ModelFileName, PackedSource | LocalSource> = {
   'moonshine_encoder.onnx': {
     entry: `${MOONSHINE}/encoder_model.onnx`,
     sha256: 'c6fc4b7bc5af75c0591fd157a1f3829b533d18e9769a888fd95a62e470dd4f4a',
@@ -35,14 +34,7 @@ export const SOURCES: Record<ModelFileName, PackedSource | InstalledSource> = {
     sha256: 'eed87831c3a6103534aae7d47a5d485025c659a1323901513961c39fe8a1a367',
     prepare: slimDecoder,
   },
-  'onnxruntime.wasm': { installed: 'onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
-  'soundswallower.wasm': { installed: 'soundswallower/soundswallower.web.wasm' },
-  'aligner_dict.bin': { installed: `${ALIGNER}/dict.txt` },
-  'aligner_feat_params.bin': { installed: `${ALIGNER}/feat_params.json` },
-  'aligner_mdef.bin': { installed: `${ALIGNER}/mdef` },
-  'aligner_means.bin': { installed: `${ALIGNER}/means` },
-  'aligner_noisedict.bin': { installed: `${ALIGNER}/noisedict.txt` },
-  'aligner_sendump.bin': { installed: `${ALIGNER}/sendump` },
-  'aligner_transition_matrices.bin': { installed: `${ALIGNER}/transition_matrices` },
-  'aligner_variances.bin': { installed: `${ALIGNER}/variances` },
+  'onnxruntime.wasm': { path: 'node_modules/onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
+  'phone_model.onnx': { path: 'src/engine/recogniser/phones/phoneModel.onnx' },
+  'dictionary.bin': { path: 'node_modules/soundswallower/model/en-us/dict.txt' },
 };

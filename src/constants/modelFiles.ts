@@ -6,15 +6,8 @@ export const MODEL_FILES = [
   'moonshine_encoder.onnx',
   'moonshine_decoder.onnx',
   'onnxruntime.wasm',
-  'soundswallower.wasm',
-  'aligner_dict.bin',
-  'aligner_feat_params.bin',
-  'aligner_mdef.bin',
-  'aligner_means.bin',
-  'aligner_noisedict.bin',
-  'aligner_sendump.bin',
-  'aligner_transition_matrices.bin',
-  'aligner_variances.bin',
+  'phone_model.onnx',
+  'dictionary.bin',
 ] as const;
 
 /** The name of one bundled model file. */

@@ -11,24 +11,30 @@ export interface Pairing {
   likeness: number;
 }
 
-/** Besides one for one, a word may stand for two ("ice cream", "icecream") or for none. */
+/** Besides one for one, a word may stand for several ("ice cream", "icecream") or for none. */
 const SHAPES = [
   [1, 1],
   [1, 2],
   [2, 1],
+  [1, 3],
+  [3, 1],
   [1, 0],
   [0, 1],
 ];
 
+const MOST_JOINED_PRONUNCIATIONS = 6;
+
 function joined(words: Pronunciation[][]): Pronunciation[] {
-  return words.reduce((heads, tails) => heads.flatMap((head) => tails.map((tail) => [...head, ...tail])));
+  return words.reduce((heads, tails) =>
+    heads.flatMap((head) => tails.map((tail) => [...head, ...tail])).slice(0, MOST_JOINED_PRONUNCIATIONS),
+  );
 }
 
 function costOf({ lineCount, dictatedCount, likeness: alike }: Pairing): number {
   if (lineCount === 0 || dictatedCount === 0) return 1;
   if (alike === 1) return 0;
   if (lineCount === dictatedCount) return 1.3 - alike;
-  return alike < 0.5 ? Infinity : 2.2 - 1.5 * alike;
+  return alike < 0.5 ? Infinity : lineCount + dictatedCount - 0.8 - 1.5 * alike;
 }
 
 /** Pairs the words of a line with the words of a dictation, in order, by how alike they sound. */

@@ -1,11 +1,8 @@
-/** Adds up a list. */
-export function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
+import { mean } from 'es-toolkit';
 
-/** The mean of a list, or 0 for an empty one. */
-export function mean(values: readonly number[]): number {
-  return sum(values) / Math.max(1, values.length);
+/** The mean of one measure over some items, or 0 when there are none. */
+export function average<Item>(items: readonly Item[], measure: (item: Item) => number): number {
+  return items.length === 0 ? 0 : mean(items.map(measure));
 }
 
 /** The value that `share` of a list lies below. */
@@ -18,8 +15,7 @@ export function sigmoid(logOdds: number): number {
   return 1 / (1 + Math.exp(-logOdds));
 }
 
-/** The item with the highest score, the earliest on a tie. The list must not be empty. */
-export function maxBy<Item>(items: readonly Item[], score: (item: Item) => number): Item {
-  const scores = items.map(score);
-  return items[scores.indexOf(Math.max(...scores))];
+/** Shrinks a score in nats towards 0, keeping its sign, so that no outlier can rule a judge. */
+export function squash(nats: number): number {
+  return Math.sign(nats) * Math.log1p(Math.min(Math.abs(nats), 200));
 }

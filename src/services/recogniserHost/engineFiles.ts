@@ -14,15 +14,8 @@ const MODELS: Record<ModelFileName, number> = {
   'moonshine_encoder.onnx': require('../../../assets/engine/moonshine_encoder.onnx'),
   'moonshine_decoder.onnx': require('../../../assets/engine/moonshine_decoder.onnx'),
   'onnxruntime.wasm': require('../../../assets/engine/onnxruntime.wasm'),
-  'soundswallower.wasm': require('../../../assets/engine/soundswallower.wasm'),
-  'aligner_dict.bin': require('../../../assets/engine/aligner_dict.bin'),
-  'aligner_feat_params.bin': require('../../../assets/engine/aligner_feat_params.bin'),
-  'aligner_mdef.bin': require('../../../assets/engine/aligner_mdef.bin'),
-  'aligner_means.bin': require('../../../assets/engine/aligner_means.bin'),
-  'aligner_noisedict.bin': require('../../../assets/engine/aligner_noisedict.bin'),
-  'aligner_sendump.bin': require('../../../assets/engine/aligner_sendump.bin'),
-  'aligner_transition_matrices.bin': require('../../../assets/engine/aligner_transition_matrices.bin'),
-  'aligner_variances.bin': require('../../../assets/engine/aligner_variances.bin'),
+  'phone_model.onnx': require('../../../assets/engine/phone_model.onnx'),
+  'dictionary.bin': require('../../../assets/engine/dictionary.bin'),
 };
 
 /** Despite its name, `downloadAsync` only copies a release build's asset out of the Android package. */

@@ -22,8 +22,8 @@ const AUDIO_CACHE = cacheNames('encoder');
 /** The decoder's state after one token. Together, the steps make a tree of every text tried so far. */
 interface Step {
   prediction: Prediction;
-  /** The attention cache of the pass that made this step, which may run on past it. */
-  textCache: Cache;
+  /** The attention cache of a text that runs through this step, and may run on past it. */
+  branch: { textCache: Cache };
   length: number;
   next: Map<number, Step>;
 }
@@ -74,13 +74,16 @@ export class Decoding {
     };
     const empty = new Tensor('float32', [], [0, HEADS, 1, HEAD_SIZE]);
     for (const name of TEXT_CACHE) {
-      feeds[`past_key_values.${name}`] = from ? truncate(from.textCache[name], from.length) : empty;
+      feeds[`past_key_values.${name}`] = from ? truncate(from.branch.textCache[name], from.length) : empty;
     }
     for (const name of AUDIO_CACHE) feeds[`past_key_values.${name}`] = this.audioCache[name] ?? empty;
 
     const outputs = await this.decoder.run(feeds);
     if (!from) this.audioCache = pick(outputs, AUDIO_CACHE);
-    const textCache = pick(outputs, TEXT_CACHE);
+    // Growing a branch at its tip replaces its cache, or dictation would keep one for every token.
+    const isTip = from?.branch.textCache[TEXT_CACHE[0]].dims[2] === from?.length;
+    const branch = from && isTip ? from.branch : { textCache: {} };
+    branch.textCache = pick(outputs, TEXT_CACHE);
     const logits = outputs.logits.data as Float32Array;
     let siblings = from?.next ?? this.first;
     tokens.forEach((token, index) => {
@@ -88,7 +91,7 @@ export class Decoding {
       const row = logits.subarray(index * VOCABULARY_SIZE, (index + 1) * VOCABULARY_SIZE);
       const step: Step = {
         prediction: new Prediction(row, length === 1),
-        textCache,
+        branch,
         length,
         next: new Map(),
       };

@@ -1,4 +1,5 @@
-import { sum } from '../maths';
+import { sum } from 'es-toolkit';
+
 import type { Decoding } from './decoding';
 import { tokenise } from './vocabulary';
 

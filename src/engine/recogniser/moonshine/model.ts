@@ -7,22 +7,20 @@ import { withOutputs } from './outputs';
 
 /** The time from one encoder frame to the next. */
 export const FRAME_MS = 24;
+/** Where the first frame begins: the encoder's convolutions eat a little of each end. */
+export const FIRST_FRAME_MS = 16;
 /** How many numbers a layer of the encoder gives for one frame. */
 export const LAYER_SIZE = 288;
 
-const INNER_LAYERS = [0, 1, 2, 3, 4].map((layer) => `/layers.${layer}/Add_1_output_0`);
+const INNER_LAYERS = [1, 3].map((layer) => `/layers.${layer}/Add_1_output_0`);
 
-/** What Moonshine made of one piece of audio. */
-export interface Hearing {
-  frameCount: number;
-  /** Some of the encoder's layers, each `frameCount` rows of `LAYER_SIZE`. */
-  layers: Float32Array[];
-  decoding: Decoding;
-}
+/** Moonshine's encoding of one piece of audio: an early, a middle and its last layer, a row for each frame. */
+export type Encoding = [early: Float32Array, middle: Float32Array, last: Float32Array];
 
 /** The Moonshine speech recogniser, opened up so that any text can be weighed against the audio. */
 export interface Moonshine {
-  hear(samples: Float32Array): Promise<Hearing>;
+  encode(samples: Float32Array): Promise<Encoding>;
+  decode(encoding: Encoding): Decoding;
   /** A decoding of silence, which shows what the model expects from the words alone. */
   imagine(): Decoding;
 }
@@ -37,20 +35,12 @@ export async function loadMoonshine(readFile: ReadModelFile): Promise<Moonshine>
   env.wasm.wasmBinary = undefined;
   const decoder = await InferenceSession.create(await readFile('moonshine_decoder.onnx'));
 
-  const encode = (samples: Float32Array): Promise<InferenceSession.ReturnType> =>
-    encoder.run({ input_values: new Tensor('float32', samples, [1, samples.length]) });
-  const silence = (await encode(new Float32Array(SAMPLE_RATE))).last_hidden_state;
-
-  return {
-    async hear(samples) {
-      const outputs = await encode(samples);
-      const audio = outputs.last_hidden_state;
-      return {
-        frameCount: audio.dims[1],
-        layers: [...INNER_LAYERS.map((name) => outputs[name]), audio].map(({ data }) => data as Float32Array),
-        decoding: new Decoding(decoder, audio),
-      };
-    },
-    imagine: () => new Decoding(decoder, silence),
-  };
+  async function encode(samples: Float32Array): Promise<Encoding> {
+    const outputs = await encoder.run({ input_values: new Tensor('float32', samples, [1, samples.length]) });
+    return [...INNER_LAYERS, 'last_hidden_state'].map((name) => outputs[name].data) as Encoding;
+  }
+  const decode = ([, , last]: Encoding): Decoding =>
+    new Decoding(decoder, new Tensor('float32', last, [1, last.length / LAYER_SIZE, LAYER_SIZE]));
+  const silence = await encode(new Float32Array(SAMPLE_RATE));
+  return { encode, decode, imagine: () => decode(silence) };
 }

@@ -1,4 +1,4 @@
-import { caseVariants, END_TOKEN, TOKEN_KINDS, TokenKind, VOCABULARY_SIZE } from './vocabulary';
+import { caseVariants, END_TOKEN, TOKEN_KINDS, TokenKind } from './vocabulary';
 
 /** Tokens this far below the best, in nats, add nothing that matters to a sum. */
 const NEGLIGIBLE = 14;
@@ -16,17 +16,19 @@ export class Prediction {
     private readonly logits: Float32Array,
     private readonly opensText: boolean,
   ) {
+    const kinds = TOKEN_KINDS;
     const firstBarredKind = opensText ? TokenKind.Punctuation : TokenKind.Banned;
     let top = -Infinity;
-    for (let token = 0; token < VOCABULARY_SIZE; token++) {
-      if (logits[token] > top && TOKEN_KINDS[token] < firstBarredKind) {
+    for (let token = 0; token < logits.length; token++) {
+      if (logits[token] > top && kinds[token] < firstBarredKind) {
         top = logits[token];
         this.best = token;
       }
     }
-    for (let token = 0; token < VOCABULARY_SIZE; token++) {
-      if (logits[token] > top - NEGLIGIBLE && TOKEN_KINDS[token] < firstBarredKind) {
-        this.massOfKind[TOKEN_KINDS[token]] += Math.exp(logits[token] - top);
+    const least = top - NEGLIGIBLE;
+    for (let token = 0; token < logits.length; token++) {
+      if (logits[token] > least && kinds[token] < firstBarredKind) {
+        this.massOfKind[kinds[token]] += Math.exp(logits[token] - top);
       }
     }
     this.top = top;

@@ -6,6 +6,13 @@ export type Pronunciation = string[];
 
 const SIBILANTS = ['S', 'Z', 'SH', 'ZH', 'CH', 'JH'];
 const VOICELESS = ['P', 'T', 'K', 'F', 'TH'];
+const CLITICS: Record<string, Pronunciation> = {
+  "'ll": ['AH', 'L'],
+  "'d": ['D'],
+  "'ve": ['AH', 'V'],
+  "'re": ['ER'],
+  "n't": ['AH', 'N', 'T'],
+};
 
 function withFinalS(stem: Pronunciation): Pronunciation {
   const last = stem[stem.length - 1];
@@ -18,7 +25,7 @@ export class Dictionary {
   /** The file's lines, grouped by their first two characters. */
   private readonly sections = new Map<string, string>();
 
-  constructor(text: string) {
+  constructor(private readonly text: string) {
     for (const [section, prefix] of text.matchAll(/\n([a-z'][a-z' (]).*(?:\n\1.*)*/g)) {
       this.sections.set(prefix, (this.sections.get(prefix) ?? '') + section);
     }
@@ -37,10 +44,28 @@ export class Dictionary {
     }
   }
 
+  /** Every listed word that is said with exactly these phones. */
+  wordsSaid(phones: Pronunciation): string[] {
+    const ending = `${phones.join(' ')}\n`;
+    const words: string[] = [];
+    for (let at = this.text.indexOf(ending); at >= 0; at = this.text.indexOf(ending, at + 1)) {
+      const heading = this.text.slice(this.text.lastIndexOf('\n', at) + 1, at);
+      const word = /^([a-z']+)(\(\d\))? $/.exec(heading)?.[1];
+      if (word) words.push(word);
+    }
+    return words;
+  }
+
   /** How a word may be said: as listed, or else built from its stem or its spelling. Never empty. */
   soundsOf(word: string): Pronunciation[] {
     const listed = this.lookUp(word);
     if (listed.length > 0) return listed;
+    if (word.endsWith("in'")) {
+      return this.soundsOf(`${word.slice(0, -1)}g`).map((phones) => [...phones.slice(0, -1), 'N']);
+    }
+    const ending = Object.keys(CLITICS).find((clitic) => word.endsWith(clitic) && word !== clitic);
+    if (ending)
+      return this.soundsOf(word.slice(0, -ending.length)).map((stem) => [...stem, ...CLITICS[ending]]);
     const stem = word.replace(/'?s$/, '');
     const hasStem = stem !== word && (word.endsWith("'s") || this.lookUp(stem).length > 0);
     return hasStem ? this.soundsOf(stem).map(withFinalS) : soundOut(word);
@@ -49,5 +74,5 @@ export class Dictionary {
 
 /** Reads the bundled dictionary. */
 export async function loadDictionary(readFile: ReadModelFile): Promise<Dictionary> {
-  return new Dictionary(new TextDecoder().decode(await readFile('aligner_dict.bin')));
+  return new Dictionary(new TextDecoder().decode(await readFile('dictionary.bin')));
 }

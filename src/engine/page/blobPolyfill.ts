@@ -1,2 +1,0 @@
-/** Stands in for SoundSwallower's `blob-polyfill`, which needs a document and so breaks in a worker. */
-export const { Blob } = globalThis;

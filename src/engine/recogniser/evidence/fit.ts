@@ -1,0 +1,89 @@
+import { range, sum } from 'es-toolkit';
+
+import { average } from '../maths';
+import { alignWords, type PlacedWord, type Span, WORST_FIT } from '../phones/align';
+import { BADLY_SAID, type PhoneScores, TAKE_RATING } from '../phones/phoneScores';
+import type { Pronunciation } from '../sounds/dictionary';
+import { classOf, isVowel, SILENCE } from '../sounds/phones';
+
+/** How well the frames of a word bear out its phones. Log-probabilities, so 0 is best. */
+export interface PhoneFit {
+  overFrames: number;
+  /** Each phone judged by its best frame, which forgives loose boundaries. */
+  overPhones: number;
+  worstPhone: number;
+  vowels: number;
+  /** The phone model's own log-odds that the word was badly said. */
+  badlySaid: number;
+  logFramesAPhone: number;
+}
+
+const NO_FIT: PhoneFit = {
+  overFrames: WORST_FIT,
+  overPhones: WORST_FIT,
+  worstPhone: WORST_FIT,
+  vowels: WORST_FIT,
+  badlySaid: 0,
+  logFramesAPhone: 0,
+};
+
+/** A phone's log-probability in each frame of a span. */
+export function phoneTrack(scores: PhoneScores, phone: string, { start, end }: Span): number[] {
+  return range(start, end).map((frame) => Math.max(WORST_FIT, scores.logProbability(frame, classOf(phone))));
+}
+
+/** Measures a word where it was placed. */
+export function measureFit(scores: PhoneScores, place: PlacedWord | null): PhoneFit {
+  if (!place) return NO_FIT;
+  const frames = range(place.start, place.end);
+  const tracks = place.phones.map((span) => phoneTrack(scores, span.phone, span));
+  const peaks = tracks.map((track) => Math.max(...track));
+  const vowelTracks = tracks.filter((_, at) => isVowel(place.phones[at].phone));
+  return {
+    overFrames: sum(tracks.flat()) / frames.length,
+    overPhones: sum(peaks) / peaks.length,
+    worstPhone: Math.min(...peaks),
+    vowels: average(vowelTracks.flat(), (value) => value),
+    badlySaid: average(frames, (frame) => scores.output(frame, BADLY_SAID)),
+    logFramesAPhone: Math.log(frames.length / peaks.length),
+  };
+}
+
+/** The frames of a span, or of the whole take, that are likelier speech than not. */
+export function speechFrames(
+  scores: PhoneScores,
+  span: Span = { start: 0, end: scores.frameCount },
+): number[] {
+  return range(span.start, span.end).filter((frame) => scores.logProbability(frame, SILENCE) < -Math.LN2);
+}
+
+/** The phone model's own rating of a whole take, as log-odds. */
+export function takeRating(scores: PhoneScores): number {
+  return average(speechFrames(scores), (frame) => scores.output(frame, TAKE_RATING));
+}
+
+/** A word with its pronunciations and, if it was found, its place. */
+interface Neighbour {
+  sounds: Pronunciation[];
+  place: PlacedWord | null;
+}
+
+/** Aligns some words in the room between the nearest placed words of `before` and `after`, which may give way. */
+export function tryBetween(
+  scores: PhoneScores,
+  [before, after]: [Neighbour[], Neighbour[]],
+  words: Pronunciation[][],
+  strayCost?: number,
+): { score: number; places: (PlacedWord | null)[] } {
+  const previous = before.filter(({ place }) => place).slice(-1);
+  const next = after.filter(({ place }) => place).slice(0, 1);
+  const span = { start: previous[0]?.place?.start ?? 0, end: next[0]?.place?.end ?? scores.frameCount };
+  const sounds = [...previous.map((word) => word.sounds), ...words, ...next.map((word) => word.sounds)];
+  const { score, path } = alignWords(scores, sounds, { span, strayCost });
+  return { score, places: words.map((_, at) => path[previous.length + at]?.place ?? null) };
+}
+
+/** The words on either side of the one at `at`. */
+export function around<Word>(words: Word[], at: number): [Word[], Word[]] {
+  return [words.slice(0, at), words.slice(at + 1)];
+}

@@ -1,0 +1,91 @@
+import { range, sumBy } from 'es-toolkit';
+
+import type { Features } from '../judges/judge';
+import type { Listening } from '../listening';
+import { average, squash } from '../maths';
+import type { DictatedWord } from '../moonshine';
+import { alignWords } from '../phones/align';
+import { measureFit, speechFrames, tryBetween } from './fit';
+import { dictatedIn, type Examination, overallFeatures } from './words';
+
+/** Stray speech is looked for twice: where it fits a little better than the line, and where it fits far better. */
+const STRAY_COSTS = { loose: 1, strict: 2.5 };
+/** What an extra sound is called when Moonshine made no word of it. */
+const FILLER: DictatedWord = { text: 'uh', logProbability: -10 };
+
+/** The gap before one of the line's words, or after the last. */
+export interface Gap {
+  /** What was said there, if anything was. */
+  words: string[];
+  features: Features;
+}
+
+/** Dictated words that may belong in a gap: those that match nothing, or else the near edge of a poor match. */
+function findSpareWords(
+  listening: Listening,
+  { pairings }: Examination,
+  at: number,
+): { unmatched: DictatedWord[]; spare: DictatedWord[] } {
+  const unmatched = pairings
+    .filter(({ lineAt, lineCount }) => lineAt === at && lineCount === 0)
+    .flatMap((pairing) => dictatedIn(listening, pairing));
+  const edges = pairings
+    .filter(
+      ({ lineAt, lineCount, likeness }) =>
+        lineCount > 0 && likeness < 1 && [lineAt, lineAt + lineCount].includes(at),
+    )
+    .sort((a, b) => b.dictatedCount - a.dictatedCount || a.likeness - b.likeness)
+    .flatMap((pairing) => dictatedIn(listening, pairing).at(pairing.lineAt === at ? 0 : -1) ?? []);
+  return { unmatched, spare: unmatched.length > 0 ? unmatched : [edges[0] ?? FILLER] };
+}
+
+/** The evidence that something was added in each gap of a run of words. */
+export function examineGaps(listening: Listening, examination: Examination): Gap[] {
+  const { phones, dictionary } = listening;
+  const { words } = examination;
+  const overall = overallFeatures(listening, words);
+  const sounds = words.map((word) => word.sounds);
+  const [loose, strict] = [STRAY_COSTS.loose, STRAY_COSTS.strict].map((strayCost) => {
+    const { strays } = alignWords(phones, sounds, { strayCost });
+    return (at: number): number =>
+      Math.log1p(sumBy(strays, (stray) => (stray.node === at ? stray.end - stray.start : 0)));
+  });
+
+  return range(words.length + 1).map((at) => {
+    const { unmatched, spare } = findSpareWords(listening, examination, at);
+    const sides: Parameters<typeof tryBetween>[1] = [words.slice(0, at), words.slice(at)];
+    const spareSounds = spare.map(({ text }) => dictionary.soundsOf(text));
+    const filled = tryBetween(phones, sides, spareSounds);
+    const empty = tryBetween(phones, sides, []);
+    const spareFits = filled.places.map((place) => measureFit(phones, place));
+    const [previous, next] = [words.at(at > 0 ? at - 1 : Infinity), words.at(at)];
+    const neighbours = [previous, next].flatMap((word) => word ?? []);
+    const room = { start: previous?.place?.end ?? 0, end: next?.place?.start ?? phones.frameCount };
+    const features = {
+      ...overall,
+      looseStray: loose(at),
+      strictStray: strict(at),
+      straysNearby: loose(at - 1) + loose(at + 1),
+      speechBetween: Math.log1p(speechFrames(phones, room).length),
+      unmatched: Math.min(2, unmatched.length),
+      isFiller: Number(spare[0] === FILLER),
+      spareWeight: average(spare, ({ logProbability }) => squash(logProbability)),
+      spareGain: squash(filled.score - empty.score || 0),
+      spareFit: average(spareFits, (fit) => fit.overPhones),
+      sparePace: average(spareFits, (fit) => fit.logFramesAPhone),
+      logSparePhones: Math.log(sumBy(spareSounds, ([first]) => first.length)),
+      misfit: squash(empty.score),
+      nextWeight: squash(next?.weight ?? 0),
+      nextPrior: squash(next?.prior ?? 0),
+      previousWeight: squash(previous?.weight ?? 0),
+      neighbourLikeness: Math.min(1, ...neighbours.map(({ likeness }) => likeness)),
+      neighbourFit: Math.min(0, ...neighbours.map(({ fit }) => fit.overPhones)),
+      neighbourFrameFit: Math.min(0, ...neighbours.map(({ fit }) => fit.overFrames)),
+      neighbourPace: Math.max(0, ...neighbours.map(({ fit }) => fit.logFramesAPhone)),
+      besideName: Number(neighbours.some(({ isName }) => isName)),
+      isFirst: Number(!previous),
+      isLast: Number(!next),
+    };
+    return { words: spare.map(({ text }) => text), features };
+  });
+}
