@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     './plugins/withNoBackup',
     './plugins/withNoSparePermissions',
     './plugins/withPauseOnUnplug',
+    './plugins/withSteadyActivity',
     'expo-asset',
     'expo-font',
     'expo-sqlite',

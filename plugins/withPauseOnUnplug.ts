@@ -5,7 +5,6 @@ const REGISTER_RECEIVER = `    registerReceiver(
       object : android.content.BroadcastReceiver() {
         override fun onReceive(context: android.content.Context, intent: android.content.Intent) {
           val audio = context.getSystemService(android.content.Context.AUDIO_SERVICE) as android.media.AudioManager
-          if (!audio.isMusicActive) return
           for (action in listOf(android.view.KeyEvent.ACTION_DOWN, android.view.KeyEvent.ACTION_UP)) {
             audio.dispatchMediaKeyEvent(android.view.KeyEvent(action, android.view.KeyEvent.KEYCODE_MEDIA_PAUSE))
           }

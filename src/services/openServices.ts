@@ -6,7 +6,7 @@ import { fileStore } from './files';
 import type { FileStore } from './files/types';
 import { cutAudio } from './film';
 import { createImporter } from './importing';
-import { createLibrary, type Library } from './library';
+import { createLibrary, withNotedWrites, type Library } from './library';
 import { createRecogniserHost } from './recogniserHost';
 import { claimStorage } from './storageLock';
 import { createSoundOwner, restorePlaybackSession, type SoundOwner } from './sound';
@@ -28,19 +28,13 @@ export interface Services {
 export async function openServices(): Promise<Services> {
   await claimStorage();
   const database = await prepareDatabase(await openDatabaseAsync('library.db'), randomUUID);
-  const library = createLibrary(database, fileStore, randomUUID);
+  const files = withNotedWrites(fileStore, database);
+  const library = createLibrary(database, files, randomUUID);
   const recogniser = createRecogniserHost();
 
   // Launch waits for neither. If one fails, the next launch or take does it again.
   restorePlaybackSession().catch(() => undefined);
-  const swept = library.sweep().catch(() => undefined);
-
-  // A new file has no row at first, so the sweep would take it for an orphan.
-  const files: FileStore = {
-    ...fileStore,
-    write: (path, bytes) => swept.then(() => fileStore.write(path, bytes)),
-    bringIn: (file, path) => swept.then(() => fileStore.bringIn(file, path)),
-  };
+  library.sweep().catch(() => undefined);
 
   return {
     database,

@@ -14,6 +14,8 @@ export interface Movie {
   videoFormat: VideoFormat | null;
   /** The film's length, when its video is playable. */
   durationMs: number | null;
+  /** Which of several audio tracks holds the English dialogue, counting from 0. Null when there is no choice. */
+  audioTrack: number | null;
   subtitleFormat: SubtitleFormat;
   /** Added to every line's times at playback; stored times stay as parsed. */
   subtitleOffsetMs: number;

@@ -61,7 +61,7 @@ test('deleting a movie leaves no file, favourite or Continue card of it', async 
   await app.tap(/Delete movie/);
   await app.tap('Delete');
   await expect(app.text('Say it like the actor')).toBeVisible();
-  expect(await app.storedFiles()).toEqual([]);
+  await expect.poll(app.storedFiles).toEqual([]);
 
   app = await launch();
   await app.typeLines('Another', 'Hello');

@@ -1,4 +1,4 @@
-import { speech } from '../harness/learner';
+import { film, speech, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
 
 test('a second tab says so, and works once the first is closed', async ({ app }) => {
@@ -55,10 +55,12 @@ test('a file left by an interrupted import is gone after a relaunch', async ({ l
   await app.tap('Load Sample Movie');
   await expect(app.button('Movie menu')).toBeVisible();
   const kept = await app.storedFiles();
-  await app.page.evaluate(async () => {
-    const videos = await (await navigator.storage.getDirectory()).getDirectoryHandle('videos');
-    await videos.getFileHandle('half-copied.mp4', { create: true });
-  });
+  await app.tap('Back');
+  await app.fillImport(film('plain.mp4'), srt([[500, 1500, 'Hello']]));
+  // The copy starts, and never ends.
+  await app.page.evaluate(() => void (ReadableStream.prototype.pipeTo = () => new Promise(() => {})));
+  await app.tap('Import');
+  await expect.poll(async () => (await app.storedFiles()).length).toBeGreaterThan(kept.length);
 
   app = await launch();
   await expect.poll(app.storedFiles).toEqual(kept);

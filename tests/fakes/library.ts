@@ -4,6 +4,7 @@ export const aMovie = (id, more = {}) => ({
   videoPath: `videos/${id}.mp4`,
   videoFormat: 'mp4',
   durationMs: 60_000,
+  audioTrack: 1,
   subtitleFormat: 'smi',
   subtitleOffsetMs: 0,
   isSample: false,

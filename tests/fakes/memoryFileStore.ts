@@ -41,7 +41,6 @@ export function createMemoryFileStore({ capacity = Infinity } = {}) {
     },
     playableUri: async (path) => (stored.has(path) ? `memory://${path}` : null),
     remove: async (path) => void stored.delete(path),
-    list: async (folder) => [...stored.keys()].filter((path) => path.startsWith(`${folder}/`)),
     freeBytes: async () => freeBytes(),
   };
 

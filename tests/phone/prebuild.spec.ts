@@ -72,7 +72,7 @@ test.describe('Android', () => {
   test('the screen turns both ways without restarting the app', async () => {
     const [{ $: activity }] = (await application()).activity;
     expect(activity['android:screenOrientation']).toBe('unspecified');
-    expect(activity['android:configChanges']).toContain('orientation|screenSize');
+    expect(activity['android:configChanges']).toMatch(/orientation\|screenSize.*fontScale\|locale/);
   });
 
   test('no file is backed up or transferred', async () => {

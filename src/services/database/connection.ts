@@ -11,6 +11,8 @@ export interface Sql {
 export interface Connection {
   all<Row>(source: string, ...params: SqlValue[]): Promise<Row[]>;
   first<Row>(source: string, ...params: SqlValue[]): Promise<Row | null>;
+  /** For a query whose one value is `json`: thousands of rows cross from SQLite several times faster so. */
+  json<Value>(source: string, ...params: SqlValue[]): Promise<Value>;
   run(source: string, ...params: SqlValue[]): Promise<void>;
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
 }
@@ -30,6 +32,7 @@ export function connect(sql: Sql): Connection {
     all,
     first: async <Row>(source: string, ...params: SqlValue[]) =>
       (await all<Row>(source, ...params))[0] ?? null,
+    json: async (source, ...params) => JSON.parse((await all<{ json: string }>(source, ...params))[0].json),
     run: async (source, ...params) => void (await inTurn(() => sql.runAsync(source, params))),
     transaction: (work) =>
       inTurn(async () => {

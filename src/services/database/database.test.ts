@@ -68,11 +68,12 @@ test('removing a movie leaves no row of it, spares the others, and names its fil
   const database = await openTestDatabase();
   await fillMovie(database, 'a');
   const before = await countRows(database);
-  expect(Object.values(before)).not.toContain(0);
+  expect(Object.keys(before).filter((table) => before[table] === 0)).toEqual(['looseFiles']);
   await fillMovie(database, 'b');
 
   expect((await database.movies.remove('b')).sort()).toEqual(['takes/b.wav', 'videos/b.mp4']);
-  expect(await countRows(database)).toEqual(before);
+  expect(await database.looseFiles.list()).toEqual(['subtitles/b', 'takes/b.wav', 'videos/b.mp4']);
+  expect(await countRows(database)).toEqual({ ...before, looseFiles: 3 });
   await expectFilledMovie(database, 'a');
 });
 

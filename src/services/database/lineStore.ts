@@ -15,9 +15,8 @@ export interface LineStore {
 
 /** Lines, and the actor's reading of each. A line is starred exactly when it has a review. */
 export function createLineStore(connection: Connection): LineStore {
-  // One JSON value crosses from SQLite several times faster than a film's worth of rows.
-  const linesWhere = async (column: 'movieId' | 'id', value: string): Promise<Line[]> => {
-    const [{ json }] = await connection.all<{ json: string }>(
+  const linesWhere = (column: 'movieId' | 'id', value: string): Promise<Line[]> =>
+    connection.json(
       `SELECT json_group_array(json_object(
          'id', id, 'movieId', movieId, 'index', position, 'startMs', startMs, 'endMs', endMs,
          'textEn', textEn, 'textKo', textKo, 'bestScore', bestScore,
@@ -26,8 +25,6 @@ export function createLineStore(connection: Connection): LineStore {
        FROM lines LEFT JOIN reviews ON lineId = id WHERE ${column} = ?`,
       value,
     );
-    return JSON.parse(json) as Line[];
-  };
 
   return {
     list: (movieId) => linesWhere('movieId', movieId),

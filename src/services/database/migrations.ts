@@ -8,6 +8,7 @@ const MIGRATIONS = [
      videoPath TEXT,
      videoFormat TEXT,
      durationMs INTEGER,
+     audioTrack INTEGER,
      subtitleFormat TEXT NOT NULL,
      subtitleOffsetMs INTEGER NOT NULL,
      isSample INTEGER NOT NULL,
@@ -77,7 +78,29 @@ const MIGRATIONS = [
      videoPath TEXT NOT NULL,
      subtitleOffsetMs INTEGER NOT NULL,
      words TEXT NOT NULL
-   ) WITHOUT ROWID;`,
+   ) WITHOUT ROWID;
+
+   -- OR IGNORE passes over a path that is null.
+   CREATE TABLE looseFiles (path TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+   CREATE TRIGGER movieAdded AFTER INSERT ON movies BEGIN
+     DELETE FROM looseFiles WHERE path IN (new.videoPath, 'subtitles/' || new.id);
+   END;
+   CREATE TRIGGER videoReplaced AFTER UPDATE OF videoPath ON movies BEGIN
+     INSERT OR IGNORE INTO looseFiles VALUES (old.videoPath);
+     DELETE FROM looseFiles WHERE path = new.videoPath;
+   END;
+   CREATE TRIGGER movieRemoved AFTER DELETE ON movies BEGIN
+     INSERT OR IGNORE INTO looseFiles VALUES (old.videoPath), ('subtitles/' || old.id);
+   END;
+   CREATE TRIGGER attemptAdded AFTER INSERT ON attempts BEGIN
+     DELETE FROM looseFiles WHERE path = new.audioPath;
+   END;
+   CREATE TRIGGER audioForgotten AFTER UPDATE OF audioPath ON attempts WHEN new.audioPath IS NULL BEGIN
+     INSERT OR IGNORE INTO looseFiles VALUES (old.audioPath);
+   END;
+   CREATE TRIGGER attemptRemoved AFTER DELETE ON attempts WHEN old.audioPath IS NOT NULL BEGIN
+     INSERT INTO looseFiles VALUES (old.audioPath);
+   END;`,
 ];
 
 /** Brings the database up to this release's version, wholly or not at all. */

@@ -10,7 +10,10 @@ export interface MovieStore {
   list(today: Day): Promise<MovieSummary[]>;
   rename(id: string, title: string): Promise<void>;
   setSubtitleOffset(id: string, offsetMs: number): Promise<void>;
-  attachVideo(id: string, video: Pick<Movie, 'videoPath' | 'videoFormat' | 'durationMs'>): Promise<void>;
+  attachVideo(
+    id: string,
+    video: Pick<Movie, 'videoPath' | 'videoFormat' | 'durationMs' | 'audioTrack'>,
+  ): Promise<void>;
   /** Removes the movie and all rows under it, and gives the files that they pointed to. */
   remove(id: string): Promise<string[]>;
   playerSettings(id: string): Promise<PlayerSettings>;
@@ -19,7 +22,7 @@ export interface MovieStore {
 
 type Stored<Row> = Omit<Row, 'isSample' | 'hasKorean'> & { isSample: number; hasKorean: number };
 
-const COLUMNS = `id, title, videoPath, videoFormat, durationMs, subtitleFormat, subtitleOffsetMs,
+const COLUMNS = `id, title, videoPath, videoFormat, durationMs, audioTrack, subtitleFormat, subtitleOffsetMs,
   isSample, hasKorean, createdAt`;
 const DEFAULT_PLAYER_SETTINGS: PlayerSettings = { scope: 'all', perLineRepeats: 1, listRepeats: 1 };
 
@@ -43,13 +46,14 @@ export function createMovieStore(connection: Connection, newId: () => string): M
     add: (movie, lines) =>
       connection.transaction(async (sql) => {
         await sql.runAsync(
-          `INSERT INTO movies (${COLUMNS}, lineCount) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+          `INSERT INTO movies (${COLUMNS}, lineCount) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
           [
             movie.id,
             movie.title,
             movie.videoPath,
             movie.videoFormat,
             movie.durationMs,
+            movie.audioTrack,
             movie.subtitleFormat,
             movie.subtitleOffsetMs,
             Number(movie.isSample),
@@ -92,12 +96,13 @@ export function createMovieStore(connection: Connection, newId: () => string): M
     setSubtitleOffset: (id, offsetMs) =>
       connection.run('UPDATE movies SET subtitleOffsetMs = ? WHERE id = ?', offsetMs, id),
 
-    attachVideo: (id, { videoPath, videoFormat, durationMs }) =>
+    attachVideo: (id, { videoPath, videoFormat, durationMs, audioTrack }) =>
       connection.run(
-        'UPDATE movies SET videoPath = ?, videoFormat = ?, durationMs = ? WHERE id = ?',
+        'UPDATE movies SET videoPath = ?, videoFormat = ?, durationMs = ?, audioTrack = ? WHERE id = ?',
         videoPath,
         videoFormat,
         durationMs,
+        audioTrack,
         id,
       ),
 

@@ -21,10 +21,12 @@ export function createReviewStore(connection: Connection): ReviewStore {
 
     // CROSS JOIN keeps SQLite from walking every line of every film to find the starred few.
     favourites: () =>
-      connection.all<Favourite>(
-        `SELECT reviews.*, movieId, title AS movieTitle, textEn
-         FROM reviews CROSS JOIN lines ON lines.id = lineId CROSS JOIN movies ON movies.id = movieId
-         ORDER BY createdAt DESC, movieId, position`,
+      connection.json(
+        `SELECT json_group_array(json_object(
+           'lineId', lineId, 'stage', stage, 'nextDue', nextDue, 'lastReviewed', lastReviewed,
+           'movieId', movieId, 'movieTitle', title, 'textEn', textEn
+         ) ORDER BY createdAt DESC, movieId, position) AS json
+         FROM reviews CROSS JOIN lines ON lines.id = lineId CROSS JOIN movies ON movies.id = movieId`,
       ),
   };
 }

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import { StorageFullError } from './storageFull';
 import type { FileStore } from './types';
@@ -65,11 +65,6 @@ export const fileStore: FileStore = {
   },
 
   remove: async (path) => removeIfPresent(fileAt(path)),
-
-  async list(folder) {
-    const directory = new Directory(Paths.document, folder);
-    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
-  },
 
   freeBytes: async () => freeBytes(),
 };

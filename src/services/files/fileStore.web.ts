@@ -75,13 +75,6 @@ export const fileStore: FileStore = {
     return address;
   },
 
-  async list(folder) {
-    const handle = await folderNamed(folder).catch(nullIfMissing);
-    const paths: string[] = [];
-    for await (const name of handle?.keys() ?? []) paths.push(`${folder}/${name}`);
-    return paths;
-  },
-
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

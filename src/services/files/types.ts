@@ -27,13 +27,11 @@ export interface FileStore {
   playableUri(path: string): Promise<string | null>;
   /** Does nothing when the file is already gone. */
   remove(path: string): Promise<void>;
-  /** The paths of a folder's files. */
-  list(folder: string): Promise<string[]>;
   freeBytes(): Promise<number>;
 }
 
 /** Where each kind of file is kept. */
 export const FOLDERS = { videos: 'videos', subtitles: 'subtitles', takes: 'takes' } as const;
 
-/** Where the copy of a movie's subtitle file is kept. */
+/** Where the copy of a movie's subtitle file is kept. The database's triggers know this too. */
 export const subtitlePath = (movieId: string): string => `${FOLDERS.subtitles}/${movieId}`;

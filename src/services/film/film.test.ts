@@ -24,6 +24,7 @@ test.each([
   ['ac3.mp4', 'android', { fault: 'audio-codec', codec: 'AC-3' }],
   ['ac3.mp4', 'web', { fault: 'audio-codec', codec: 'AC-3' }],
   ['hevc.mp4', 'android', { durationMs: expect.any(Number) }],
+  ['english-second.mp4', 'android', { durationMs: expect.any(Number), audioTrack: 1 }],
   ['hevc.mp4', 'web', { fault: 'video-codec', codec: 'HEVC (H.265)' }],
 ])('judges %s on %s', async (name, platform, probe) => {
   expect(await probeFilm(await storing(name), name, platform)).toEqual(probe);

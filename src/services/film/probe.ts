@@ -10,8 +10,8 @@ export type FilmFault =
   | { fault: 'unreadable' | 'incomplete' | 'protected' | 'no-audio' }
   | { fault: 'audio-codec' | 'video-codec'; codec: string };
 
-/** A playable film's length, or its fault. */
-export type Probe = { durationMs: number } | FilmFault;
+/** A playable film's length and, where it has several audio tracks, the one to play; or its fault. */
+export type Probe = { durationMs: number; audioTrack?: number } | FilmFault;
 
 /** Common Encryption's sample entries, and FairPlay's. */
 const ENCRYPTED_ENTRIES = ['enca', 'encv', 'drms', 'drmi', 'aavd'];
@@ -42,7 +42,11 @@ async function probe(input: Input, platform: string): Promise<Probe> {
     return { fault: 'incomplete' };
 
   const seconds = (await input.getDurationFromMetadata()) || lastPacket.timestamp + lastPacket.duration;
-  return { durationMs: Math.round(seconds * 1000) };
+  const audioTracks = await input.getAudioTracks();
+  return {
+    durationMs: Math.round(seconds * 1000),
+    audioTrack: audioTracks.length > 1 ? audioTracks.indexOf(audio) : undefined,
+  };
 }
 
 /** Reads a film's index, and one packet, to judge whether a platform can play it. */

@@ -12,6 +12,7 @@ export interface StoredVideo {
   videoPath: string;
   videoFormat: VideoFormat;
   durationMs: number | null;
+  audioTrack: number | null;
 }
 
 /** Left free after a film is copied, for its lines and the first recordings. */
@@ -30,12 +31,12 @@ export async function storeVideo(files: FileStore, video: OutsideFile, id: strin
     throw cause instanceof StorageFullError ? cause : new Error(unreachableMessage(video.name), { cause });
   });
   // An MKV is never played, so there is nothing to check.
-  if (videoFormat === 'mkv') return { videoPath, videoFormat, durationMs: null };
+  if (videoFormat === 'mkv') return { videoPath, videoFormat, durationMs: null, audioTrack: null };
 
   try {
     const film = await probeFilm(files, videoPath, Platform.OS);
     if ('fault' in film) throw new Error(filmMessage(film));
-    return { videoPath, videoFormat, durationMs: film.durationMs };
+    return { videoPath, videoFormat, durationMs: film.durationMs, audioTrack: film.audioTrack ?? null };
   } catch (error) {
     await files.remove(videoPath);
     throw error;

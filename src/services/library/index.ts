@@ -1,7 +1,9 @@
 import { firstReview, nextReview, today, type Verdict } from '../../features/review';
 import type { Movie, Review } from '../../types/library';
 import type { Database } from '../database';
-import { FOLDERS, subtitlePath, type FileStore } from '../files/types';
+import { subtitlePath, type FileStore } from '../files/types';
+
+export { withNotedWrites } from './notedFiles';
 
 export interface Library {
   /** Makes a movie with no video, one line for each text. */
@@ -11,7 +13,7 @@ export interface Library {
   markReviewed(lineId: string, verdict: Verdict): Promise<Review | null>;
   deleteMovie(id: string): Promise<void>;
   deleteRecordings(): Promise<void>;
-  /** Removes the files that an interrupted import, take or delete left without a row. */
+  /** Removes the files that an interrupted import, take or delete left loose. Call it before any of those. */
   sweep(): Promise<void>;
 }
 
@@ -21,7 +23,9 @@ export interface Library {
  */
 export function createLibrary(database: Database, files: FileStore, newId: () => string): Library {
   async function removeAll(paths: string[]): Promise<void> {
+    if (paths.length === 0) return;
     await Promise.all(paths.map((path) => files.remove(path)));
+    await database.looseFiles.forget(paths);
   }
 
   return {
@@ -32,6 +36,7 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
         videoPath: null,
         videoFormat: null,
         durationMs: null,
+        audioTrack: null,
         subtitleFormat: 'manual',
         subtitleOffsetMs: 0,
         isSample: false,
@@ -56,15 +61,14 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
       return next;
     },
 
-    deleteMovie: async (id) => removeAll([subtitlePath(id), ...(await database.movies.remove(id))]),
+    async deleteMovie(id) {
+      const paths = await database.movies.remove(id);
+      // The movie is gone with its rows. A file that resists is left to the next sweep.
+      removeAll([subtitlePath(id), ...paths]).catch(() => undefined);
+    },
 
     deleteRecordings: async () => removeAll(await database.attempts.forgetAudio()),
 
-    async sweep() {
-      const stored = await Promise.all(Object.values(FOLDERS).map((folder) => files.list(folder)));
-      const { movieIds, paths } = await database.references();
-      const kept = new Set([...paths, ...movieIds.map(subtitlePath)]);
-      await removeAll(stored.flat().filter((path) => !kept.has(path)));
-    },
+    sweep: async () => removeAll(await database.looseFiles.list()),
   };
 }

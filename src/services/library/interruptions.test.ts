@@ -1,7 +1,7 @@
 /** @jest-environment node */
 import { randomUUID } from 'node:crypto';
 
-import { createLibrary } from '.';
+import { createLibrary, withNotedWrites } from '.';
 import { countRows, SCORED } from '../../../tests/fakes/library';
 import { createMemoryFileStore } from '../../../tests/fakes/memoryFileStore';
 import { openSqlJs } from '../../../tests/fakes/sqlJsDatabase';
@@ -34,10 +34,11 @@ async function launch({ sql, files }, power = { steps: Infinity }) {
         },
     });
   const database = await prepareDatabase(mortal(sql), randomUUID);
-  const library = createLibrary(database, mortal(files), randomUUID);
+  const storage = withNotedWrites(mortal(files), database);
+  const library = createLibrary(database, storage, randomUUID);
   await library.sweep();
-  const importer = createImporter({ files: mortal(files), movies: database.movies, newId: randomUUID });
-  const takes = createTakeKeeper(database, mortal(files), randomUUID);
+  const importer = createImporter({ files: storage, movies: database.movies, newId: randomUUID });
+  const takes = createTakeKeeper(database, storage, randomUUID);
   return { database, library, importer, takes, files };
 }
 
@@ -58,8 +59,11 @@ async function stateAfterRelaunch(device) {
   const { sql } = device;
   // SQLite drops a transaction that a crash left open.
   await sql.execAsync('ROLLBACK').catch(() => {});
-  const { database } = await launch(device);
-  const { movieIds, paths } = await database.references();
+  await launch(device);
+  const column = async (query) =>
+    (await sql.getAllAsync(query)).flatMap((row) => Object.values(row)[0] ?? []);
+  const movieIds = await column('SELECT id FROM movies');
+  const paths = await column('SELECT videoPath FROM movies UNION SELECT audioPath FROM attempts');
   expect([...device.files.stored.keys()].sort()).toEqual(
     [...paths, ...movieIds.map((id) => `subtitles/${id}`)].sort(),
   );
@@ -108,7 +112,10 @@ test.each([
       await saveTake(app, movie);
 
       const cut = new Promise((resolve) => Object.assign(power, { steps, onCut: () => resolve(false) }));
-      finished = await Promise.race([cut, act(app, movie).then(() => true)]);
+      finished = await Promise.race([
+        cut,
+        act(app, movie).then(() => new Promise((resolve) => setTimeout(resolve, 0, true))),
+      ]);
       seen.add(await stateAfterRelaunch(device));
     }
     expect([...seen]).toEqual(states);

@@ -1,6 +1,7 @@
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
+import type { Movie } from '../../types/library';
 import { createFilmControls, type FilmControls } from './filmControls';
 
 export interface FilmPlayer {
@@ -20,14 +21,14 @@ function prepare(player: VideoPlayer): void {
   player.preservesPitch = true;
 }
 
-function preferEnglishAudio(player: VideoPlayer): void {
+/** Picks the track that import checked and the engine studies. A browser lists none, and plays the default. */
+function selectAudio(player: VideoPlayer, index: number | null): void {
   const tracks = player.availableAudioTracks;
-  const english = tracks.find(({ language }) => /^eng?\b/i.test(language ?? ''));
-  if (english && tracks.length > 1) player.audioTrack = english;
+  if (index !== null && tracks.length > 1 && tracks[index]) player.audioTrack = tracks[index];
 }
 
-/** A player for one film, or an empty one when `uri` is null. `title` shows on the lock screen. */
-export function useFilmPlayer(uri: string | null, title: string): FilmPlayer {
+/** A player for one film, or an empty one when `uri` is null. The title shows on the lock screen. */
+export function useFilmPlayer(uri: string | null, { title, audioTrack }: Movie): FilmPlayer {
   const player = useVideoPlayer(uri ? { uri, metadata: { title } } : null, uri ? prepare : undefined);
   const controls = useMemo(() => createFilmControls(player), [player]);
   const [running, setRunning] = useState(false);
@@ -41,10 +42,10 @@ export function useFilmPlayer(uri: string | null, title: string): FilmPlayer {
       player.addListener('playingChange', ({ isPlaying }) =>
         setRunning(isPlaying || player.status === 'loading'),
       ),
-      player.addListener('sourceLoad', () => preferEnglishAudio(player)),
+      player.addListener('sourceLoad', () => selectAudio(player, audioTrack)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [player]);
+  }, [player, audioTrack]);
 
   return { player, controls, running };
 }

@@ -37,7 +37,7 @@ export function Cinema({ movie, lines, settings, uri, onAdjust }: CinemaProps): 
   const navigation = useStack();
   const sounds = useSounds();
   const korean = useSettings().settings.subtitleLang === 'ko';
-  const { player, controls, running } = useFilmPlayer(uri, movie.title);
+  const { player, controls, running } = useFilmPlayer(uri, movie);
   const playlist = useMemo(
     () => createPlaylist(uri ? lines : [], movie, settings),
     [uri, lines, movie, settings],

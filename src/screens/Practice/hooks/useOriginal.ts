@@ -29,7 +29,7 @@ const SPEEDS = [1, 0.75, 0.5];
 /** The actor's own line. It starts looping as each line opens. */
 export function useOriginal(movie: Movie, line: Line, uri: string | null): Original {
   const sounds = useSounds();
-  const { player, controls, running } = useFilmPlayer(uri, movie.title);
+  const { player, controls, running } = useFilmPlayer(uri, movie);
   const [looping, setLooping] = useState(true);
   const [speed, setSpeed] = useState(SPEEDS[0]);
   const [played, setPlayed] = useState({ lineId: line.id, passes: 0 });
