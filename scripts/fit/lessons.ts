@@ -68,11 +68,11 @@ async function teachPronunciation(
     if (isNew) teach('isWellSaid', features, clamp((ratingOf(trial, written) - 3) / 7, 0, 1), written);
   });
   if (trial.kind === 'replaced') return;
+  const isOwnLine = trial.kind === 'own' || trial.clip.swap !== undefined;
   for (const { at, hint, features } of await examineRivals(listening, words)) {
     const written = words[at].written ?? 0;
     if (isAltered(trial, written)) teach('isSwapped', features, Number(hint === trial.hint), written);
-    else if (trial.kind === 'own' && ratingOf(trial, written) === 10)
-      teach('isSwapped', features, 0, written);
+    else if (isOwnLine && ratingOf(trial, written) === 10) teach('isSwapped', features, 0, written);
   }
 }
 

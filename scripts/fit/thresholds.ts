@@ -6,10 +6,10 @@ import type { Marked } from './judgeTraining';
 
 /** A judge's threshold is set so that it says yes to `share` of one group's lessons with one answer. */
 const OPERATING_POINTS: Record<Question, { group: string; answer: number; share: number }> = {
-  isMissing: { group: 'learner missing', answer: 1, share: 0.93 },
-  isExtra: { group: 'learner extra', answer: 1, share: 0.82 },
-  isThisLine: { group: 'learner wrong', answer: 0, share: 0.005 },
-  isSwapped: { group: 'learner own', answer: 0, share: 0.06 },
+  isMissing: { group: 'learner missing', answer: 1, share: 0.95 },
+  isExtra: { group: 'learner extra', answer: 1, share: 0.865 },
+  isThisLine: { group: 'learner own', answer: 1, share: 0.989 },
+  isSwapped: { group: 'learner own', answer: 0, share: 0.028 },
   isWellSaid: { group: 'learner own', answer: 1, share: 0.915 },
 };
 

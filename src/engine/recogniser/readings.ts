@@ -9,7 +9,9 @@ import { soundOut } from './sounds/spelling';
 
 /** In nats: how much a reading gains by being the usual one, and by being what Moonshine took down. */
 const USUAL_BONUS = 2;
-const DICTATED_BONUS = 4;
+const DICTATED_BONUS = 6;
+/** A longer reading has more phones to bend to the audio, so each of its words is charged this. */
+const WORD_COST = 1;
 
 /** Moonshine writes these titles short, however they are said. */
 const TITLES: Record<string, string> = { mister: 'Mr.', missus: 'Mrs.', misses: 'Mrs.', doctor: 'Dr.' };
@@ -65,14 +67,14 @@ export function chooseReadings({ phones, dictated, dictionary }: Listening, word
     let from = reading.from;
     words.forEach((word, at) => {
       const to = at === words.length - 1 ? reading.to : nodeCount++;
-      const skipCost = isUsual ? SKIP_COST / words.length : undefined;
+      const skipCost = isUsual ? SKIP_COST / words.length + WORD_COST : undefined;
       arcs.push({
         from,
         to,
         word,
         sounds: word.sounds,
         skipCost,
-        bonus: (bonus * (reading.to - reading.from)) / words.length,
+        bonus: (bonus * (reading.to - reading.from)) / words.length - WORD_COST,
       });
       from = to;
     });

@@ -4,7 +4,8 @@ import type { Features } from '../judges/judge';
 import type { Listening, WeighText } from '../listening';
 import { squash } from '../maths';
 import { type PlacedWord, STRAY_COST } from '../phones/align';
-import { likeness } from '../sounds/phones';
+import { isAudible } from '../sounds/context';
+import { isVowel, likeness } from '../sounds/phones';
 import { type Rival, rivalsOf, spellRival, SWAP_RULES } from '../sounds/swaps';
 import { around, measureFit, phoneTrack, tryBetween } from './fit';
 import type { WordEvidence } from './words';
@@ -12,6 +13,7 @@ import type { WordEvidence } from './words';
 /** A rival is worth Moonshine's time only if its phones fit nearly as well as the word's, in nats. */
 const LEAST_CONTRAST = -3;
 const WORDS_A_SUSPECT = 3;
+const LEAST_PAUSE_FRAMES = 4;
 const FAMILIES = uniq(SWAP_RULES.map(({ family }) => family));
 
 /** A swap that may have been made in the word at `at`. */
@@ -30,10 +32,20 @@ interface Suspect {
   contrast: number;
 }
 
+/** The first phone of the next word, unless a pause comes between. */
+function phoneAfter(words: WordEvidence[], at: number): string | undefined {
+  const [place, next] = [words[at].place, words[at + 1]?.place];
+  return place && next && next.start - place.end < LEAST_PAUSE_FRAMES ? next.phones[0].phone : undefined;
+}
+
 function findSuspects({ phones, dictionary }: Listening, words: WordEvidence[]): Suspect[] {
   const suspects = words.flatMap((word, at) => {
     if (word.isName || word.written === null || !word.place) return [];
-    const rivals = word.sounds.flatMap((sounds) => rivalsOf(word.text, sounds, dictionary));
+    const rivals = word.sounds.flatMap((sounds) =>
+      rivalsOf(word.text, sounds, dictionary).filter((rival) =>
+        isAudible(rival, sounds, phoneAfter(words, at)),
+      ),
+    );
     const own = tryBetween(phones, around(words, at), [word.sounds], STRAY_COST);
     return rivals.flatMap((rival) => {
       const { score, places } = tryBetween(phones, around(words, at), [[rival.phones]], STRAY_COST);
@@ -73,9 +85,12 @@ export async function examineRivals(listening: Listening, words: WordEvidence[])
     const weighRival = async (weigh: WeighText): Promise<number> => (await weigh(text))[at];
     const weight = await weighRival(listening.weigh);
     const dictatedSounds = word.dictated.flatMap((it) => dictionary.soundsOf(it.text));
+    const following = rival.phones[rival.at + 1] ?? phoneAfter(words, at);
     const features = {
       ...Object.fromEntries(FAMILIES.map((family) => [family, Number(family === rival.rule.family)])),
       ...soundFeatures(listening, suspect),
+      isInitial: Number(rival.at === 0),
+      isBeforeConsonant: Number(following !== undefined && !isVowel(following)),
       contrast: squash(contrast),
       weightContrast: squash(weight - word.weight),
       rivalWeight: squash(weight),

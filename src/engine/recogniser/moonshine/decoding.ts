@@ -78,7 +78,9 @@ export class Decoding {
     }
     for (const name of AUDIO_CACHE) feeds[`past_key_values.${name}`] = this.audioCache[name] ?? empty;
 
-    const outputs = await this.decoder.run(feeds);
+    // The audio's cache never changes, and is large enough that copying it out at every step would show.
+    const wanted = [...TEXT_CACHE, ...(from ? [] : AUDIO_CACHE)].map((name) => `present.${name}`);
+    const outputs = await this.decoder.run(feeds, ['logits', ...wanted]);
     if (!from) this.audioCache = pick(outputs, AUDIO_CACHE);
     // Growing a branch at its tip replaces its cache, or dictation would keep one for every token.
     const isTip = from?.branch.textCache[TEXT_CACHE[0]].dims[2] === from?.length;

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { ReadModelFile } from '../../types';
 import { soundOut } from './spelling';
 
@@ -13,6 +15,13 @@ const CLITICS: Record<string, Pronunciation> = {
   "'re": ['ER'],
   "n't": ['AH', 'N', 'T'],
 };
+
+/** "Isn't" and its kin are as often said with no vowel before the n, which the dictionary seldom lists. */
+function withSyllabicN(listed: Pronunciation[]): Pronunciation[] {
+  const written = listed.map((phones) => phones.join(' '));
+  const clipped = written.map((phones) => phones.replace(/AH N T$/, 'N T'));
+  return uniq([...written, ...clipped]).map((phones) => phones.split(' '));
+}
 
 function withFinalS(stem: Pronunciation): Pronunciation {
   const last = stem[stem.length - 1];
@@ -59,7 +68,7 @@ export class Dictionary {
   /** How a word may be said: as listed, or else built from its stem or its spelling. Never empty. */
   soundsOf(word: string): Pronunciation[] {
     const listed = this.lookUp(word);
-    if (listed.length > 0) return listed;
+    if (listed.length > 0) return word.endsWith("n't") ? withSyllabicN(listed) : listed;
     if (word.endsWith("in'")) {
       return this.soundsOf(`${word.slice(0, -1)}g`).map((phones) => [...phones.slice(0, -1), 'N']);
     }
