@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import type {
   Attempt,
@@ -60,9 +60,18 @@ export function useAttempt(id: string | null): AttemptDetail | null | undefined 
     .data;
 }
 
-export function useFavourites(): Favourite[] | undefined {
+function useFavouritesQuery(): UseQueryOptions<Favourite[]> {
   const { reviews } = useServices().database;
-  return useQuery({ queryKey: ['favourites'], queryFn: () => reviews.favourites() }).data;
+  return { queryKey: ['favourites'], queryFn: () => reviews.favourites(), structuralSharing: false };
+}
+
+export function useFavourites(): Favourite[] | undefined {
+  return useQuery(useFavouritesQuery()).data;
+}
+
+/** Reads the favourites once Home has its movies, so that their tab opens at once. */
+export function usePreloadedFavourites(): void {
+  useQuery({ ...useFavouritesQuery(), enabled: useMovies() !== undefined, notifyOnChangeProps: [] });
 }
 
 /** Null for a movie with nothing to play: typed lines, an MKV, or a file that has gone missing. */

@@ -85,9 +85,13 @@ test('Line List opens at the last line practised, and follows Practice', async (
   let app = await launch();
   await app.typeLines('Long', ...Array.from({ length: 300 }, (_, at) => `This is line ${at + 1}.`));
   await app.page.mouse.move(200, 400);
-  await app.page.mouse.wheel(0, 50_000);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 50_000);
+    await expect(app.text('300')).toBeInViewport({ timeout: 500 });
+  }).toPass();
   await app.openLine('This is line 300.');
   for (let step = 0; step < 30; step++) await app.tap('Previous line');
+  expect(await app.page.getByText('This is line').count()).toBeLessThan(60);
   await app.tap('Back');
   await expect(app.button(/This is line 270\./)).toBeInViewport();
 
@@ -116,7 +120,8 @@ test('review mode steps through the due lines of every movie', async ({ launch }
   await expect(app.text('Good night')).toBeVisible();
   await app.say(speech('different-line.rms'));
   await app.tap('Again');
-  await expect(app.button(/Stage/)).toHaveText([/Stage 1Due in 2 days/, /Stage 0Due tomorrow/]);
+  await expect(app.button(/See you tomorrow.*Stage 1.*Due in 2 days/)).toBeVisible();
+  await expect(app.button(/Good night.*Stage 0.*Due tomorrow/)).toBeVisible();
 });
 
 test('Manual Entry names what is missing, and asks before losing typed text', async ({ app }) => {

@@ -1,5 +1,6 @@
 export { Confirmation } from './Confirmation';
 export { Group } from './Group';
+export { LongList } from './LongList';
 export { Page } from './Page';
 export { PageTitle } from './PageTitle';
 export { Sheet } from './Sheet';

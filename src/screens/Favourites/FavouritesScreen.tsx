@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../components/basics';
 import { EmptyState } from '../../components/feedback';
-import { Page, PageTitle } from '../../components/layout';
+import { LongList, Page, PageTitle } from '../../components/layout';
 import { SPACE } from '../../constants/theme';
 import { useFavourites } from '../../context/libraryQueries';
 import { useToday } from '../../context/today';
@@ -49,11 +48,10 @@ export function FavouritesScreen(): ReactElement {
 
   return (
     <Page inTabs>
-      <FlashList
+      <LongList
         data={rows}
         getItemType={(row) => (isHeading(row) ? 'heading' : 'line')}
         keyExtractor={(row) => (isHeading(row) ? `heading ${row.movieId}` : row.lineId)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={[shared.listItem, styles.title]}>
             <PageTitle>Favourites</PageTitle>

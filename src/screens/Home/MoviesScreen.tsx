@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../components/basics';
 import { EmptyState } from '../../components/feedback';
-import { Page, PageTitle } from '../../components/layout';
+import { LongList, Page, PageTitle } from '../../components/layout';
 import { SPACE } from '../../constants/theme';
 import { useMovies } from '../../context/libraryQueries';
 import { ContinueCard } from './components/ContinueCard';
@@ -32,11 +31,10 @@ export function MoviesScreen(): ReactElement {
 
   return (
     <Page inTabs>
-      <FlashList
+      <LongList
         data={movies}
         keyExtractor={(movie) => movie.id}
         renderItem={({ item }) => <MovieRow movie={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={[shared.column, styles.section]}>
             <PageTitle>Shadowing Coach</PageTitle>

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../components/basics';
 import { IconButton, Segments } from '../../components/controls';
-import { Page, TopBar } from '../../components/layout';
+import { LongList, Page, TopBar } from '../../components/layout';
 import { VideoBanner } from '../../components/movie';
 import { SPACE } from '../../constants/theme';
 import { useLines, useMovie } from '../../context/libraryQueries';
@@ -73,7 +73,7 @@ function Lines({ movie, lines }: { movie: Movie; lines: Line[] }): ReactElement 
           />
         )}
       </View>
-      <FlashList
+      <LongList
         ref={list}
         data={lines}
         keyExtractor={(line) => line.id}

@@ -8,6 +8,9 @@ import { useSilenceOnLeaving, useSounds } from '../../context/sounds';
 import type { ScreenProps } from '../navigation/routes';
 import { Drill } from './components/Drill';
 
+/** Starting the engine is heavy, so the screen and the first sound go ahead of it. */
+const ENGINE_DELAY_MS = 400;
+
 /** Loads a line for drilling, and holds the engine ready for as long as the screen is open. */
 export function PracticeScreen({ route }: ScreenProps<'Practice'>): ReactElement {
   const { movieId, lineId, reviewQueue } = route.params;
@@ -20,7 +23,14 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>): ReactElement
   const line = useMemo(() => lines?.find(({ id }) => id === lineId), [lines, lineId]);
 
   useSilenceOnLeaving();
-  useEffect(() => recogniser.retain(), [recogniser]);
+  useEffect(() => {
+    let release: (() => void) | undefined;
+    const timer = setTimeout(() => (release = recogniser.retain()), ENGINE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      release?.();
+    };
+  }, [recogniser]);
   useEffect(() => {
     changeSettings({ lastLineId: lineId });
     return sounds.stop;

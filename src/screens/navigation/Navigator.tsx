@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { COLOURS } from '../../constants/theme';
+import { usePreloadedFavourites } from '../../context/libraryQueries';
 import { FavouritesScreen } from '../Favourites/FavouritesScreen';
 import { MoviesScreen } from '../Home/MoviesScreen';
 import { ImportScreen } from '../Import/ImportScreen';
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.page } };
 
 function Tabs(): ReactElement {
+  usePreloadedFavourites();
   return (
     <Tab.Navigator tabBar={(props) => <TabCapsule {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={MoviesScreen} />

@@ -6,6 +6,7 @@ import { useWindowShape } from '../../../components/layout';
 import { FilmView, LineText } from '../../../components/movie';
 import { COLOURS, RADIUS, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../context/settings';
+import { countOf } from '../../../features/format';
 import type { Line } from '../../../types/library';
 import type { Original } from '../hooks/useOriginal';
 
@@ -43,7 +44,7 @@ export function LineCard({ line, original, children }: LineCardProps): ReactElem
               <View
                 accessible
                 role="img"
-                aria-label={`Played ${original.passes} times`}
+                aria-label={`Played ${countOf(original.passes, 'time')}`}
                 style={styles.passes}
               >
                 <Pill tone="overPicture" text={`×${original.passes}`} />
