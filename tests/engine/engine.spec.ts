@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 
 import { readModelFile } from '../../scripts/lib/modelFiles';
 import { SAMPLE_RATE } from '../../src/constants/audio';
 import { createEngine } from '../../src/engine';
 import type { Engine } from '../../src/engine/types';
-import { decodeWav } from '../../src/features/recording';
+import { speech } from './speech';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 
@@ -15,11 +12,6 @@ let engine: Engine;
 test.beforeAll(async () => {
   engine = await createEngine(readModelFile);
 });
-
-function speech(name: string) {
-  const file = readFileSync(path.join(__dirname, '../fixtures/speech', `${name}.wav`));
-  return Float32Array.from(decodeWav(file), (sample) => sample / 2 ** 15);
-}
 
 const take = (samples: Float32Array, text: string) => engine.scoreTake({ samples, text, actorStress: null });
 const withStatuses = (...statuses: string[]) => statuses.map((status) => ({ status }));

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 
 import { inNoise, noiseClip } from '../../scripts/fit/clips/noise';
@@ -9,18 +6,13 @@ import { readModelFile } from '../../scripts/lib/modelFiles';
 import { SAMPLE_RATE } from '../../src/constants/audio';
 import { createRecogniser } from '../../src/engine/recogniser';
 import type { Recogniser } from '../../src/engine/types';
-import { decodeWav } from '../../src/features/recording';
 import { parseWording } from '../../src/features/wording';
+import { speech } from './speech';
 
 let recogniser: Recogniser;
 test.beforeAll(async () => {
   recogniser = await createRecogniser(readModelFile);
 });
-
-function speech(name: string) {
-  const file = readFileSync(path.join(__dirname, '../fixtures/speech', `${name}.wav`));
-  return Float32Array.from(decodeWav(file), (sample) => sample / 2 ** 15);
-}
 
 const silence = (seconds: number) => new Float32Array(seconds * SAMPLE_RATE);
 const joined = (...parts: Float32Array[]) => Float32Array.from(parts.flatMap((part) => [...part]));

@@ -13,6 +13,8 @@ const DICTATED_BONUS = 6;
 /** A longer reading has more phones to bend to the audio, so each of its words is charged this. */
 const WORD_COST = 1;
 
+const CAPITALISED = /^\p{Lu}.*\p{Ll}/u;
+const WRITTEN_TITLE = /^(mister|mrs?|ms|dr|st|prof|sgt|lt|capt|col|gen|rev)\.?$/i;
 /** Moonshine writes these titles short, however they are said. */
 const TITLES: Record<string, string> = { mister: 'Mr.', missus: 'Mrs.', misses: 'Mrs.', doctor: 'Dr.' };
 
@@ -31,16 +33,15 @@ export interface SpokenWord {
 /** Whether a written word has a capital that neither opens a sentence nor is part of a shout. */
 function hasOwnCapital({ text, words }: Wording, at: number): boolean {
   const opensSentence = at === 0 || /[.!?]/.test(text.slice(words[at - 1].end, words[at].start));
-  const followsTitle =
-    at > 0 && /^[A-Z][a-z]{1,3}\. $/.test(text.slice(words[at - 1].start, words[at].start));
-  return /^\p{Lu}.*\p{Ll}/u.test(words[at].text) && (!opensSentence || followsTitle);
+  const followsTitle = at > 0 && WRITTEN_TITLE.test(words[at - 1].text);
+  return CAPITALISED.test(words[at].text) && (!opensSentence || followsTitle);
 }
 
 function describeReading(wording: Wording, { from, spoken }: Reading, dictionary: Dictionary): SpokenWord[] {
   const written = wording.words[from].text;
   return spoken.map((text, at): SpokenWord => {
-    const isCapitalised = /^i\b/.test(text) || (at === 0 && (from === 0 || /^\p{Lu}.*\p{Ll}/u.test(written)));
-    const title = /^(mrs?|dr|mister)\.?$/i.test(written) ? TITLES[text] : undefined;
+    const isCapitalised = /^i\b/.test(text) || (at === 0 && (from === 0 || CAPITALISED.test(written)));
+    const title = WRITTEN_TITLE.test(written) ? TITLES[text] : undefined;
     const spelling = title ?? (isCapitalised ? capitalize(text) : text);
     const stem = text.replace(/'(s|d|ll|ve|re)$/, '').replace(/in'$/, 'ing');
     const isListed = [text, stem].some((form) => dictionary.lookUp(form).length > 0);
