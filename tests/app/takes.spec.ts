@@ -35,6 +35,16 @@ test('a take under 300 ms is discarded as too short', async ({ app }) => {
   expect(await app.storedFiles()).toEqual([]);
 });
 
+test('a double tap on Stop does not start another take', async ({ app }) => {
+  await openTyped(app, 'See you tomorrow');
+  const saying = app.say(speech('see-you-tomorrow.slt'));
+  await expect(app.text('5 s left')).toBeVisible();
+  await app.button('Stop recording').dblclick({ delay: 40 });
+  expect(await app.button('Stop recording').count()).toBe(0);
+  await saying;
+  await expect(app.result).toBeVisible();
+});
+
 test('when the engine cannot start the take is kept, and can be scored after a relaunch', async ({
   launch,
 }) => {

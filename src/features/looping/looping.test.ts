@@ -117,6 +117,18 @@ describe('a playlist', () => {
     ]);
   });
 
+  test('finds where to carry on from a line that it may no longer hold', () => {
+    const numbered = [true, false, true, false].map((starred, index) =>
+      line(1000 * index, 1000 * index + 500, { starred, index }),
+    );
+    const { indexFrom } = createPlaylist(numbered, film, {
+      scope: 'starred',
+      perLineRepeats: 3,
+      listRepeats: 1,
+    });
+    expect([0, 1, 2, 3].map(indexFrom)).toEqual([0, 3, 3, 0]);
+  });
+
   test('can hold only the starred lines', () => {
     expect(starts({ scope: 'starred', perLineRepeats: 1, listRepeats: 2 })).toEqual([1, 1]);
   });

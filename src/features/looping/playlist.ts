@@ -15,6 +15,8 @@ export interface Playlist {
   lineCount: number;
   /** Null before the first step and after the last. */
   stepAt(index: number): PlaylistStep | null;
+  /** The first step of the line at this index in the movie, or of the next one listed; 0 when none follows. */
+  indexFrom(lineIndex: number): number;
 }
 
 /** The Landscape Player's order of play. Repeats multiply: 3 a line and 2 for the list make 6. */
@@ -27,6 +29,11 @@ export function createPlaylist(lines: Line[], movie: Movie, settings: PlayerSett
 
   return {
     lineCount: entries.length,
+    indexFrom: (lineIndex) =>
+      Math.max(
+        0,
+        entries.findIndex(({ line }) => line.index >= lineIndex),
+      ) * settings.perLineRepeats,
     stepAt(index) {
       if (index < 0 || index >= stepsInRound * settings.listRepeats) return null;
       const position = Math.floor((index % stepsInRound) / settings.perLineRepeats);

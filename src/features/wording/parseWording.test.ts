@@ -56,6 +56,11 @@ const KINDS = {
     ['1984', 'nineteen eighty four', 'one thousand nine hundred and eighty four'],
     ['2005', 'two thousand five', 'two thousand and five', 'twenty oh five'],
     ['100', 'one hundred', 'a hundred'],
+    [
+      '010-1234-5678',
+      'oh one oh one two three four five six seven eight',
+      'zero one zero one two three four five six seven eight',
+    ],
     ['1,500', 'one thousand five hundred', 'fifteen hundred'],
     ['237', 'two hundred thirty seven', 'two thirty seven', 'two three seven'],
     ['007', 'oh oh seven', 'double oh seven'],

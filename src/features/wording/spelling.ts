@@ -3,6 +3,7 @@ import { deburr } from 'es-toolkit';
 import { expandAbbreviation, expandUnit } from './abbreviations';
 import { carefulForms, casualForms } from './casualForms';
 import { expandContraction } from './contractions';
+import { readDigits } from './numbers';
 import { readNumeral } from './numerals';
 import { distinct, inSequence, spelledOut, type Phrases } from './phrases';
 
@@ -60,7 +61,9 @@ function readHyphenated(written: string, capitalsMatter: boolean): Phrases {
   const readings = parts.map((part) => readSpelling(part, capitalsMatter));
   if (parts[0] === '') return inSequence(['minus', 'negative', ''], ...readings.slice(1));
   const isRange = parts.length === 2 && parts.every((part) => /\d/.test(part) && !/[a-z]/i.test(part));
+  const isPhoneNumber = /^(?:\d+-)*\d{3,4}-\d{4}$/.test(written) && !/^\d{4}-\d{4}$/.test(written);
   return [
+    ...(isPhoneNumber ? readDigits(parts.join('')) : []),
     ...readStutter(parts, readings[readings.length - 1]),
     ...inSequence(...readings).slice(0, isRange ? 16 : undefined),
     ...(isRange ? inSequence(readings[0], ['to'], readings[1]) : []),

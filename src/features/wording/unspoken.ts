@@ -8,8 +8,13 @@ const NAME_PART = "(?:Mc|Mac)?[A-ZÀ-Þ][A-ZÀ-Þ0-9.'’-]*";
 const NEXT_NAME_PART = ` (?:${NAME_PART}|#?\\d+|&)`;
 const BRACKETED = '\\[[^\\[\\]]*\\]|\\([^()]*\\)|\\{[^{}]*\\}';
 
-/** Sound cues, also those cut off by the cue's edge, music notes and the captioner's ">>". */
-const ANYWHERE = new RegExp(`${BRACKETED}|\\[[^\\[\\]]*$|^[^\\[\\]]*\\]|[♩♪♫♬¶]+|>>+|#(?=\\s|$)`, 'g');
+const HANGUL = '[ㄱ-ㆎ가-힣]+';
+
+/** Sound cues, also those cut off by the cue's edge, music notes, the captioner's ">>" and Korean. */
+const ANYWHERE = new RegExp(
+  `${BRACKETED}|${HANGUL}|\\[[^\\[\\]]*$|^[^\\[\\]]*\\]|[♩♪♫♬¶]+|>>+|#(?=\\s|$)`,
+  'g',
+);
 
 const DIALOGUE_DASH = /^[-‐–—]+/;
 const STARRED_CUE = /^\*[^*]+\*(?=\s|$)/;

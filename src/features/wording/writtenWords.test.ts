@@ -33,6 +33,7 @@ describe('speakableText', () => {
     ['*sighs* I *really* do.', 'I *really* do.'],
     ['NO. JOHN: Yes.', 'NO. Yes.'],
     ['JOHN: GET DOWN!', 'GET DOWN!'],
+    ['저는 Minsu 입니다', 'Minsu'],
     ['Go! [tyres screeching,', 'Go!'],
   ])('leaves what nobody speaks out of %s', (text, expected) => {
     expect(speakableText(text)).toBe(expected);

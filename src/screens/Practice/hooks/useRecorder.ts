@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '../../../context/services';
 import { useCurrentSound, useSounds } from '../../../context/sounds';
@@ -24,6 +24,9 @@ export interface Recorder {
   toggle(): void;
 }
 
+/** A tap this soon after Stop is the second half of a double tap, and not a wish for another take. */
+const DOUBLE_TAP_MS = 400;
+
 /** Records takes of a line. However one ends, it is kept with the line on which it began. */
 export function useRecorder(line: Line, scoring: Scoring, onKept: (attemptId: string) => void): Recorder {
   const { takes } = useServices();
@@ -31,6 +34,7 @@ export function useRecorder(line: Line, scoring: Scoring, onKept: (attemptId: st
   const toast = useToast();
   const [builder, setBuilder] = useState<TakeBuilder | null>(null);
   const [denied, setDenied] = useState(false);
+  const stoppedAt = useRef(-Infinity);
   const recording = useCurrentSound() === 'microphone';
 
   async function keep(take: Take, result: Promise<TakeResult>): Promise<void> {
@@ -61,10 +65,15 @@ export function useRecorder(line: Line, scoring: Scoring, onKept: (attemptId: st
     live: recording ? builder : null,
     denied,
     toggle() {
+      if (recording) {
+        stoppedAt.current = performance.now();
+        return sounds.stop();
+      }
+      if (performance.now() - stoppedAt.current < DOUBLE_TAP_MS) return;
       const next = createTakeBuilder(takeLimitMs(line));
       setBuilder(next);
       setDenied(false);
-      sounds.toggle('microphone', (signal) => record(next, signal));
+      sounds.play('microphone', (signal) => record(next, signal));
     },
   };
 }
