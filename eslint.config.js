@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'playwright.config.ts'];
 const FRAMEWORKS = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*'];
 
 /** Imports run one way: screens → components → context → services → features; engine → features. */

@@ -81,6 +81,7 @@ test('the line, Record and the score are all in view at 390x844, and the video s
     await app.page.setViewportSize({ width, height });
     await expect(app.button('Record')).toBeInViewport({ ratio: 1 });
     await expect(score).toBeInViewport({ ratio: 1 });
+    await expect(app.result.getByText('You', { exact: true })).toBeInViewport({ ratio: 1 });
   }
   expect(await video.evaluate(({ isConnected }) => isConnected)).toBe(true);
 });

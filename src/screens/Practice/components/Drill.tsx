@@ -51,11 +51,12 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
 
   const working = shownId !== null && scoring.stateOf(shownId).working;
   const revealed = recorder.live || !shownId ? null : `${shownId} ${working}`;
-  const { scroller: resultScroller, onTargetLayout } = useRevealScroll(revealed);
+  const first = useRevealScroll(landscape ? null : revealed);
+  const second = useRevealScroll(revealed);
   const speakable = findWrittenWords(line.textEn).length > 0;
 
   const result = (
-    <View onLayout={onTargetLayout} style={shared.grow}>
+    <View onLayout={(landscape ? second : first).onTargetLayout} style={shared.grow}>
       <ResultPanel
         lineId={line.id}
         speakable={speakable}
@@ -81,10 +82,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
     <Page header={<ProgressBar movie={movie} line={line} steps={steps} adjustable={uri !== null} />}>
       <View style={styles.columns}>
         <View style={shared.fill}>
-          <ScrollView
-            {...(landscape ? null : resultScroller)}
-            contentContainerStyle={[shared.column, styles.content]}
-          >
+          <ScrollView {...first.scroller} contentContainerStyle={[shared.column, styles.content]}>
             <LineCard line={line} original={uri ? original : null}>
               <ListenControls
                 movie={movie}
@@ -102,7 +100,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
         </View>
         {landscape && (
           <ScrollView
-            {...resultScroller}
+            {...second.scroller}
             style={shared.fill}
             contentContainerStyle={[shared.column, styles.content, styles.second]}
           >

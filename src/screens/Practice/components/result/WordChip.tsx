@@ -54,7 +54,10 @@ export function WordChip({
           styles.chip,
           { backgroundColor: COLOURS[look.fill], borderColor: COLOURS[look.edge] },
           word.status === 'missing' && styles.dashed,
-          chosen && styles.chosen,
+          chosen && [
+            styles.chosen,
+            { outlineColor: COLOURS[look.edge === look.fill ? look.text : look.edge] },
+          ],
         ]}
       >
         {word.status === 'correct' && <Icon name="checkmark" colour="greenText" size={13} />}
@@ -78,5 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   dashed: { borderStyle: 'dashed' },
-  chosen: { outlineColor: COLOURS.blueMark, outlineStyle: 'solid', outlineWidth: 2 },
+  chosen: { outlineStyle: 'solid', outlineWidth: 2 },
 });
