@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     './plugins/withNoBackup',
     './plugins/withNoSparePermissions',
     './plugins/withPauseOnUnplug',
+    './plugins/withSceneLifeCycle',
     './plugins/withSteadyActivity',
     'expo-asset',
     'expo-font',

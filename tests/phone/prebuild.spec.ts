@@ -100,6 +100,18 @@ test.describe('Android', () => {
 test.describe('iOS', () => {
   const info = () => parsePlist(read('ios/ShadowingCoach/Info.plist'));
 
+  test("the app starts once, from Expo's scene delegate", () => {
+    const { UISceneConfigurations } = info().UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const sceneDelegate = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    expect(sceneDelegate).toContain(`@objc(${UISceneDelegateClassName})`);
+
+    const appDelegate = read('ios/ShadowingCoach/AppDelegate.swift');
+    expect(appDelegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    expect(appDelegate).toContain('reactNativeFactory = factory');
+    expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
   test('audio is the only background mode', () => {
     expect(info().UIBackgroundModes).toEqual(['audio']);
   });
@@ -129,7 +141,7 @@ test.describe('iOS', () => {
 
   test('Documents is excluded from backup before the app starts', () => {
     expect(read('ios/ShadowingCoach/AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions.*documentsDirectory.*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /didFinishLaunchingWithOptions.*documentsDirectory.*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
     );
     expect(info().UIFileSharingEnabled).toBeUndefined();
   });
