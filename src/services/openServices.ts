@@ -6,6 +6,7 @@ import { fileStore } from './files';
 import type { FileStore } from './files/types';
 import { cutAudio } from './film';
 import { createImporter } from './importing';
+import { keptOnceOpen } from './keptOnceOpen';
 import { createLibrary, withNotedWrites, type Library } from './library';
 import { createRecogniserHost } from './recogniserHost';
 import { claimStorage } from './storageLock';
@@ -24,10 +25,12 @@ export interface Services {
   sound: SoundOwner;
 }
 
-/** Opens the learner's library and wires the services together. The engine is left unstarted. */
-export async function openServices(): Promise<Services> {
+// On Android a second opening shares the first one's native handle, and collecting either destroys it.
+const openSql = keptOnceOpen(() => openDatabaseAsync('library.db'));
+
+async function wireServices(): Promise<Services> {
   await claimStorage();
-  const database = await prepareDatabase(await openDatabaseAsync('library.db'), randomUUID);
+  const database = await prepareDatabase(await openSql(), randomUUID);
   const files = withNotedWrites(fileStore, database);
   const library = createLibrary(database, files, randomUUID);
   const recogniser = createRecogniserHost();
@@ -49,3 +52,9 @@ export async function openServices(): Promise<Services> {
     sound: createSoundOwner(),
   };
 }
+
+/**
+ * Opens the learner's library and wires the services together, leaving the engine unstarted. They outlive the
+ * screens, which "Try again" and a new Android activity both mount afresh, perhaps in the middle of an import.
+ */
+export const openServices: () => Promise<Services> = keptOnceOpen(wireServices);
