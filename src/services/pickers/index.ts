@@ -5,13 +5,14 @@ import { Platform } from 'react-native';
 import type { OutsideFile } from '../files/types';
 
 async function pickDocument(): Promise<OutsideFile | null> {
+  // iOS may delete its own copy a minute after the pick. Android would make one on the main thread.
+  const isOwnCopy = Platform.OS === 'ios';
   // No filter by type: systems label .mkv, .srt and .smi files inconsistently, and would grey them out.
-  // No copy: Android makes it on the main thread, and base64 would hold a whole film in memory.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });
+  // No base64: it would hold a whole film in memory.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isOwnCopy, base64: false });
   const picked = assets?.[0];
   if (!picked) return null;
-  // iOS hands over a temporary copy whatever is asked, and Android the learner's own file.
-  return { name: picked.name, uri: picked.uri, size: picked.size ?? 0, isOwnCopy: Platform.OS === 'ios' };
+  return { name: picked.name, uri: picked.uri, size: picked.size ?? 0, isOwnCopy };
 }
 
 /** Asks for a film in the system file browser. Null when the learner cancels. */
