@@ -1,7 +1,7 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
 import { StorageFullError } from './storageFull';
-import type { FileStore } from './types';
+import type { FileStore, OutsideFile } from './types';
 
 /** A phone refuses writes a little before its disk is wholly full. */
 const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
@@ -28,6 +28,12 @@ async function create(path: string, size: number, fill: (file: File) => Promise<
   }
 }
 
+async function copyIn({ uri, size }: OutsideFile, file: File): Promise<void> {
+  await new File(uri).copy(file);
+  // An Android provider that streams its file through a pipe gives an empty copy and no error.
+  if (size > 0 && file.size === 0) throw new Error('The copy is empty.');
+}
+
 /** App storage on a phone: the document directory. */
 export const fileStore: FileStore = {
   write: (path, bytes) =>
@@ -39,10 +45,10 @@ export const fileStore: FileStore = {
 
   read: async (path) => fileAt(path).bytes(),
 
-  bringIn: ({ uri, size, isOwnCopy }, path) =>
-    isOwnCopy
-      ? create(path, 0, (file) => new File(uri).move(file))
-      : create(path, size, (file) => new File(uri).copy(file)),
+  bringIn: (outside, path) =>
+    outside.isOwnCopy
+      ? create(path, 0, (file) => new File(outside.uri).move(file))
+      : create(path, outside.size, (file) => copyIn(outside, file)),
 
   readOutside: async ({ uri }) => new File(uri).bytes(),
 
