@@ -66,5 +66,5 @@ const recipe = `-v error -y -framerate ${FRAMES_A_SECOND} -i %d.png -framerate $
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1
   -c:a aac -b:a 64k -metadata:s:a language=eng -movflags +faststart -bitexact`;
 execFileSync('ffmpeg', [...recipe.split(/\s+/), path.join(OUTPUT, 'sample.mp4')], { cwd: scratch });
-writeFileSync(path.join(OUTPUT, 'sample.smi'), smiOf(lines));
+writeFileSync(path.join(OUTPUT, 'subtitles.smi'), smiOf(lines));
 rmSync(scratch, { recursive: true });

@@ -97,7 +97,7 @@ test.describe('the started page', () => {
   });
 
   test('finds the words of a line that is cut from the sample movie, at the film’s times', async () => {
-    const { lines } = readSubtitles(fs.readFileSync(path.join(SAMPLE, 'sample.smi')));
+    const { lines } = readSubtitles(fs.readFileSync(path.join(SAMPLE, 'subtitles.smi')));
     const { startMs, endMs, textEn: text } = lines.find((line) => line.textEn === "I'll be back.");
     const files = createMemoryFileStore();
     await files.write('film.mp4', fs.readFileSync(path.join(SAMPLE, 'sample.mp4')));

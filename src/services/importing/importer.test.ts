@@ -131,7 +131,7 @@ test('a film that would be moved is still there for a retry with better subtitle
 
 test('loads the bundled sample once, however often it is asked', async () => {
   const { files, importer, contents } = await setUp();
-  const [video, subtitles] = ['sample.mp4', 'sample.smi'].map((name) =>
+  const [video, subtitles] = ['sample.mp4', 'subtitles.smi'].map((name) =>
     files.offer(name, projectFile(`assets/sample/${name}`)),
   );
   sampleFiles.mockResolvedValue({ title: 'Sample', video, subtitles });

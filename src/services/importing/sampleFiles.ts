@@ -14,6 +14,6 @@ export async function sampleFiles(): Promise<{ title: string; video: OutsideFile
     title: 'The Last Train',
     video: await bundled('sample.mp4', require('../../../assets/sample/sample.mp4')),
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- an asset, of a kind that the rule does not know
-    subtitles: await bundled('sample.smi', require('../../../assets/sample/sample.smi')),
+    subtitles: await bundled('subtitles.smi', require('../../../assets/sample/subtitles.smi')),
   };
 }
