@@ -37,8 +37,9 @@ const config: ExpoConfig = {
     './plugins/withNoBackup',
     './plugins/withNoSparePermissions',
     './plugins/withPauseOnUnplug',
-    './plugins/withSceneLifeCycle',
     './plugins/withSteadyActivity',
+    // An app built with Xcode 27 is stopped at launch unless it uses scenes. From SDK 58 the template does.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-asset',
     'expo-font',
     'expo-sqlite',
