@@ -1,10 +1,5 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { decodeWav } from '../../src/features/recording';
+import { readSpeech } from '../../scripts/lib/pageTakes';
+import { toFloatSamples } from '../../src/engine/page/pcm';
 
 /** The samples of one of the spoken fixtures. */
-export function speech(name: string) {
-  const file = readFileSync(path.join(__dirname, '../fixtures/speech', `${name}.wav`));
-  return Float32Array.from(decodeWav(file), (sample) => sample / 2 ** 15);
-}
+export const speech = (name: string) => toFloatSamples(readSpeech(`${name}.wav`));
