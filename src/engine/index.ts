@@ -1,4 +1,4 @@
-import { createScorer, expectedStress } from '../features/scoring';
+import { createScorer } from '../features/scoring';
 import { parseWording } from '../features/wording';
 import { studyActor } from './actor';
 import { createRecogniser } from './recogniser';
@@ -15,8 +15,7 @@ export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
       if (wording.words.length === 0) return { outcome: 'different-line', transcript: '' };
       const recognition = await recogniser.recognise(samples, wording);
       if (recognition.outcome !== 'heard') return recognition;
-      const expected = await expectedStress(wording, actorStress);
-      const score = scorer.score({ wording, heard: recognition.words, samples, expected });
+      const score = scorer.score({ wording, heard: recognition.words, samples, actorStress });
       return { outcome: 'scored', transcript: recognition.transcript, ...score };
     },
     studyActor: (clip) => studyActor(recogniser, clip),

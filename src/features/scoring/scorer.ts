@@ -1,8 +1,8 @@
-import type { Score, StressPoint, WordResult, WordStatus } from '../../types/scoring';
+import type { Score, Stress, StressPoint, WordResult, WordStatus } from '../../types/scoring';
 import type { Wording } from '../wording/types';
-import type { ExpectedStress } from './expectedStress';
 import { measureStress } from './loudness';
 import type { HeardWord, Pronounce } from './types';
+import { typicalStress } from './typicalStress';
 import { judgeWords } from './wordResults';
 
 /** A line, and a recording of it with the words that were heard there. */
@@ -10,7 +10,8 @@ export interface HeardTake {
   wording: Wording;
   heard: HeardWord[];
   samples: Float32Array;
-  expected: ExpectedStress;
+  /** One for each written word, or null to use the typical pattern. */
+  actorStress: Stress[] | null;
 }
 
 /** Turns heard words into statuses, a percentage and stress dots. */
@@ -40,15 +41,17 @@ function stressMatch(points: StressPoint[]): number | null {
 /** Makes the Scorer, which tells homophones by the given dictionary. */
 export function createScorer(pronounce: Pronounce): Scorer {
   return {
-    score({ wording, heard, samples, expected }) {
+    score({ wording, heard, samples, actorStress }) {
       const words = judgeWords(wording, heard, pronounce);
       const windows = words.filter(({ status }) => status !== 'extra').map(({ window }) => window);
       const { pattern, flat } = measureStress(samples, windows);
-      const points = expected.pattern.map((stress, index) => ({ expected: stress, user: pattern[index] }));
+      const actorFits = actorStress?.length === wording.words.length;
+      const expectedRow = actorFits ? actorStress : typicalStress(wording);
+      const points = expectedRow.map((expected, index) => ({ expected, user: pattern[index] }));
       return {
         overall: overallScore(words),
         words,
-        stress: { source: expected.source, match: stressMatch(points), flat, points },
+        stress: { source: actorFits ? 'actor' : 'typical', match: stressMatch(points), flat, points },
       };
     },
   };
