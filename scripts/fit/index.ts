@@ -3,6 +3,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { chunk, range } from 'es-toolkit';
@@ -10,6 +11,7 @@ import { chunk, range } from 'es-toolkit';
 import type { Judges, Question } from '../../src/engine/recogniser/judges/judge';
 import { loadMoonshine } from '../../src/engine/recogniser/moonshine';
 import { loadDictionary } from '../../src/engine/recogniser/sounds/dictionary';
+import { runCommand } from '../lib/command';
 import { readModelFile } from '../lib/modelFiles';
 import { Cache } from './cache';
 import { FOLDS, listClips } from './clips';
@@ -21,7 +23,6 @@ import { STEPS } from './steps';
 import { chooseThreshold, summarise } from './thresholds';
 
 const RECOGNISER = path.resolve(__dirname, '../../src/engine/recogniser');
-const PROCESSES = 2;
 /** Each round's judges see the take as the earlier rounds' judges leave it. */
 const ROUNDS: Question[][] = [['isMissing'], ['isThisLine', 'isExtra'], ['isSwapped', 'isWellSaid']];
 
@@ -29,7 +30,7 @@ const [corpusFile, cacheFolder = '.cache/fit', childStep, childFold] = process.a
 
 async function runForEachFold(step: keyof typeof STEPS): Promise<void> {
   console.error(`Running ${step}`);
-  for (const folds of chunk(range(FOLDS), PROCESSES)) {
+  for (const folds of chunk(range(FOLDS), availableParallelism())) {
     const exits = folds.map((fold) =>
       once(fork(__filename, [corpusFile, cacheFolder, step, String(fold)]), 'exit'),
     );
@@ -76,7 +77,4 @@ async function main(): Promise<void> {
   writeFileSync(path.join(RECOGNISER, 'judges/weights.json'), JSON.stringify(judges));
 }
 
-main().catch((error: Error) => {
-  console.error(error.stack);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -7,10 +7,14 @@ const LARGEST_AUDIO_BYTES = 2 ** 30;
 
 /** Reads a file of one JSON object a line. */
 export function readRows<Row>(file: string): Row[] {
-  return readFileSync(file, 'utf8')
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => JSON.parse(line) as Row);
+  const lines = new TextDecoder().decode(readFileSync(file)).split('\n');
+  return lines.flatMap((line, index) => {
+    try {
+      return line.trim() === '' ? [] : [JSON.parse(line) as Row];
+    } catch {
+      throw new Error(`Line ${index + 1} of ${file} is not JSON.`);
+    }
+  });
 }
 
 /** Decodes any file that ffmpeg reads to the mono samples that the engine takes, through an ffmpeg filter. */

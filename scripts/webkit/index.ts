@@ -6,6 +6,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { median, range } from 'es-toolkit';
 
 import { SAMPLE_RATE } from '../../src/constants/audio';
+import { runCommand } from '../lib/command';
 import { ENGINE_PAGE } from '../lib/modelFiles';
 import {
   FILE_URLS,
@@ -104,4 +105,4 @@ async function main(file?: string): Promise<void> {
   console.log(JSON.stringify({ startMs: median(startTimes), ...figures }, wholeNumbers));
 }
 
-void main(process.argv[2]);
+runCommand(main);
