@@ -1,10 +1,10 @@
 // Scores recorded takes with the app's engine: npm run -s score -- TAKES.jsonl
 import path from 'node:path';
 
-import { SAMPLE_RATE } from '../src/constants/audio';
 import { createEngine } from '../src/engine';
-import type { Engine } from '../src/engine/types';
 import type { Stress, TakeResult } from '../src/types/scoring';
+import { studyWholeClip } from './lib/actor';
+import { runCommand } from './lib/command';
 import { readModelFile } from './lib/modelFiles';
 import { decodeAudio, readRows } from './lib/takes';
 
@@ -19,12 +19,6 @@ interface TakeRow {
 /** WebAssembly is compiled for speed only once it has run for a while. */
 const WARM_UP_RUNS = 3;
 
-async function studyActor(engine: Engine, samples: Float32Array, text: string): Promise<Stress[] | null> {
-  const cue = { text, startMs: 0, endMs: (samples.length / SAMPLE_RATE) * 1000 };
-  const words = await engine.studyActor({ samples, startMs: 0, cue, before: null, after: null });
-  return words?.map(({ stress }) => stress) ?? null;
-}
-
 function describe(result: TakeResult, actorStress: Stress[] | null): object {
   if (result.outcome !== 'scored') {
     const stress = { source: actorStress ? 'actor' : 'typical', match: null, points: [] };
@@ -33,7 +27,7 @@ function describe(result: TakeResult, actorStress: Stress[] | null): object {
   return { ...result, words: result.words.map(({ hint, ...word }) => (hint ? { ...word, hint } : word)) };
 }
 
-async function main(file: string | undefined): Promise<void> {
+async function main(file?: string): Promise<void> {
   if (!file) throw new Error('Usage: npm run -s score -- TAKES.jsonl');
   const rows = readRows<TakeRow>(file);
   const read = (audio: string): Float32Array => decodeAudio(path.resolve(path.dirname(file), audio));
@@ -50,14 +44,12 @@ async function main(file: string | undefined): Promise<void> {
     }
 
     const start = performance.now();
-    const actorStress = actorSamples && (await studyActor(engine, actorSamples, text));
+    const actor = actorSamples && (await studyWholeClip(engine, actorSamples, text));
+    const actorStress = actor?.map(({ stress }) => stress) ?? null;
     const result = await engine.scoreTake({ samples, text, actorStress });
     const ms = Math.round(performance.now() - start);
     console.log(JSON.stringify({ id, ...describe(result, actorStress), ms }));
   }
 }
 
-main(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(main);
