@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, shared, Tappable, Words, type Colour, type TappableProps } from '../../../components/basics';
-import { COLOURS, RADIUS, SPACE, TARGET } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../context/settings';
 import { useCurrentSound } from '../../../context/sounds';
 import type { Movie } from '../../../types/library';
 import type { Original } from '../hooks/useOriginal';
+import { RoundControl } from './RoundControl';
 
 interface ListenControlsProps {
   movie: Movie;
@@ -29,81 +29,54 @@ export function ListenControls({
 
   return (
     <View style={styles.controls}>
-      <Circle
+      <RoundControl
         caption="Original"
         aria-label={original.playing ? 'Stop Original' : 'Play Original'}
         on={original.playing}
         disabled={unplayable}
         onPress={original.toggle}
-        face={(colour) => <Icon name={original.playing ? 'stop' : 'play'} colour={colour} size={20} />}
+        icon={original.playing ? 'stop' : 'play'}
       />
       {!unplayable && (
         <>
-          <Circle
+          <RoundControl
             caption={original.looping ? 'Loop on' : 'Loop off'}
             role="switch"
             aria-label="Loop"
             aria-checked={original.looping}
             on={original.looping}
             onPress={original.toggleLooping}
-            face={(colour) => <Icon name="repeat" colour={colour} size={22} />}
+            icon="repeat"
           />
-          <Circle
+          <RoundControl
             caption="Speed"
             aria-label={`Speed ${original.speed}×`}
             on={original.speed !== 1}
             onPress={original.cycleSpeed}
-            face={(colour) => (
-              <Letters colour={colour} text={`${String(original.speed).replace(/^0/, '')}×`} />
-            )}
+            letters={`${String(original.speed).replace(/^0/, '')}×`}
           />
         </>
       )}
-      <Circle
+      <RoundControl
         caption="Voice"
         aria-label={speaking ? 'Stop Model Voice' : 'Play Model Voice'}
         on={speaking}
         disabled={!speakable}
         onPress={onModelVoice}
-        face={(colour) => <Icon name={speaking ? 'stop' : 'volume-high'} colour={colour} size={20} />}
+        icon={speaking ? 'stop' : 'volume-high'}
       />
       {movie.hasKorean && (
-        <Circle
+        <RoundControl
           caption="Korean"
           role="switch"
           aria-label="Korean translation"
           aria-checked={korean}
           on={korean}
           onPress={() => changeSettings({ subtitleLang: korean ? 'en' : 'ko' })}
-          face={(colour) => <Letters colour={colour} text="KO" />}
+          letters="KO"
         />
       )}
     </View>
-  );
-}
-
-interface CircleProps extends TappableProps {
-  caption: string;
-  on: boolean;
-  face: (colour: Colour) => ReactNode;
-}
-
-function Circle({ caption, on, face, ...tappable }: CircleProps): ReactElement {
-  return (
-    <Tappable {...tappable} style={styles.control}>
-      <View style={[shared.centred, styles.circle, on && styles.on]}>{face(on ? 'onFill' : 'blueText')}</View>
-      <Words type="caption" colour="supporting" maxFontSizeMultiplier={1.5}>
-        {caption}
-      </Words>
-    </Tappable>
-  );
-}
-
-function Letters({ text, colour }: { text: string; colour: Colour }): ReactElement {
-  return (
-    <Words type="label" colour={colour} allowFontScaling={false}>
-      {text}
-    </Words>
   );
 }
 
@@ -115,7 +88,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.m,
     rowGap: SPACE.s,
   },
-  control: { alignItems: 'center', gap: SPACE.xs, minWidth: 54, paddingHorizontal: 3 },
-  circle: { backgroundColor: COLOURS.blueTint, borderRadius: RADIUS.round, height: TARGET, width: TARGET },
-  on: { backgroundColor: COLOURS.blueFill },
 });

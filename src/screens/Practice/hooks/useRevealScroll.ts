@@ -8,7 +8,7 @@ interface RevealScroll {
 }
 
 /** Enough for the score, a row of words and a hint. */
-const REVEALED_HEIGHT = 240;
+const REVEALED_HEIGHT = 260;
 
 /** Scrolls just far enough to show the start of a target whenever `subject` changes; to the top for null. */
 export function useRevealScroll(subject: string | null): RevealScroll {

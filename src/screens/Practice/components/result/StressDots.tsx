@@ -33,8 +33,8 @@ export function StressDots({ point }: { point: StressPoint }): ReactElement {
   );
 }
 
-/** Names the two rows of dots, and says how well they agree. */
-export function StressLegend({ source, match }: Pick<StressResult, 'source' | 'match'>): ReactElement {
+/** Names the two rows of dots. */
+export function StressLegend({ source }: Pick<StressResult, 'source'>): ReactElement {
   const rows = { expected: source === 'actor' ? 'Actor' : 'Typical', user: 'You' };
   return (
     <View style={shared.wrappingRow}>
@@ -46,8 +46,8 @@ export function StressLegend({ source, match }: Pick<StressResult, 'source' | 'm
           </Words>
         </View>
       ))}
-      <Words type="caption" colour="supporting" style={styles.match}>
-        {match === null ? 'Estimated stress' : `Est. stress match ${match}%`}
+      <Words type="caption" colour="supporting" style={styles.note}>
+        Estimated stress
       </Words>
     </View>
   );
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   user: { backgroundColor: COLOURS.blueMark, borderRadius: RADIUS.round },
   dash: { height: 2, width: STRONG_SIZE },
   key: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
-  match: { flexShrink: 1, marginLeft: 'auto' },
+  note: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -14,6 +14,9 @@ interface WordDetailProps {
   replay: Replay;
 }
 
+/** Past this many characters a sentence would take three rows beside the buttons. */
+const LONG_SENTENCE = 40;
+
 /** What was heard for one word, and that word alone from the model and from the learner. */
 export function WordDetail({
   column: { word, text, written },
@@ -22,12 +25,17 @@ export function WordDetail({
 }: WordDetailProps): ReactElement {
   const model = written && replay.modelWord(written.position, text);
   const { window } = word;
+  const sentence = describeWord(word);
   const hear = { icon: 'volume-high', kind: 'outline', small: true } as const;
 
   return (
     <View style={[shared.wrappingRow, styles.detail]}>
-      <Words type="supporting" aria-live="polite" style={styles.sentence}>
-        {describeWord(word)}
+      <Words
+        type="supporting"
+        aria-live="polite"
+        style={sentence.length > LONG_SENTENCE ? styles.ownRow : styles.beside}
+      >
+        {sentence}
       </Words>
       <View style={[shared.wrappingRow, shared.shrink]}>
         {model && (
@@ -58,5 +66,6 @@ const styles = StyleSheet.create({
     padding: SPACE.s,
     paddingLeft: SPACE.m,
   },
-  sentence: { flexBasis: 120, flexGrow: 1 },
+  beside: { flexBasis: 120, flexGrow: 1 },
+  ownRow: { width: '100%' },
 });

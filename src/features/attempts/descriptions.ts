@@ -1,0 +1,45 @@
+import type { Attempt, AttemptDetail, UnscoredReason } from '../../types/library';
+import type { WordResult } from '../../types/scoring';
+import { wordColumns } from './columns';
+
+/** What to tell the learner about a take with no score. */
+export const UNSCORED_TITLES: Record<UnscoredReason, string> = {
+  'no-speech': 'No speech was heard',
+  'different-line': "That didn't sound like this line",
+  unavailable: 'Scoring unavailable',
+};
+
+/** The best score among the attempts made before this one, which are listed newest first. */
+export function bestBefore(attempt: Attempt, attempts: Attempt[]): number | null {
+  const earlier = attempts.slice(attempts.findIndex(({ id }) => id === attempt.id) + 1);
+  const scores = earlier.flatMap(({ overall }) => overall ?? []);
+  return scores.length > 0 ? Math.max(...scores) : null;
+}
+
+/** How a score stands against the best before it. */
+export function describeChange(overall: number, earlierBest: number | null): string {
+  if (earlierBest === null) return 'First score';
+  if (overall > earlierBest) return `New best, +${overall - earlierBest}`;
+  return overall === earlierBest ? 'Equals your best' : `${earlierBest - overall} below your best`;
+}
+
+/** One sentence on what became of a word. */
+export function describeWord({ expected, heard, status, hint }: WordResult): string {
+  if (status === 'missing') return `“${expected}” was not heard.`;
+  if (status === 'extra') return `“${heard}” is not in the line.`;
+  return hint ?? `Heard “${heard}”, clearly.`;
+}
+
+/** A whole result in one breath, for a screen reader. */
+export function summariseAttempt({ score, unscoredReason }: AttemptDetail): string {
+  if (!score) return `Not scored. ${UNSCORED_TITLES[unscoredReason ?? 'unavailable']}.`;
+  const faults = wordColumns(score).flatMap(({ word, text }) =>
+    word.status === 'correct' ? [] : `${text}, ${word.status}.`,
+  );
+  const stress = score.stress.match === null ? [] : [`Stress match ${score.stress.match} percent.`];
+  return [
+    `Score ${score.overall} percent.`,
+    ...(faults.length > 0 ? faults : ['Every word correct.']),
+    ...stress,
+  ].join(' ');
+}
