@@ -1,3 +1,5 @@
+import { capitalize } from 'es-toolkit';
+
 import type { Listening, WeighText } from '../../src/engine/recogniser/listening';
 import {
   type Decoding,
@@ -37,13 +39,17 @@ export async function withListening<Result>(
   const answers: Answers = cache.has(name) ? cache.read(name) : { weights: {}, priors: {} };
   const encoding = readEncoding(clip, cache);
   const phones = await phoneModel(encoding);
-  const decoding = moonshine.decode(encoding);
+  const decoding = await moonshine.decode(encoding);
   const remembering =
     (known: Answers['weights'], source: Decoding): WeighText =>
     async (spellings) =>
       (known[`:${spellings.join(' ')}`] ??= await force(source, spellings));
 
-  answers.dictated ??= await transcribe(decoding, (phones.frameCount * FRAME_MS) / 1000);
+  answers.dictated ??= await transcribe(
+    decoding,
+    (phones.frameCount * FRAME_MS) / 1000,
+    capitalize(clip.words.join(' ')),
+  );
   const weigh = remembering(answers.weights, decoding);
   const expect = remembering(answers.priors, moonshine.imagine());
   const result = await work({ dictated: answers.dictated, phones, weigh, expect, dictionary });

@@ -11,7 +11,8 @@ const SCALE = Math.sqrt(Math.fround(1 / Math.sqrt(HEAD_SIZE)));
  * The exported attention layers measure their own tensors at every run, to find sizes that never change.
  * This writes those sizes down as constants, and drops the nodes that worked them out.
  */
-export function fixAttentionShapes(graph: Graph, constants: onnx.ITensorProto[]): void {
+export function fixAttentionShapes(graph: Graph): void {
+  const constants = graph.initializer;
   const nodes = graph.node as Node[];
   const makerOf = makersIn(graph);
 

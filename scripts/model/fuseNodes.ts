@@ -6,7 +6,7 @@ const { FLOAT, INT } = onnx.AttributeProto.AttributeType;
 export const RUNTIME_OPERATORS = { domain: 'com.microsoft', version: 1 };
 
 /** Replaces runs of nodes with single ones, as ONNX Runtime would otherwise do at every start. */
-export function fuseNodes(graph: Graph, constants: onnx.ITensorProto[]): void {
+export function fuseNodes(graph: Graph): void {
   const makerOf = makersIn(graph);
 
   /** Walks back from a node, each step along one input to a maker of one type. Empty if the graph differs. */
@@ -34,7 +34,7 @@ export function fuseNodes(graph: Graph, constants: onnx.ITensorProto[]): void {
 
   function normalisation(last: Node): onnx.INodeProto | null {
     const [quotient, , sum] = trace(last, [0, 'Div'], [1, 'Sqrt'], [0, 'Add'], [0, 'ReduceMean'], [0, 'Pow']);
-    const epsilon = constants.find(({ name }) => name === sum?.input[1]);
+    const epsilon = graph.initializer.find(({ name }) => name === sum?.input[1]);
     if (!epsilon) return null;
     return {
       opType: 'SimplifiedLayerNormalization',

@@ -29,11 +29,3 @@ export function nodesFor(graph: Graph, outputs: string[]): Node[] {
   }
   return kept;
 }
-
-/** Every value that a graph's nodes read, those of its subgraphs included. */
-export function valuesRead(graph: onnx.IGraphProto): string[] {
-  return (graph.node ?? []).flatMap((node) => [
-    ...(node.input ?? []),
-    ...(node.attribute ?? []).flatMap(({ g }) => (g ? valuesRead(g) : [])),
-  ]);
-}

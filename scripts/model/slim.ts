@@ -1,14 +1,12 @@
 // The time that ONNX Runtime takes to load a model grows faster than its count of nodes, and is most of the
-// engine's start. These rewrites drop nodes, and leave every input, output and result exactly as it was.
+// engine's start. These rewrites drop nodes, and change no result but the rounding of the decoder's logits.
 import { fixAttentionShapes } from './fixAttentionShapes';
-import { branchesOf, flattenDecoder } from './flattenDecoder';
 import { fuseNodes, RUNTIME_OPERATORS } from './fuseNodes';
-import { type Graph, onnx, valuesRead } from './onnxGraph';
+import { type Graph, onnx } from './onnxGraph';
+import { quantiseLogits } from './quantiseLogits';
+import { keepProjection, keepStep } from './splitDecoder';
 
-function simplify(network: Graph, constants: onnx.ITensorProto[]): void {
-  fixAttentionShapes(network, constants);
-  fuseNodes(network, constants);
-}
+type Rewrite = (bytes: Uint8Array) => Uint8Array;
 
 /** The runtime compares every known shape with every other, to reuse buffers. That costs more than it saves. */
 function forgetShapes(graph: Graph): void {
@@ -16,24 +14,26 @@ function forgetShapes(graph: Graph): void {
   for (const { type } of [...graph.input, ...graph.output]) delete type?.tensorType?.shape;
 }
 
-function rewrite(bytes: Uint8Array, change: (graph: Graph) => void): Uint8Array {
-  const model = onnx.ModelProto.decode(bytes);
-  const graph = model.graph as Graph;
-  change(graph);
-  forgetShapes(graph);
-  const read = new Set(valuesRead(graph));
-  graph.initializer = graph.initializer.filter(({ name }) => read.has(name as string));
-  model.opsetImport.push(RUNTIME_OPERATORS);
-  return onnx.ModelProto.encode(model).finish();
+function dropUnread(graph: Graph): void {
+  const read = new Set(graph.node.flatMap(({ input }) => input));
+  graph.initializer = graph.initializer.filter(({ name }) => read.has(name));
+  graph.input = graph.input.filter(({ name }) => read.has(name));
 }
 
-/** Moonshine's encoder, with fewer nodes. */
-export const slimEncoder = (bytes: Uint8Array): Uint8Array =>
-  rewrite(bytes, (encoder) => simplify(encoder, encoder.initializer));
+const rewriting =
+  (...changes: ((graph: Graph) => void)[]): Rewrite =>
+  (bytes) => {
+    const model = onnx.ModelProto.decode(bytes);
+    for (const change of [...changes, forgetShapes, dropUnread]) change(model.graph as Graph);
+    model.opsetImport.push(RUNTIME_OPERATORS);
+    return onnx.ModelProto.encode(model).finish();
+  };
 
-/** Moonshine's decoder, with fewer nodes. */
-export const slimDecoder = (bytes: Uint8Array): Uint8Array =>
-  rewrite(bytes, (decoder) => {
-    branchesOf(decoder).forEach((network) => simplify(network, decoder.initializer));
-    flattenDecoder(decoder);
-  });
+/** Moonshine's encoder, with fewer nodes. */
+export const slimEncoder: Rewrite = rewriting(fixAttentionShapes, fuseNodes);
+
+/** The part of Moonshine's decoder that runs once for a piece of audio. */
+export const slimProjector: Rewrite = rewriting(keepProjection, fixAttentionShapes, fuseNodes);
+
+/** The part of Moonshine's decoder that runs for every token. */
+export const slimDecoder: Rewrite = rewriting(keepStep, fixAttentionShapes, fuseNodes, quantiseLogits);

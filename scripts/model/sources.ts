@@ -1,5 +1,5 @@
 import type { ModelFileName } from '../../src/constants/modelFiles';
-import { slimDecoder, slimEncoder } from './slim';
+import { slimDecoder, slimEncoder, slimProjector } from './slim';
 
 /** Moonshine's models come inside a large package of which nothing else is used, so it is no dependency. */
 export const MOONSHINE_PACKAGE = {
@@ -21,6 +21,10 @@ export interface LocalSource {
 }
 
 const MOONSHINE = 'package/dist/model/tiny/quantized';
+const DECODER = {
+  entry: `${MOONSHINE}/decoder_model_merged.onnx`,
+  sha256: 'eed87831c3a6103534aae7d47a5d485025c659a1323901513961c39fe8a1a367',
+};
 
 /** Where each model file comes from. */
 export const SOURCES: Record<ModelFileName, PackedSource | LocalSource> = {
@@ -29,11 +33,8 @@ export const SOURCES: Record<ModelFileName, PackedSource | LocalSource> = {
     sha256: 'c6fc4b7bc5af75c0591fd157a1f3829b533d18e9769a888fd95a62e470dd4f4a',
     prepare: slimEncoder,
   },
-  'moonshine_decoder.onnx': {
-    entry: `${MOONSHINE}/decoder_model_merged.onnx`,
-    sha256: 'eed87831c3a6103534aae7d47a5d485025c659a1323901513961c39fe8a1a367',
-    prepare: slimDecoder,
-  },
+  'moonshine_projector.onnx': { ...DECODER, prepare: slimProjector },
+  'moonshine_decoder.onnx': { ...DECODER, prepare: slimDecoder },
   'onnxruntime.wasm': { path: 'node_modules/onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
   'phone_model.onnx': { path: 'src/engine/recogniser/phones/phoneModel.onnx' },
   'dictionary.bin': { path: 'node_modules/soundswallower/model/en-us/dict.txt' },

@@ -4,6 +4,7 @@
  */
 export const MODEL_FILES = [
   'moonshine_encoder.onnx',
+  'moonshine_projector.onnx',
   'moonshine_decoder.onnx',
   'onnxruntime.wasm',
   'phone_model.onnx',

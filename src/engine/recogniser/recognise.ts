@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { SAMPLE_RATE } from '../../constants/audio';
 import type { HeardWord } from '../../features/scoring/types';
-import type { Wording } from '../../features/wording/types';
+import { plainSpelling, speakableText, type Wording } from '../../features/wording';
 import type { Recognition } from '../types';
 import { speechFrames } from './evidence/fit';
 import { examineGaps } from './evidence/gaps';
@@ -30,14 +30,15 @@ export interface Models {
 
 async function listen(
   samples: Float32Array,
+  { text }: Wording,
   { moonshine, phoneModel, dictionary }: Models,
 ): Promise<Listening | null> {
   const encoding = await moonshine.encode(samples);
   const phones = await phoneModel(encoding);
   if (speechFrames(phones).length < LEAST_SPEECH_FRAMES) return null;
-  const [heard, imagined] = [moonshine.decode(encoding), moonshine.imagine()];
+  const [heard, imagined] = [await moonshine.decode(encoding), moonshine.imagine()];
   return {
-    dictated: await transcribe(heard, samples.length / SAMPLE_RATE),
+    dictated: await transcribe(heard, samples.length / SAMPLE_RATE, plainSpelling(speakableText(text))),
     phones,
     weigh: (spellings) => force(heard, spellings),
     expect: (spellings) => force(imagined, spellings),
@@ -65,7 +66,7 @@ function toHeardWord(
 export async function recognise(take: Float32Array, wording: Wording, models: Models): Promise<Recognition> {
   const { judges } = models;
   const speech = findSpeech(take);
-  const listening = speech && (await listen(speech.samples, models));
+  const listening = speech && (await listen(speech.samples, wording, models));
   if (!listening) return { outcome: 'no-speech' };
   const transcript = listening.dictated.map(({ text }) => text).join(' ');
 

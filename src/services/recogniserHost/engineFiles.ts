@@ -12,6 +12,7 @@ export interface EngineFiles {
 const PAGE: number = require('../../../assets/engine/engine.html');
 const MODELS: Record<ModelFileName, number> = {
   'moonshine_encoder.onnx': require('../../../assets/engine/moonshine_encoder.onnx'),
+  'moonshine_projector.onnx': require('../../../assets/engine/moonshine_projector.onnx'),
   'moonshine_decoder.onnx': require('../../../assets/engine/moonshine_decoder.onnx'),
   'onnxruntime.wasm': require('../../../assets/engine/onnxruntime.wasm'),
   'phone_model.onnx': require('../../../assets/engine/phone_model.onnx'),

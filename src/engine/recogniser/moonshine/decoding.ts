@@ -1,3 +1,4 @@
+import { mapKeys, range } from 'es-toolkit';
 import { type InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
 import { Prediction } from './prediction';
@@ -11,13 +12,10 @@ const MOST_TOKENS_A_PASS = 24;
 
 type Cache = Record<string, Tensor>;
 
-const cacheNames = (attention: 'decoder' | 'encoder'): string[] =>
-  Array.from({ length: LAYERS }, (_, layer) => [
-    `${layer}.${attention}.key`,
-    `${layer}.${attention}.value`,
-  ]).flat();
-const TEXT_CACHE = cacheNames('decoder');
-const AUDIO_CACHE = cacheNames('encoder');
+const TEXT_CACHE = range(LAYERS).flatMap((layer) =>
+  ['key', 'value'].map((part) => `present.${layer}.decoder.${part}`),
+);
+const NO_TEXT = new Tensor('float32', [], [1, HEADS, 0, HEAD_SIZE]);
 
 /** The decoder's state after one token. Together, the steps make a tree of every text tried so far. */
 interface Step {
@@ -40,24 +38,23 @@ function truncate(cached: Tensor, length: number): Tensor {
   return new Tensor('float32', kept, [1, HEADS, length, HEAD_SIZE]);
 }
 
-const pick = (outputs: InferenceSession.ReturnType, names: string[]): Cache =>
-  Object.fromEntries(names.map((name) => [name, outputs[`present.${name}`]]));
-
 /** Runs the decoder over one piece of audio. Texts that begin alike share the work of their beginning. */
 export class Decoding {
   private readonly first = new Map<number, Step>();
-  private audioCache: Cache = {};
 
   constructor(
     private readonly decoder: InferenceSession,
-    private readonly audio: Tensor,
+    private readonly audioCache: Cache,
   ) {}
 
-  /** What the decoder expects before each of `tokens`, and after the last. */
-  async predict(tokens: number[]): Promise<Prediction[]> {
-    const text = [START_TOKEN, ...tokens];
+  /**
+   * What the decoder expects before each of `tokens`, and after the last. A pass costs far more than a token in it,
+   * so any pass that is needed also works out those that are `likelyNext`, for a later call to find.
+   */
+  async predict(tokens: number[], likelyNext: number[] = []): Promise<Prediction[]> {
+    const text = [START_TOKEN, ...tokens, ...likelyNext];
     const steps: Step[] = [];
-    while (steps.length < text.length) {
+    while (steps.length <= tokens.length) {
       const last: Step | undefined = steps[steps.length - 1];
       const known = (last?.next ?? this.first).get(text[steps.length]);
       if (known) steps.push(known);
@@ -67,26 +64,20 @@ export class Decoding {
   }
 
   private async extend(from: Step | undefined, tokens: number[]): Promise<void> {
-    const feeds: Cache = {
-      input_ids: new Tensor('int64', BigInt64Array.from(tokens, BigInt), [1, tokens.length]),
-      encoder_hidden_states: this.audio,
-      use_cache_branch: new Tensor('bool', [from !== undefined]),
-    };
-    const empty = new Tensor('float32', [], [0, HEADS, 1, HEAD_SIZE]);
+    const past = { ...this.audioCache };
     for (const name of TEXT_CACHE) {
-      feeds[`past_key_values.${name}`] = from ? truncate(from.branch.textCache[name], from.length) : empty;
+      past[name] = from ? truncate(from.branch.textCache[name], from.length) : NO_TEXT;
     }
-    for (const name of AUDIO_CACHE) feeds[`past_key_values.${name}`] = this.audioCache[name] ?? empty;
+    const { logits: scores, ...textCache } = await this.decoder.run({
+      input_ids: new Tensor('int64', BigInt64Array.from(tokens, BigInt), [1, tokens.length]),
+      ...mapKeys(past, (_, name) => name.replace('present', 'past_key_values')),
+    });
 
-    // The audio's cache never changes, and is large enough that copying it out at every step would show.
-    const wanted = [...TEXT_CACHE, ...(from ? [] : AUDIO_CACHE)].map((name) => `present.${name}`);
-    const outputs = await this.decoder.run(feeds, ['logits', ...wanted]);
-    if (!from) this.audioCache = pick(outputs, AUDIO_CACHE);
     // Growing a branch at its tip replaces its cache, or dictation would keep one for every token.
     const isTip = from?.branch.textCache[TEXT_CACHE[0]].dims[2] === from?.length;
     const branch = from && isTip ? from.branch : { textCache: {} };
-    branch.textCache = pick(outputs, TEXT_CACHE);
-    const logits = outputs.logits.data as Float32Array;
+    branch.textCache = textCache;
+    const logits = scores.data as Float32Array;
     let siblings = from?.next ?? this.first;
     tokens.forEach((token, index) => {
       const length = (from?.length ?? 0) + index + 1;

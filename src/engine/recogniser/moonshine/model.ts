@@ -20,12 +20,12 @@ export type Encoding = [early: Float32Array, middle: Float32Array, last: Float32
 /** The Moonshine speech recogniser, opened up so that any text can be weighed against the audio. */
 export interface Moonshine {
   encode(samples: Float32Array): Promise<Encoding>;
-  decode(encoding: Encoding): Decoding;
+  decode(encoding: Encoding): Promise<Decoding>;
   /** A decoding of silence, which shows what the model expects from the words alone. */
   imagine(): Decoding;
 }
 
-/** Starts the ONNX runtime on one thread and loads Moonshine's encoder and decoder. */
+/** Starts the ONNX runtime on one thread and loads Moonshine. */
 export async function loadMoonshine(readFile: ReadModelFile): Promise<Moonshine> {
   env.wasm.numThreads = 1;
   env.wasm.wasmBinary = await readFile('onnxruntime.wasm');
@@ -33,14 +33,21 @@ export async function loadMoonshine(readFile: ReadModelFile): Promise<Moonshine>
     withOutputs(await readFile('moonshine_encoder.onnx'), INNER_LAYERS),
   );
   env.wasm.wasmBinary = undefined;
+  const projector = await InferenceSession.create(await readFile('moonshine_projector.onnx'));
   const decoder = await InferenceSession.create(await readFile('moonshine_decoder.onnx'));
 
   async function encode(samples: Float32Array): Promise<Encoding> {
     const outputs = await encoder.run({ input_values: new Tensor('float32', samples, [1, samples.length]) });
     return [...INNER_LAYERS, 'last_hidden_state'].map((name) => outputs[name].data) as Encoding;
   }
-  const decode = ([, , last]: Encoding): Decoding =>
-    new Decoding(decoder, new Tensor('float32', last, [1, last.length / LAYER_SIZE, LAYER_SIZE]));
-  const silence = await encode(new Float32Array(SAMPLE_RATE));
-  return { encode, decode, imagine: () => decode(silence) };
+  const project = ([, , last]: Encoding): Promise<InferenceSession.ReturnType> =>
+    projector.run({
+      encoder_hidden_states: new Tensor('float32', last, [1, last.length / LAYER_SIZE, LAYER_SIZE]),
+    });
+  const silence = await project(await encode(new Float32Array(SAMPLE_RATE)));
+  return {
+    encode,
+    decode: async (encoding) => new Decoding(decoder, await project(encoding)),
+    imagine: () => new Decoding(decoder, silence),
+  };
 }

@@ -1,8 +1,9 @@
 import type { Decoding } from './decoding';
-import { END_TOKEN, lettersOf, TOKEN_KINDS, TokenKind } from './vocabulary';
+import { END_TOKEN, lettersOf, TOKEN_KINDS, tokenise, TokenKind } from './vocabulary';
 
 const MOST_TOKENS_A_SECOND = 7;
 const LONGEST_LOOP = 12;
+const LOOK_AHEAD = 5;
 
 /** One word of what Moonshine heard with no knowledge of the line. */
 export interface DictatedWord {
@@ -22,9 +23,10 @@ function loopLength(tokens: number[]): number {
   return 0;
 }
 
-/** Takes dictation: the likeliest token at each step, gathered into lower-case words. */
-export async function transcribe(decoding: Decoding, seconds: number): Promise<DictatedWord[]> {
+/** The likeliest token at each step. */
+async function decodeGreedily(decoding: Decoding, seconds: number, draft: number[]): Promise<number[]> {
   const tokens: number[] = [];
+  let drafted = 0;
   let predictions = await decoding.predict(tokens);
   while (tokens.length < seconds * MOST_TOKENS_A_SECOND + 4) {
     const { best } = predictions[tokens.length];
@@ -33,9 +35,21 @@ export async function transcribe(decoding: Decoding, seconds: number): Promise<D
     const looped = loopLength(tokens);
     tokens.length -= looped;
     if (looped > 0) break;
-    predictions = await decoding.predict(tokens);
+    const next = draft.indexOf(best, drafted) + 1;
+    drafted = Math.max(drafted, next);
+    predictions = await decoding.predict(tokens, next > 0 ? draft.slice(next, next + LOOK_AHEAD) : []);
   }
+  return tokens;
+}
 
+/** Takes dictation, as lower-case words. It is quicker for a `guess` at the text, but is not steered by it. */
+export async function transcribe(
+  decoding: Decoding,
+  seconds: number,
+  guess: string,
+): Promise<DictatedWord[]> {
+  const tokens = await decodeGreedily(decoding, seconds, tokenise(guess.replace(/\w$/, '$&.')));
+  const predictions = await decoding.predict(tokens);
   const words: DictatedWord[] = [];
   tokens.forEach((token, at) => {
     if (TOKEN_KINDS[token] === TokenKind.Punctuation) return;
