@@ -16,6 +16,9 @@ const FRAMES_PER_ESTIMATE = 8;
 const BACKGROUND_QUANTILE = 0.3;
 const OVERSUBTRACTION = 2;
 const LEAST_GAIN = 0.15;
+/** Below this pitch a film has its drums and bass, which come and go as speech does, and little of the voice. */
+const BASS_HZ = 120;
+const BASS_BINS = Math.round((BASS_HZ * FRAME) / SAMPLE_RATE);
 
 /** Pauses this far below the speech hold nothing that could sway a word's window or loudness. */
 const CLEAN_RANGE_DB = 25;
@@ -54,7 +57,7 @@ export function suppressBackground(samples: Float32Array): Float32Array {
     const spectrum = new Float32Array(2 * FRAME);
     const windowed = HANN.map((weight, at) => weight * (samples[start + at] ?? 0));
     fft.realTransform(spectrum, windowed);
-    return spectrum;
+    return spectrum.fill(0, 0, 2 * BASS_BINS);
   });
   for (let real = 0; real <= FRAME; real += 2) subtractSteadyLevel(spectra, real);
 

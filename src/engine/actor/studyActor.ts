@@ -10,6 +10,8 @@ import { choosePassages, CUE_SLACK_MS, type Passage } from './passage';
 /** Subtitles drop the odd word, and music blurs others, so not every word need be found or clear. */
 const LEAST_SHARE_PLACED = 0.75;
 const LEAST_SHARE_CLEAR = 0.5;
+/** A word too faint to find still counts among the line's words, as the weakest. */
+const SWALLOWED: TimeRange = { startMs: 0, endMs: 0 };
 
 function shifted(window: TimeRange | null, ms: number): TimeRange | null {
   return window && { startMs: Math.round(window.startMs + ms), endMs: Math.round(window.endMs + ms) };
@@ -67,7 +69,7 @@ export async function studyActor(recogniser: Recogniser, clip: ActorClip): Promi
     : words.map(({ window }) => window);
   const { pattern } = measureStress(
     isMixed ? suppressBackground(clip.samples) : clip.samples,
-    windows.map((window) => shifted(window, -clip.startMs)),
+    windows.map((window) => shifted(window, -clip.startMs) ?? SWALLOWED),
   );
   return windows.map((window, index) => ({ stress: pattern[index] ?? 0, window }));
 }
