@@ -36,8 +36,16 @@ test('rivals are spelled as common words where there are any', () => {
   expect(rivals('walked')).toEqual(['walk: keep the final -ed']);
 });
 
+test('a dropped ending leaves the stem, however it is spelled', () => {
+  const stemOf = (word: string) =>
+    rivals(word)
+      .find((rival) => rival.includes('final'))
+      ?.split(':')[0];
+  expect(['liked', 'boxes', 'stopped', 'tried'].map(stemOf)).toEqual(['like', 'box', 'stop', 'try']);
+});
+
 test('sounds that cannot be swapped have no rivals', () => {
-  for (const word of ['car', 'need', 'yes', 'zorblat']) {
+  for (const word of ['car', 'need', 'yes', 'missus', 'zorblat']) {
     expect(rivals(word).filter((rival) => !rival.includes('long ee'))).toEqual([]);
   }
 });

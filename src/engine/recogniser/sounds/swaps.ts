@@ -84,7 +84,14 @@ function withEndingDropped(
 ): Rival[] {
   const bare = word.replace(swap.letters, '');
   if (bare === word) return [];
-  const stems = [bare, `${bare}e`, bare.slice(0, -1), bare.replace(/ie?$/, 'y')];
+  // As in walked, liked, boxes, stopped and tried.
+  const stems = [
+    bare,
+    `${bare}e`,
+    bare.replace(/e$/, ''),
+    bare.replace(/(.)\1$/, '$1'),
+    bare.replace(/ie?$/, 'y'),
+  ];
   for (const stem of stems.sort((a, b) => tokenise(a).length - tokenise(b).length)) {
     const stemPhones = dictionary
       .lookUp(stem)
