@@ -35,7 +35,9 @@ async function trainJudge(lessons: Lesson[], random: Random): Promise<JudgeWeigh
       (value, at) => (value - means[at % input.columns]) / spreads[at % input.columns],
     );
     const output = await network.forward(input);
-    const values = output.values.map((logOdds, at) => sigmoid(logOdds) - batch[at].answer);
+    const values = output.values.map(
+      (logOdds, at) => sigmoid(logOdds) - batch[at].answer * batch[at].certainty,
+    );
     await network.learn({ ...output, values }, FIRST_RATE * (1 - step / batches.length), WEIGHT_DECAY);
   }
 

@@ -8,6 +8,7 @@ import type { Features, Judges, Question } from '../../src/engine/recogniser/jud
 import type { Listening } from '../../src/engine/recogniser/listening';
 import { addExtras, dropMissing, examineLine } from '../../src/engine/recogniser/verdicts';
 import type { Wording } from '../../src/features/wording/types';
+import type { Clip } from './clips';
 import type { Trial } from './trials';
 
 /** One thing to judge, and the right answer from 0 to 1. */
@@ -15,6 +16,8 @@ export interface Lesson {
   question: Question;
   features: Features;
   answer: number;
+  /** How far a yes can be trusted, from 0 to 1. */
+  certainty: number;
   fold: number;
   /** Whose speech, and in what kind of trial: "learner own", "synthetic swap". */
   group: string;
@@ -23,7 +26,10 @@ export interface Lesson {
   at: number;
 }
 
-type Teach = (question: Question, features: Features, answer: number, at: number) => void;
+type Teach = (question: Question, features: Features, answer: number, at: number, certainty?: number) => void;
+
+/** A word's rating is the median of five, so a 10 hides more dissent the worse its take was rated. */
+const certaintyOf = ({ accuracy }: Clip): number => 1 - 0.03 * Math.max(0, 8 - accuracy);
 
 const isAltered = ({ at, count }: Trial, written: number): boolean => written >= at && written < at + count;
 
@@ -65,7 +71,8 @@ async function teachPronunciation(
     if (written === null || (trial.kind === 'swap' && isAltered(trial, written))) return;
     // Experts seldom use the scale below 3. A good word beside a fault must still come out good.
     const isNew = trial.kind === 'own' || Math.abs(written - trial.at) <= 1;
-    if (isNew) teach('isWellSaid', features, clamp((ratingOf(trial, written) - 3) / 7, 0, 1), written);
+    const answer = clamp((ratingOf(trial, written) - 3) / 7, 0, 1);
+    if (isNew) teach('isWellSaid', features, answer, written, certaintyOf(trial.clip));
   });
   if (trial.kind === 'replaced') return;
   const isOwnLine = trial.kind === 'own' || trial.clip.swap !== undefined;
@@ -89,8 +96,17 @@ export async function drawLessons(
   const { clip, kind } = trial;
   const lessons: Lesson[] = [];
   const group = `${clip.variant ?? clip.source} ${kind}`;
-  const teach: Teach = (question, features, answer, at) =>
-    lessons.push({ question, features, answer, fold: clip.fold, group, trial: `${clip.id} ${kind}`, at });
+  const teach: Teach = (question, features, answer, at, certainty = 1) =>
+    lessons.push({
+      question,
+      features,
+      answer,
+      certainty,
+      fold: clip.fold,
+      group,
+      trial: `${clip.id} ${kind}`,
+      at,
+    });
 
   const { isMissing, isExtra } = judges;
   const line = await examineLine(listening, wording);

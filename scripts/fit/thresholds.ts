@@ -6,11 +6,11 @@ import type { Marked } from './judgeTraining';
 
 /** A judge's threshold is set so that it says yes to `share` of one group's lessons with one answer. */
 const OPERATING_POINTS: Record<Question, { group: string; answer: number; share: number }> = {
-  isMissing: { group: 'learner missing', answer: 1, share: 0.95 },
+  isMissing: { group: 'learner own', answer: 0, share: 0.008 },
   isExtra: { group: 'learner extra', answer: 1, share: 0.865 },
-  isThisLine: { group: 'learner own', answer: 1, share: 0.989 },
+  isThisLine: { group: 'learner own', answer: 1, share: 0.992 },
   isSwapped: { group: 'learner own', answer: 0, share: 0.028 },
-  isWellSaid: { group: 'learner own', answer: 1, share: 0.915 },
+  isWellSaid: { group: 'learner own', answer: 1, share: 0.9 },
 };
 
 /** The log-odds above which a judge should say yes. */

@@ -20,7 +20,7 @@ export interface Trial {
 }
 
 /** How often a good clip is also tried with each fault. */
-const CHANCES = { missing: 0.45, extra: 0.55, replaced: 0.2, swap: 0.3 };
+const CHANCES = { missing: 0.7, extra: 0.55, replaced: 0.2, swap: 0.3 };
 const WRONG_LINE_CHANCE = 0.35;
 const LEAST_ACCURACY_TO_ALTER = 7;
 
