@@ -72,6 +72,26 @@ test('deleting a movie leaves no file, favourite or Continue card of it', async 
   await expect(app.text('No starred lines yet')).toBeVisible();
 });
 
+test('deleting one of several movies leaves the others, on Home and in Favourites', async ({ app }) => {
+  for (const title of ['Oldest', 'Middle', 'Newest']) {
+    await app.typeLines(title, `A line of ${title}`);
+    await app.tap('Star line 1');
+    await expect(app.button('Unstar line 1')).toBeVisible();
+    await app.tap('Back');
+  }
+  await app.tab('Favourites');
+  await expect(app.button(/Stage 0/)).toHaveCount(3);
+
+  await app.tab('Home');
+  await app.tap(/Middle.*1 line/);
+  await app.tap('Movie menu');
+  await app.tap(/Delete movie/);
+  await app.tap('Delete');
+  await expect(app.button(/1 line/)).toHaveText([/Newest/, /Oldest/]);
+  await app.tab('Favourites');
+  await expect(app.button(/Stage 0/)).toHaveText([/Newest/, /Oldest/]);
+});
+
 test('loading the sample twice opens the same movie', async ({ app }) => {
   for (let time = 0; time < 2; time++) {
     await app.tap('Load Sample Movie');

@@ -5,11 +5,15 @@ import { Platform } from 'react-native';
 
 /** A list that draws only the rows in view, whatever their heights. */
 export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
+  const focused = useIsFocused();
+  const list = <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+  if (Platform.OS !== 'web') return list;
+
   // A browser gives a covered screen no size, and the list would draw every row in trying to fill it.
-  const covered = !useIsFocused() && Platform.OS === 'web';
+  // A hidden list goes on asking for rows that have gone, so the key starts it afresh.
   return (
-    <Activity mode={covered ? 'hidden' : 'visible'}>
-      <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />
+    <Activity key={props.data?.length} mode={focused ? 'visible' : 'hidden'}>
+      {list}
     </Activity>
   );
 }
