@@ -41,7 +41,13 @@ test('a dropped ending leaves the stem, however it is spelled', () => {
     rivals(word)
       .find((rival) => rival.includes('final'))
       ?.split(':')[0];
-  expect(['liked', 'boxes', 'stopped', 'tried'].map(stemOf)).toEqual(['like', 'box', 'stop', 'try']);
+  expect(['liked', 'boxes', 'stopped', 'tried', 'died'].map(stemOf)).toEqual([
+    'like',
+    'box',
+    'stop',
+    'try',
+    'die',
+  ]);
 });
 
 test('sounds that cannot be swapped have no rivals', () => {

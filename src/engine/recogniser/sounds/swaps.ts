@@ -84,13 +84,13 @@ function withEndingDropped(
 ): Rival[] {
   const bare = word.replace(swap.letters, '');
   if (bare === word) return [];
-  // As in walked, liked, boxes, stopped and tried.
+  // As in tried, walked, liked, boxes and stopped.
   const stems = [
+    bare.replace(/(?<=..)ie?$/, 'y'),
     bare,
     `${bare}e`,
     bare.replace(/e$/, ''),
     bare.replace(/(.)\1$/, '$1'),
-    bare.replace(/ie?$/, 'y'),
   ];
   for (const stem of stems.sort((a, b) => tokenise(a).length - tokenise(b).length)) {
     const stemPhones = dictionary
