@@ -76,9 +76,9 @@ async function teachPronunciation(
   });
   if (trial.kind === 'replaced') return;
   const isOwnLine = trial.kind === 'own' || trial.clip.swap !== undefined;
-  for (const { at, hint, features } of await examineRivals(listening, words)) {
+  for (const { at, rule, features } of await examineRivals(listening, words)) {
     const written = words[at].written ?? 0;
-    if (isAltered(trial, written)) teach('isSwapped', features, Number(hint === trial.hint), written);
+    if (isAltered(trial, written)) teach('isSwapped', features, Number(rule.hint === trial.hint), written);
     else if (isOwnLine && ratingOf(trial, written) === 10) teach('isSwapped', features, 0, written);
   }
 }

@@ -58,7 +58,7 @@ function toHeardWord(
     confidence,
     window: place && { startMs: timeOf(place.start), endMs: timeOf(place.end) },
     soundedLike: swap?.soundedLike ?? (isOtherWord ? dictated.map((it) => it.text).join(' ') : null),
-    swap: swap?.hint ?? null,
+    swap: swap?.rule.hint ?? null,
   };
 }
 

@@ -71,7 +71,7 @@ export function judgePronunciation(
   { isSwapped, isWellSaid }: Pick<Judges, 'isSwapped' | 'isWellSaid'>,
 ): Verdict[] {
   const caught = swaps
-    .map((swap) => ({ swap, logOdds: ask(isSwapped, swap.features) }))
+    .map((swap) => ({ swap, logOdds: ask(isSwapped, swap.features) - (swap.rule.caution ?? 0) }))
     .filter(({ logOdds }) => logOdds > 0);
   return wordFeatures(listening, words).map((features, at) => {
     const confidence = words[at].extraChance ?? sigmoid(ask(isWellSaid, features));

@@ -6,7 +6,7 @@ import { squash } from '../maths';
 import { type PlacedWord, STRAY_COST } from '../phones/align';
 import { isAudible } from '../sounds/context';
 import { isVowel, likeness } from '../sounds/phones';
-import { type Rival, rivalsOf, spellRival, SWAP_RULES } from '../sounds/swaps';
+import { type Rival, rivalsOf, spellRival, SWAP_RULES, type SwapRule } from '../sounds/swaps';
 import { around, measureFit, phoneTrack, tryBetween } from './fit';
 import type { WordEvidence } from './words';
 
@@ -20,7 +20,7 @@ const FAMILIES = uniq(SWAP_RULES.map(({ family }) => family));
 export interface SuspectedSwap {
   at: number;
   soundedLike: string;
-  hint: string;
+  rule: SwapRule;
   features: Features;
 }
 
@@ -104,7 +104,7 @@ export async function examineRivals(listening: Listening, words: WordEvidence[])
       logPhones: Math.log(rival.phones.length),
       pace: word.fit.logFramesAPhone,
     };
-    swaps.push({ at, soundedLike, hint: rival.rule.hint, features });
+    swaps.push({ at, soundedLike, rule: rival.rule, features });
   }
   return swaps;
 }

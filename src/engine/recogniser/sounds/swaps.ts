@@ -15,6 +15,8 @@ export interface SwapRule {
   respelling: string;
   /** The phone and its stand-in. An ending has none: the word is said as its stem. */
   phones?: [due: string, made: string];
+  /** How much more evidence it takes to report than other swaps, as log-odds. */
+  caution?: number;
 }
 
 const rule = (
@@ -32,7 +34,8 @@ export const SWAP_RULES: SwapRule[] = [
   rule('f-p', 'f, not p', /f+|ph|gh$/g, 'p', ['F', 'P']),
   rule('f-p', 'p, not f', /p+(?!h)/g, 'f', ['P', 'F']),
   rule('v-b', 'v, not b', /v/g, 'b', ['V', 'B']),
-  rule('v-b', 'b, not v', /b+/g, 'v', ['B', 'V']),
+  // A relaxed b is close to v even in native speech, and Korean has no v to put in its place.
+  { ...rule('v-b', 'b, not v', /b+/g, 'v', ['B', 'V']), caution: 2.5 },
   rule('th', 'th, not s', /th/g, 's', ['TH', 'S']),
   rule('th', 'th, not t', /th/g, 't', ['TH', 'T']),
   rule('dh', 'th, not d', /th/g, 'd', ['DH', 'D']),
@@ -84,13 +87,12 @@ function withEndingDropped(
 ): Rival[] {
   const bare = word.replace(swap.letters, '');
   if (bare === word) return [];
-  // As in tried, walked, liked, boxes and stopped.
   const stems = [
-    bare.replace(/(?<=..)ie?$/, 'y'),
-    bare,
-    `${bare}e`,
-    bare.replace(/e$/, ''),
-    bare.replace(/(.)\1$/, '$1'),
+    bare.replace(/(?<=..)ie?$/, 'y').replace(/i$/, 'ie'), // tried, died
+    bare, // walked
+    `${bare}e`, // liked
+    bare.replace(/e$/, ''), // boxes
+    bare.replace(/(.)\1$/, '$1'), // stopped
   ];
   for (const stem of stems.sort((a, b) => tokenise(a).length - tokenise(b).length)) {
     const stemPhones = dictionary
