@@ -75,3 +75,8 @@ for (const platform of ['android', 'ios']) {
     }
   });
 }
+
+test('every engine file has a name that Android takes for a resource', () => {
+  const names = ENGINE_FILES.map((name) => path.parse(name).name);
+  expect(names.filter((name) => !/^[a-z0-9_]+$/.test(name))).toEqual([]);
+});
