@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { studyWholeClip } from '../../scripts/lib/actor';
 import { readModelFile } from '../../scripts/lib/modelFiles';
 import { SAMPLE_RATE } from '../../src/constants/audio';
 import { createEngine } from '../../src/engine';
@@ -91,9 +92,7 @@ test.describe('the actor', () => {
   }
 
   test('has the same words and stress in a mix as alone', async () => {
-    const samples = speech('i-will-be-back.rms');
-    const whole = { text: cue.text, startMs: 0, endMs: samples.length / SAMPLES_PER_MS };
-    const alone = await engine.studyActor({ samples, startMs: 0, cue: whole, before: null, after: null });
+    const alone = await studyWholeClip(engine, speech('i-will-be-back.rms'), cue.text);
     const mixed = await study({ cue, before });
 
     expect(alone!.filter(({ stress }) => stress)).toHaveLength(1);

@@ -6,12 +6,12 @@ import path from 'node:path';
 import { SAMPLE_RATE } from '../../../src/constants/audio';
 import type { Dictionary } from '../../../src/engine/recogniser/sounds/dictionary';
 import { rivalsOf, spellRival, SWAP_RULES } from '../../../src/engine/recogniser/sounds/swaps';
+import { FLITE_VOICES } from '../../lib/flite';
 import { decodeAudio } from '../../lib/takes';
 import { Random } from '../random';
 import { inNoise } from './noise';
 import { type Clip, FOLDS, type Rendering, type TimedPhone } from './types';
 
-const VOICES = ['slt', 'rms', 'awb', 'kal16'];
 const FLITE_PHONES: Record<string, string> = { PAU: 'SIL', AX: 'AH', AXR: 'ER' };
 
 /** Speaks with flite, which prints when each phone ends. Playing it faster or slower makes other voices. */
@@ -22,7 +22,7 @@ function speak(words: string[], random: Random): Rendering {
   const pace = isPlain ? [] : ['--setf', `duration_stretch=${stretch}`];
   const timings = execFileSync(
     'flite',
-    ['-voice', random.pick(VOICES), ...pace, '-psdur', '-t', words.join(' '), '-o', file],
+    ['-voice', random.pick(FLITE_VOICES), ...pace, '-psdur', '-t', words.join(' '), '-o', file],
     { encoding: 'utf8' },
   );
   const samples = decodeAudio(file, `asetrate=${Math.round(SAMPLE_RATE * speed)}`);

@@ -1,15 +1,12 @@
+import { keptOnceOpen } from '../keptOnceOpen';
+
 /** A page that is reloading lets go of the lock a moment after the new one starts. */
 const HANDOVER_MS = 1500;
 
-let held = false;
-
-/** Holds the library for this tab until it closes, since SQLite's web build serves one tab only. */
-export function claimStorage(): Promise<void> {
-  if (held) return Promise.resolve();
+function takeLock(): Promise<void> {
   return new Promise((resolve, reject) => {
     navigator.locks
       .request('library', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
-        held = true;
         resolve();
         return new Promise(() => undefined);
       })
@@ -18,3 +15,6 @@ export function claimStorage(): Promise<void> {
       );
   });
 }
+
+/** Holds the library for this tab until it closes, since SQLite's web build serves one tab only. */
+export const claimStorage: () => Promise<void> = keptOnceOpen(takeLock);
