@@ -2,7 +2,8 @@
 import path from 'node:path';
 
 import { createEngine } from '../src/engine';
-import type { Stress, TakeResult } from '../src/types/scoring';
+import { describeWord } from '../src/features/attempts';
+import type { ActorWord, TakeResult } from '../src/types/scoring';
 import { studyWholeClip } from './lib/actor';
 import { runCommand } from './lib/command';
 import { readModelFile } from './lib/modelFiles';
@@ -19,12 +20,17 @@ interface TakeRow {
 /** WebAssembly is compiled for speed only once it has run for a while. */
 const WARM_UP_RUNS = 3;
 
-function describe(result: TakeResult, actorStress: Stress[] | null): object {
+function describe(result: TakeResult, actor: ActorWord[] | null): object {
   if (result.outcome !== 'scored') {
-    const stress = { source: actorStress ? 'actor' : 'typical', match: null, points: [] };
+    const stress = { source: actor ? 'actor' : 'typical', match: null, points: [] };
     return { ...result, overall: null, words: [], stress };
   }
-  return { ...result, words: result.words.map(({ hint, ...word }) => (hint ? { ...word, hint } : word)) };
+  return {
+    ...result,
+    words: result.words.map(({ finding, ...word }) =>
+      finding ? { ...word, hint: describeWord({ ...word, finding }) } : word,
+    ),
+  };
 }
 
 async function main(file?: string): Promise<void> {
@@ -40,15 +46,14 @@ async function main(file?: string): Promise<void> {
     const samples = read(audio);
     const actorSamples = original ? read(original) : null;
     for (let run = 0; index === 0 && run < WARM_UP_RUNS; run++) {
-      await engine.scoreTake({ samples, text, actorStress: null });
+      await engine.scoreTake({ samples, text, actor: null });
     }
 
     const start = performance.now();
     const actor = actorSamples && (await studyWholeClip(engine, actorSamples, text));
-    const actorStress = actor?.map(({ stress }) => stress) ?? null;
-    const result = await engine.scoreTake({ samples, text, actorStress });
+    const result = await engine.scoreTake({ samples, text, actor });
     const ms = Math.round(performance.now() - start);
-    console.log(JSON.stringify({ id, ...describe(result, actorStress), ms }));
+    console.log(JSON.stringify({ id, ...describe(result, actor), ms }));
   }
 }
 

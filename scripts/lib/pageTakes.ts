@@ -43,8 +43,7 @@ export const FILE_URLS = Object.fromEntries(
 export const scoreRequest = ({ samples, text }: StoredTake): EngineRequest => ({
   type: 'scoreTake',
   int16Base64: Buffer.from(samples.buffer, samples.byteOffset, samples.byteLength).toString('base64'),
-  text,
-  actorStress: null,
+  reference: { text, actor: null },
 });
 
 /** What the same engine makes of each take in Node. */
@@ -52,7 +51,7 @@ export async function scoreInNode(takes: StoredTake[]): Promise<TakeResult[]> {
   const engine = await createEngine(readModelFile);
   const results = [];
   for (const { samples, text } of takes) {
-    results.push(await engine.scoreTake({ samples: toFloatSamples(samples), text, actorStress: null }));
+    results.push(await engine.scoreTake({ samples: toFloatSamples(samples), text, actor: null }));
   }
   return results;
 }

@@ -1,4 +1,4 @@
-import { createScorer } from '../features/scoring';
+import { createScorer, typicalStress } from '../features/scoring';
 import { parseWording } from '../features/wording';
 import { studyActor } from './actor';
 import { createRecogniser } from './recogniser';
@@ -9,14 +9,22 @@ export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
   const recogniser = await createRecogniser(readFile);
   const scorer = createScorer(recogniser.pronounce);
   return {
-    async scoreTake({ samples, text, actorStress }) {
+    async scoreTake({ samples, text, actor }) {
       const wording = parseWording(text);
       // Whatever was said, it was not a line that has nothing to say.
       if (wording.words.length === 0) return { outcome: 'different-line', transcript: '' };
       const recognition = await recogniser.recognise(samples, wording);
       if (recognition.outcome !== 'heard') return recognition;
-      const score = scorer.score({ wording, heard: recognition.words, samples, actorStress });
+      const score = scorer.score({ wording, heard: recognition.words, samples, actor });
       return { outcome: 'scored', transcript: recognition.transcript, ...score };
+    },
+    guideWords(text) {
+      const wording = parseWording(text);
+      return typicalStress(wording).map((stress, at) => {
+        const usual = wording.readings.find(({ from, to }) => from === at && to === at + 1)?.spoken ?? [];
+        const spoken = usual.flatMap((word) => recogniser.lookUp(word) ?? []);
+        return { spoken: spoken.length === usual.length ? spoken : [], typicalStress: stress };
+      });
     },
     studyActor: (clip) => studyActor(recogniser, clip),
   };

@@ -1,6 +1,7 @@
 import type { HeardWord, Pronounce } from '../features/scoring/types';
 import type { Wording } from '../features/wording/types';
-import type { ActorWord, CueInContext, Stress, TakeResult } from '../types/scoring';
+import type { ActorWord, CueInContext, Reference, TakeResult, WordGuide } from '../types/scoring';
+import type { Pronunciation } from '../types/sounds';
 
 /** Gives the bytes of one bundled model file, by its name. */
 export type ReadModelFile = (name: string) => Promise<Uint8Array>;
@@ -13,14 +14,17 @@ export type Recognition =
 /** Audio and a line in, the words as said out. It decides no statuses. */
 export interface Recogniser {
   recognise(samples: Float32Array, wording: Wording): Promise<Recognition>;
+  /** For a film: where the words are. It judges no accent, so a confidence is only that the word is there. */
+  locate(samples: Float32Array, wording: Wording): Promise<Recognition>;
+  /** The lower-case words that are heard with no line to go by. */
+  dictate(samples: Float32Array): Promise<string[]>;
   pronounce: Pronounce;
+  /** A lower-case word's usual pronunciation, or null where the dictionary lacks it. */
+  lookUp(word: string): Pronunciation | null;
 }
 
-export interface TakeToScore {
+export interface TakeToScore extends Reference {
   samples: Float32Array;
-  text: string;
-  /** One for each written word, or null to use the typical pattern. */
-  actorStress: Stress[] | null;
 }
 
 /** A few seconds of film around one cue. All times are the film's. */
@@ -32,6 +36,7 @@ export interface ActorClip extends CueInContext {
 /** Everything that runs in the worker. All samples are mono at `SAMPLE_RATE`. */
 export interface Engine {
   scoreTake(take: TakeToScore): Promise<TakeResult>;
+  guideWords(text: string): WordGuide[];
   /** One for each written word, or null when the clip does not say the line. */
   studyActor(clip: ActorClip): Promise<ActorWord[] | null>;
 }

@@ -1,15 +1,17 @@
-import type { ActorWord, CueInContext, Stress, TakeResult } from './scoring';
+import type { ActorWord, CueInContext, Reference, TakeResult, WordGuide } from './scoring';
 
 /** What the app asks of the engine page, as JSON. It asks one thing at a time, and `start` first. */
 export type EngineRequest =
   | { type: 'start'; fileUrls: Record<string, string> }
-  | { type: 'scoreTake'; int16Base64: string; text: string; actorStress: Stress[] | null }
+  | { type: 'scoreTake'; int16Base64: string; reference: Reference }
+  | { type: 'guideWords'; text: string }
   | { type: 'studyActor'; cutBase64: string; startMs: number; context: CueInContext };
 
 /** The answer to each kind of request. */
 export interface EngineAnswers {
   start: null;
   scoreTake: TakeResult;
+  guideWords: WordGuide[];
   studyActor: ActorWord[] | null;
 }
 

@@ -1,3 +1,6 @@
+import type { Delivery } from './delivery';
+import type { Finding, Pronunciation } from './sounds';
+
 export type WordStatus = 'correct' | 'mispronounced' | 'missing' | 'extra';
 
 /** 0 is a weak word and 1 a strong one. */
@@ -20,8 +23,8 @@ export interface WordResult {
   confidence: number;
   /** Where the word lies in the take, when it could be placed. */
   window: TimeRange | null;
-  /** One line on what went wrong. Every mispronounced word has one. */
-  hint: string | null;
+  /** Every mispronounced word has one. */
+  finding: Finding | null;
 }
 
 /** The two dots under one written word. A missing word has no stress of the learner's. */
@@ -44,6 +47,8 @@ export interface Score {
   /** One for each written word, in order, with extras where they were said. */
   words: WordResult[];
   stress: StressResult;
+  /** Null for an attempt of format version 1. */
+  delivery: Delivery | null;
 }
 
 export type TakeResult =
@@ -55,6 +60,22 @@ export type TakeResult =
 export interface ActorWord {
   stress: Stress;
   window: TimeRange | null;
+}
+
+/** What a take is held against. */
+export interface Reference {
+  text: string;
+  /** One for each written word, or null to use the typical pattern. */
+  actor: ActorWord[] | null;
+  /** The speed at which the learner was listening, if it was slowed. */
+  playbackRate?: number;
+}
+
+/** What the dictionary and grammar say of one written word, before anyone has said it. */
+export interface WordGuide {
+  /** Its usual reading, or none where the dictionary lacks the word. */
+  spoken: Pronunciation[];
+  typicalStress: Stress;
 }
 
 /** A line's subtitle, with the neighbours whose speech may reach into its audio. */

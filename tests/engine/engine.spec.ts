@@ -14,7 +14,7 @@ test.beforeAll(async () => {
   engine = await createEngine(readModelFile);
 });
 
-const take = (samples: Float32Array, text: string) => engine.scoreTake({ samples, text, actorStress: null });
+const take = (samples: Float32Array, text: string) => engine.scoreTake({ samples, text, actor: null });
 const withStatuses = (...statuses: string[]) => statuses.map((status) => ({ status }));
 
 for (const voice of ['slt', 'rms', 'awb']) {

@@ -25,7 +25,7 @@ export function cannedWords(said: string): HeardWord[] {
   return (said.match(/\S+/g) ?? []).map((word, index) => {
     const [text, confidence = '0.9'] = word.split(':');
     const window = { startMs: index * WORD_MS, endMs: (index + 1) * WORD_MS };
-    return { text, confidence: Number(confidence), window, soundedLike: null, swap: null };
+    return { text, confidence: Number(confidence), window, soundedLike: null, wrongSounds: null };
   });
 }
 

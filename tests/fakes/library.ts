@@ -21,15 +21,16 @@ export const LINES = [
 
 export const SCORE = {
   overall: 43,
+  delivery: null,
   words: [
-    { expected: "I'll", heard: null, status: 'missing', confidence: 0, window: null, hint: null },
+    { expected: "I'll", heard: null, status: 'missing', confidence: 0, window: null, finding: null },
     {
       expected: null,
       heard: 'um',
       status: 'extra',
       confidence: 0.75,
       window: { startMs: 0, endMs: 90 },
-      hint: null,
+      finding: null,
     },
     {
       expected: 'be',
@@ -37,7 +38,7 @@ export const SCORE = {
       status: 'correct',
       confidence: 1,
       window: { startMs: 90, endMs: 250 },
-      hint: null,
+      finding: null,
     },
     {
       expected: 'back',
@@ -45,7 +46,7 @@ export const SCORE = {
       status: 'mispronounced',
       confidence: 0.25,
       window: { startMs: 250, endMs: 600 },
-      hint: 'back sounded like bag',
+      finding: { kind: 'worded', hint: 'back sounded like bag' },
     },
   ],
   stress: {

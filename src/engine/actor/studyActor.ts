@@ -21,7 +21,7 @@ function shifted(window: TimeRange | null, ms: number): TimeRange | null {
 async function hearPassage(recogniser: Recogniser, clip: ActorClip, passage: Passage): Promise<WordResult[]> {
   const toIndex = (ms: number): number => Math.round(((ms - clip.startMs) * SAMPLE_RATE) / 1000);
   const samples = clip.samples.subarray(toIndex(passage.startMs), toIndex(passage.endMs));
-  const recognition = await recogniser.recognise(samples, passage.wording);
+  const recognition = await recogniser.locate(samples, passage.wording);
   const heard = recognition.outcome === 'heard' ? recognition.words : [];
   return judgeWords(passage.wording, heard, recogniser.pronounce)
     .filter(({ status }) => status !== 'extra')

@@ -21,9 +21,9 @@ const start: Handler<'start'> = async (worker, { fileUrls }) => {
   return null;
 };
 
-const scoreTake: Handler<'scoreTake'> = (worker, { int16Base64, text, actorStress }) => {
+const scoreTake: Handler<'scoreTake'> = (worker, { int16Base64, reference }) => {
   const samples = toFloatSamples(new Int16Array(toByteArray(int16Base64).buffer));
-  return worker.scoreTake(transfer({ samples, text, actorStress }, [samples.buffer]));
+  return worker.scoreTake(transfer({ samples, ...reference }, [samples.buffer]));
 };
 
 const studyActor: Handler<'studyActor'> = async (worker, { cutBase64, startMs, context }) => {
@@ -44,6 +44,8 @@ export async function answer(
       return start(worker, request);
     case 'scoreTake':
       return scoreTake(worker, request);
+    case 'guideWords':
+      return worker.guideWords(request.text);
     case 'studyActor':
       return studyActor(worker, request);
   }

@@ -23,5 +23,6 @@ expose({
     engine = await thenClearUp(createEngine(readFile));
   },
   scoreTake: (take) => thenClearUp(engine.scoreTake(take)),
+  guideWords: (text) => engine.guideWords(text),
   studyActor: (clip) => thenClearUp(engine.studyActor(clip)),
 } satisfies EngineWorker);

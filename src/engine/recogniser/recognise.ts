@@ -30,7 +30,7 @@ export interface Models {
 
 async function listen(
   samples: Float32Array,
-  { text }: Wording,
+  text: string,
   { moonshine, phoneModel, dictionary }: Models,
 ): Promise<Listening | null> {
   const encoding = await moonshine.encode(samples);
@@ -58,15 +58,22 @@ function toHeardWord(
     confidence,
     window: place && { startMs: timeOf(place.start), endMs: timeOf(place.end) },
     soundedLike: swap?.soundedLike ?? (isOtherWord ? dictated.map((it) => it.text).join(' ') : null),
-    swap: swap?.rule.hint ?? null,
+    wrongSounds: null,
   };
+}
+
+/** Takes dictation of any speech in some audio. */
+export async function dictate(samples: Float32Array, models: Models): Promise<string[]> {
+  const speech = findSpeech(samples);
+  const listening = speech && (await listen(speech.samples, '', models));
+  return listening?.dictated.map(({ text }) => text) ?? [];
 }
 
 /** Finds the words of a take, and how well each word of its line was said. */
 export async function recognise(take: Float32Array, wording: Wording, models: Models): Promise<Recognition> {
   const { judges } = models;
   const speech = findSpeech(take);
-  const listening = speech && (await listen(speech.samples, wording, models));
+  const listening = speech && (await listen(speech.samples, wording.text, models));
   if (!listening) return { outcome: 'no-speech' };
   const transcript = listening.dictated.map(({ text }) => text).join(' ');
 

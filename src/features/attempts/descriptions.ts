@@ -24,10 +24,12 @@ export function describeChange(overall: number, earlierBest: number | null): str
 }
 
 /** One sentence on what became of a word. */
-export function describeWord({ expected, heard, status, hint }: WordResult): string {
+export function describeWord({ expected, heard, status, finding }: WordResult): string {
   if (status === 'missing') return `“${expected}” was not heard.`;
   if (status === 'extra') return `“${heard}” is not in the line.`;
-  return hint ?? `Heard “${heard}”, clearly.`;
+  if (!finding) return `Heard “${heard}”, clearly.`;
+  if (finding.kind === 'worded') return finding.hint;
+  return finding.kind === 'other-words' ? `${expected} sounded like ${heard}` : `${expected} was unclear`;
 }
 
 /** A whole result in one breath, for a screen reader. */

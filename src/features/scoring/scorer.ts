@@ -1,4 +1,4 @@
-import type { Score, Stress, StressPoint, WordResult, WordStatus } from '../../types/scoring';
+import type { ActorWord, Score, StressPoint, WordResult, WordStatus } from '../../types/scoring';
 import type { Wording } from '../wording/types';
 import { measureStress } from './loudness';
 import type { HeardWord, Pronounce } from './types';
@@ -11,7 +11,7 @@ export interface HeardTake {
   heard: HeardWord[];
   samples: Float32Array;
   /** One for each written word, or null to use the typical pattern. */
-  actorStress: Stress[] | null;
+  actor: ActorWord[] | null;
 }
 
 /** Turns heard words into statuses, a percentage and stress dots. */
@@ -41,17 +41,18 @@ function stressMatch(points: StressPoint[]): number | null {
 /** Makes the Scorer, which tells homophones by the given dictionary. */
 export function createScorer(pronounce: Pronounce): Scorer {
   return {
-    score({ wording, heard, samples, actorStress }) {
+    score({ wording, heard, samples, actor }) {
       const words = judgeWords(wording, heard, pronounce);
       const windows = words.filter(({ status }) => status !== 'extra').map(({ window }) => window);
       const { pattern, flat } = measureStress(samples, windows);
-      const actorFits = actorStress?.length === wording.words.length;
-      const expectedRow = actorFits ? actorStress : typicalStress(wording);
+      const actorFits = actor?.length === wording.words.length;
+      const expectedRow = actorFits ? actor.map(({ stress }) => stress) : typicalStress(wording);
       const points = expectedRow.map((expected, index) => ({ expected, user: pattern[index] }));
       return {
         overall: overallScore(words),
         words,
         stress: { source: actorFits ? 'actor' : 'typical', match: stressMatch(points), flat, points },
+        delivery: null,
       };
     },
   };

@@ -1,4 +1,5 @@
 import type { TimeRange } from '../../types/scoring';
+import type { Finding } from '../../types/sounds';
 
 /** One word as the learner said it. */
 export interface HeardWord {
@@ -7,10 +8,9 @@ export interface HeardWord {
   /** For a word of the line, the chance that it was said well; for an extra, that it was said. */
   confidence: number;
   window: TimeRange | null;
-  /** What a doubtful word sounded like instead, when that was another word. */
+  /** What a doubtful word sounded like instead, when another word was clearly said. */
   soundedLike: string | null;
-  /** The one sound that was swapped, in a learner's terms: "r, not l". */
-  swap: string | null;
+  wrongSounds: Extract<Finding, { kind: 'sounds' }> | null;
 }
 
 /** The dictionary's pronunciations of a lower-case word, as space-separated phones. */

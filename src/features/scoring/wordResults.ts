@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit';
 import type { TimeRange, WordResult } from '../../types/scoring';
 import type { Reading, Wording, WrittenWord } from '../wording/types';
 import { align, type Step } from './alignment';
-import { hintForDoubt, hintForOtherWords } from './hints';
 import { compareSounds } from './sounds';
 import type { HeardWord, Pronounce } from './types';
 
@@ -45,23 +44,22 @@ function judgeReading(words: WrittenWord[], steps: ReadingStep[]): WordResult[] 
   return words.map(({ text: expected }, index): WordResult => {
     const window = shareOf(windowAround(heardWords), words, index);
     const said = { expected, heard, confidence, window };
-    if (heardWords.length === 0) return { ...said, heard: null, status: 'missing', hint: null };
-    if (!matches) return { ...said, status: 'mispronounced', hint: hintForOtherWords(expected, heard) };
-    if (confidence >= CORRECT_FROM) return { ...said, status: 'correct', hint: null };
+    if (heardWords.length === 0) return { ...said, heard: null, status: 'missing', finding: null };
+    if (!matches) return { ...said, status: 'mispronounced', finding: { kind: 'other-words' } };
+    if (confidence >= CORRECT_FROM) return { ...said, status: 'correct', finding: null };
     const weakest = heardWords.reduce((a, b) => (b.confidence < a.confidence ? b : a));
-    const culprit = heardWords.length > 1 ? `${weakest.text} in ${expected}` : expected;
     const asSounded = heardWords.map((word) => (word === weakest && word.soundedLike) || word.text);
     return {
       ...said,
       heard: asSounded.join(' '),
       status: 'mispronounced',
-      hint: hintForDoubt(culprit, weakest),
+      finding: weakest.wrongSounds ?? { kind: weakest.soundedLike ? 'other-words' : 'unclear' },
     };
   });
 }
 
 function extraWord({ text, confidence, window }: HeardWord): WordResult {
-  return { expected: null, heard: text, status: 'extra', confidence, window, hint: null };
+  return { expected: null, heard: text, status: 'extra', confidence, window, finding: null };
 }
 
 /** Gives each written word its status, in order, with extras where they were said. */

@@ -18,13 +18,21 @@ interface StressColumns {
   stressSource: StressResult['source'];
   stressMatch: number | null;
   flatVoice: number;
+  delivery: string | null;
 }
-type WordRow = Omit<WordResult, 'window'> & { startMs: number | null; endMs: number | null };
+type WordRow = Omit<WordResult, 'window' | 'finding'> & {
+  startMs: number | null;
+  endMs: number | null;
+  finding: string | null;
+};
 
 const COLUMNS = 'id, lineId, audioPath, durationMs, overall, unscoredReason, transcript, createdAt';
 
-const toWordResult = ({ startMs, endMs, ...word }: WordRow): WordResult => ({
+const fromJson = <Value>(json: string | null): Value | null => JSON.parse(json ?? 'null');
+
+const toWordResult = ({ startMs, endMs, finding, ...word }: WordRow): WordResult => ({
   ...word,
+  finding: fromJson(finding),
   window: startMs === null || endMs === null ? null : { startMs, endMs },
 });
 
@@ -46,7 +54,8 @@ export function createAttemptStore(connection: Connection): AttemptStore {
         const score = result.outcome === 'scored' ? result : null;
         const [attempt] = await sql.getAllAsync<{ lineId: string }>(
           `UPDATE attempts
-           SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, flatVoice = ?
+           SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, flatVoice = ?,
+             delivery = ?
            WHERE id = ? AND unscoredReason = 'unavailable' RETURNING lineId`,
           [
             score?.overall ?? null,
@@ -55,6 +64,7 @@ export function createAttemptStore(connection: Connection): AttemptStore {
             score?.stress.source ?? null,
             score?.stress.match ?? null,
             score && Number(score.stress.flat),
+            score && JSON.stringify(score.delivery),
             id,
           ],
         );
@@ -62,7 +72,7 @@ export function createAttemptStore(connection: Connection): AttemptStore {
         await sql.runAsync(
           `INSERT INTO wordResults
            SELECT ?, key, value ->> 'expected', value ->> 'heard', value ->> 'status', value ->> 'confidence',
-             value ->> '$.window.startMs', value ->> '$.window.endMs', value ->> 'hint'
+             value ->> '$.window.startMs', value ->> '$.window.endMs', value ->> 'finding'
            FROM json_each(?)`,
           [id, JSON.stringify(score.words)],
         );
@@ -84,14 +94,14 @@ export function createAttemptStore(connection: Connection): AttemptStore {
 
     async find(id) {
       const row = await connection.first<Attempt & StressColumns>(
-        `SELECT ${COLUMNS}, stressSource, stressMatch, flatVoice FROM attempts WHERE id = ?`,
+        `SELECT ${COLUMNS}, stressSource, stressMatch, flatVoice, delivery FROM attempts WHERE id = ?`,
         id,
       );
       if (!row) return null;
-      const { stressSource: source, stressMatch: match, flatVoice, ...attempt } = row;
+      const { stressSource: source, stressMatch: match, flatVoice, delivery, ...attempt } = row;
       if (attempt.overall === null) return { ...attempt, score: null };
       const words = await connection.all<WordRow>(
-        `SELECT expected, heard, status, confidence, startMs, endMs, hint
+        `SELECT expected, heard, status, confidence, startMs, endMs, finding
          FROM wordResults WHERE attemptId = ? ORDER BY position`,
         id,
       );
@@ -100,7 +110,15 @@ export function createAttemptStore(connection: Connection): AttemptStore {
         id,
       );
       const stress = { source, match, flat: flatVoice === 1, points };
-      return { ...attempt, score: { overall: attempt.overall, words: words.map(toWordResult), stress } };
+      return {
+        ...attempt,
+        score: {
+          overall: attempt.overall,
+          words: words.map(toWordResult),
+          stress,
+          delivery: fromJson(delivery),
+        },
+      };
     },
 
     forgetAudio: () =>

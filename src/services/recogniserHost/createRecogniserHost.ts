@@ -47,10 +47,12 @@ export function createRecogniserHost(): ViewableRecogniserHost {
       };
     },
 
-    scoreTake({ samples, text, actorStress }) {
+    scoreTake({ samples, ...reference }) {
       const bytes = new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
-      return queue.add({ type: 'scoreTake', int16Base64: fromByteArray(bytes), text, actorStress });
+      return queue.add({ type: 'scoreTake', int16Base64: fromByteArray(bytes), reference });
     },
+
+    guideWords: (text) => queue.add({ type: 'guideWords', text }),
 
     studyActor({ bytes, startMs }, context) {
       return queue.add({ type: 'studyActor', cutBase64: fromByteArray(bytes), startMs, context });

@@ -67,7 +67,7 @@ function track(promise) {
   return outcome;
 }
 const score = (text = 'Hello.', samples = new Int16Array(4)) =>
-  track(host.scoreTake({ samples, text, actorStress: null }));
+  track(host.scoreTake({ samples, text, actor: null }));
 const study = (text = 'Hello.') =>
   track(
     host.studyActor(
@@ -108,8 +108,7 @@ describe('calls', () => {
       {
         type: 'scoreTake',
         int16Base64: Buffer.of(1, 0, 0xfe, 0xff).toString('base64'),
-        text,
-        actorStress: null,
+        reference: { text, actor: null },
       },
     ]);
     expect(take).toEqual({ value: NO_SPEECH });
@@ -120,7 +119,7 @@ describe('calls', () => {
     await startPage();
     for (const value of [1, 2, 3, 4]) await answer(value);
 
-    const asked = requests().map((request) => request.text ?? request.context?.cue.text);
+    const asked = requests().map((request) => request.reference?.text ?? request.context?.cue.text);
     expect(asked.slice(1)).toEqual(['final take', 'early take', 'new line', 'old line']);
     expect(calls.map(({ value }) => value)).toEqual([4, 2, 1, 3]);
   });

@@ -1,4 +1,4 @@
-import type { ActorWord, CueInContext, Stress, TakeResult } from '../../types/scoring';
+import type { ActorWord, CueInContext, Reference, TakeResult, WordGuide } from '../../types/scoring';
 
 /** A few seconds of a film's audio, still compressed, and where they start in the film. */
 export interface AudioCut {
@@ -10,7 +10,9 @@ export interface AudioCut {
 export interface RecogniserHost {
   /** Starts the engine, and keeps it until a while after the returned function is called. */
   retain(): () => void;
-  scoreTake(take: { samples: Int16Array; text: string; actorStress: Stress[] | null }): Promise<TakeResult>;
+  scoreTake(take: Reference & { samples: Int16Array }): Promise<TakeResult>;
+  /** One for each written word. */
+  guideWords(text: string): Promise<WordGuide[]>;
   /** Resolves to null when the cut does not say the line, and rejects when it cannot be decoded. */
   studyActor(cut: AudioCut, context: CueInContext): Promise<ActorWord[] | null>;
 }

@@ -24,8 +24,7 @@ export function useScoring(line: Line, actor: ActorReading): Scoring {
   const [states, setStates] = useState<Record<string, ScoringState>>({});
 
   async function score(samples: Int16Array): Promise<TakeResult> {
-    const actorStress = (await actor.whenKnown())?.map(({ stress }) => stress) ?? null;
-    return recogniser.scoreTake({ samples, text: line.textEn, actorStress });
+    return recogniser.scoreTake({ samples, text: line.textEn, actor: await actor.whenKnown() });
   }
 
   function settle(attemptId: string, result: Promise<TakeResult>): void {

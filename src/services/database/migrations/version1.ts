@@ -1,8 +1,5 @@
-import type { Connection } from './connection';
-
-/** Entry n takes the database from version n to n + 1. Released entries never change. */
-const MIGRATIONS = [
-  `CREATE TABLE movies (
+/** The first release's schema. */
+export const VERSION_1 = `CREATE TABLE movies (
      id TEXT PRIMARY KEY NOT NULL,
      title TEXT NOT NULL,
      videoPath TEXT,
@@ -100,23 +97,4 @@ const MIGRATIONS = [
    END;
    CREATE TRIGGER attemptRemoved AFTER DELETE ON attempts WHEN old.audioPath IS NOT NULL BEGIN
      INSERT INTO looseFiles VALUES (old.audioPath);
-   END;`,
-];
-
-/** Brings the database up to this release's version, wholly or not at all. */
-export function migrate(connection: Connection): Promise<void> {
-  return connection.transaction(async (sql) => {
-    const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
-      'PRAGMA user_version',
-      [],
-    );
-    if (version > MIGRATIONS.length) {
-      throw new Error('Your library was saved by a newer version of this app. Update the app to open it.');
-    }
-    if (version < MIGRATIONS.length) {
-      await sql.execAsync(
-        `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
-      );
-    }
-  });
-}
+   END;`;
