@@ -2,7 +2,7 @@
 export type DeliveryTip =
   | { kind: 'stress'; at: number; needs: 'more' | 'less' }
   | { kind: 'ending'; at: number; needs: 'rise' | 'fall' }
-  /** The pause came after the word `at`. */
+  /** The pause came before the word `at`, which is never the first. */
   | { kind: 'pause'; at: number }
   | { kind: 'flat' | 'slow' | 'fast'; at: number | null };
 

@@ -37,8 +37,8 @@ export interface StressResult {
   source: 'actor' | 'typical';
   /** A percentage, or null where the line cannot give one. */
   match: number | null;
-  /** The learner's words were all about equally loud. */
-  flat: boolean;
+  /** @deprecated A flat voice is a delivery tip. */
+  flat?: boolean;
   points: StressPoint[];
 }
 

@@ -67,7 +67,7 @@ export async function studyActor(recogniser: Recogniser, clip: ActorClip): Promi
   const windows = isMixed
     ? pullInEdges(words, line, recogniser.pronounce)
     : words.map(({ window }) => window);
-  const { pattern } = measureStress(
+  const pattern = measureStress(
     isMixed ? suppressBackground(clip.samples) : clip.samples,
     windows.map((window) => shifted(window, -clip.startMs) ?? SWALLOWED),
   );

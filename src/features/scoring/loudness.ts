@@ -4,14 +4,6 @@ import type { Stress, TimeRange } from '../../types/scoring';
 /** With a shorter frame, loud little words come out strong. */
 const FRAME_SAMPLES = 0.3 * SAMPLE_RATE;
 const STRONG_SHARE = 0.4;
-/** Word peaks closer together than this are a flat voice. */
-const FLAT_RANGE_DB = 3;
-
-/** Which words of a recording are strong. A word with no window has no stress. */
-export interface MeasuredStress {
-  pattern: (Stress | null)[];
-  flat: boolean;
-}
 
 /** The highest RMS of any frame over a word, counting samples outside the word as silence. */
 function rmsPeak(samples: Float32Array, { startMs, endMs }: TimeRange): number {
@@ -28,8 +20,8 @@ function rmsPeak(samples: Float32Array, { startMs, endMs }: TimeRange): number {
   return Math.fround(Math.sqrt(peak / FRAME_SAMPLES));
 }
 
-/** Marks the loudest 40% of the words as strong; of two equally loud words, the longer. */
-export function measureStress(samples: Float32Array, windows: (TimeRange | null)[]): MeasuredStress {
+/** Marks the loudest 40% of the words as strong; of two equally loud words, the longer. No window, no stress. */
+export function measureStress(samples: Float32Array, windows: (TimeRange | null)[]): (Stress | null)[] {
   const ranked = windows
     .flatMap((window, index) =>
       window ? { index, peak: rmsPeak(samples, window), length: window.endMs - window.startMs } : [],
@@ -41,7 +33,5 @@ export function measureStress(samples: Float32Array, windows: (TimeRange | null)
   ranked.forEach(({ index }, rank) => {
     pattern[index] = rank < strongCount ? 1 : 0;
   });
-  const flat =
-    ranked.length > 1 && 20 * Math.log10(ranked[0].peak / ranked[ranked.length - 1].peak) <= FLAT_RANGE_DB;
-  return { pattern, flat };
+  return pattern;
 }

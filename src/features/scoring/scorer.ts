@@ -1,6 +1,7 @@
-import type { ActorWord, Score, StressPoint, WordResult, WordStatus } from '../../types/scoring';
+import type { ActorWord, Score, WordResult, WordStatus } from '../../types/scoring';
 import type { Wording } from '../wording/types';
 import { measureStress } from './loudness';
+import { matchStress } from './stressMatch';
 import type { HeardWord, Pronounce } from './types';
 import { typicalStress } from './typicalStress';
 import { judgeWords } from './wordResults';
@@ -28,30 +29,25 @@ function overallScore(words: WordResult[]): number {
   );
 }
 
-/** The words strong in both rows, over the smaller count of strong words. Missing words are left out. */
-function stressMatch(points: StressPoint[]): number | null {
-  const said = points.filter(({ user }) => user !== null);
-  const expectedStrong = said.filter(({ expected }) => expected === 1);
-  if (expectedStrong.length === 0 || expectedStrong.length === said.length) return null;
-  const userStrong = said.filter(({ user }) => user === 1);
-  const bothStrong = expectedStrong.filter(({ user }) => user === 1);
-  return Math.round((100 * bothStrong.length) / Math.min(expectedStrong.length, userStrong.length));
-}
-
 /** Makes the Scorer, which tells homophones by the given dictionary. */
 export function createScorer(pronounce: Pronounce): Scorer {
   return {
     score({ wording, heard, samples, actor }) {
       const words = judgeWords(wording, heard, pronounce);
       const windows = words.filter(({ status }) => status !== 'extra').map(({ window }) => window);
-      const { pattern, flat } = measureStress(samples, windows);
+      const pattern = measureStress(samples, windows);
       const actorFits = actor?.length === wording.words.length;
       const expectedRow = actorFits ? actor.map(({ stress }) => stress) : typicalStress(wording);
       const points = expectedRow.map((expected, index) => ({ expected, user: pattern[index] }));
       return {
         overall: overallScore(words),
         words,
-        stress: { source: actorFits ? 'actor' : 'typical', match: stressMatch(points), flat, points },
+        stress: {
+          source: actorFits ? 'actor' : 'typical',
+          match: matchStress(points)?.percent ?? null,
+          flat: false,
+          points,
+        },
         delivery: null,
       };
     },
