@@ -35,12 +35,13 @@ describe('a line’s range', () => {
 describe('the looper', () => {
   const RANGE = { startMs: 1000, endMs: 2000 };
 
-  function start(rangeOfPass = () => RANGE) {
-    const player = { calls: [], position: 0, onTick: null, onMediaEnd: null };
+  function start(passAt = () => RANGE) {
+    const player = { calls: [], position: 0, silent: false, heard: [], onTick: null, onMediaEnd: null };
     const stop = new AbortController();
     const transport = {
       playFrom: (ms) => player.calls.push((player.position = ms)),
       pause: () => player.calls.push('pause'),
+      setSilent: (silent) => (player.silent = silent),
       positionMs: () => player.position,
       listen(onTick, onMediaEnd) {
         Object.assign(player, { onTick, onMediaEnd });
@@ -49,7 +50,8 @@ describe('the looper', () => {
     };
     const play = (...times) => times.forEach((ms) => player.onTick((player.position = ms)));
     const stale = (...times) => times.forEach((ms) => player.onTick(ms));
-    return { player, play, stale, stop, over: playRanges(transport, rangeOfPass, stop.signal) };
+    const over = playRanges(transport, passAt, stop.signal, (ms) => player.heard.push(ms));
+    return { player, play, stale, stop, over };
   }
 
   afterEach(() => jest.useRealTimers());
@@ -70,6 +72,45 @@ describe('the looper', () => {
     play(1000, 2000, 1000, 2000);
     await over;
     expect(player.calls).toEqual([1000, 1000, 'pause']);
+  });
+
+  test('leaves a gap by playing every other pass silently, without a timer', () => {
+    jest.useFakeTimers();
+    const { player, play } = start((index) => ({ ...RANGE, silent: index % 2 === 1 }));
+    const silences = [0, 1, 2, 3].map(() => {
+      const { silent } = player;
+      play(1000, 2000);
+      return silent;
+    });
+    expect(silences).toEqual([false, true, false, true]);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test.each([
+    ['is stopped', ({ stop }) => stop.abort()],
+    ['is the last', ({ play }) => play(1000, 2000)],
+  ])('gives the volume back when a silent pass %s', async (_, end) => {
+    const run = start((index) => (index === 0 ? { ...RANGE, silent: true } : null));
+    expect(run.player.silent).toBe(true);
+    end(run);
+    await run.over;
+    expect(run.player.silent).toBe(false);
+  });
+
+  test('reports the position only while it is inside the pass', () => {
+    const { player, play, stale } = start();
+    stale(7000);
+    play(1000, 1500, 2010);
+    stale(2030);
+    play(1020);
+    expect(player.heard).toEqual([1000, 1500, 1020]);
+  });
+
+  test('plays straight on into a pass that starts where the last one ended', async () => {
+    const { player, play, over } = start((index) => [RANGE, { startMs: 2000, endMs: 3000 }][index] ?? null);
+    play(1000, 2010, 2500, 3010);
+    await over;
+    expect(player.calls).toEqual([1000, 'pause']);
   });
 
   test('ignores ticks from before a seek, even when some fall inside the range', () => {

@@ -102,6 +102,20 @@ test('a stopped loop waits at its start, and plays from there without another se
   controls.close();
 });
 
+test('a silent pass turns the volume down without muting, and up again when it is stopped', async () => {
+  const player = Object.assign(new FakePlayer(), { status: 'readyToPlay', muted: false });
+  const stop = new AbortController();
+  const over = createFilmControls(player).play(
+    () => ({ startMs: 0, endMs: 1000, silent: true }),
+    stop.signal,
+  );
+  await settle();
+  expect(player).toMatchObject({ wantsToPlay: true, volume: 0, muted: false });
+  stop.abort();
+  await over;
+  expect(player).toMatchObject({ wantsToPlay: false, volume: 1 });
+});
+
 test('Play on the lock screen is noticed when no range is playing', async () => {
   const player = new FakePlayer();
   const listener = jest.fn();

@@ -1,12 +1,18 @@
 import type { VideoPlayer } from 'expo-video';
 
-import { playRanges, type Transport } from '../../features/looping';
-import type { TimeRange } from '../../types/scoring';
+import { playRanges, type Pass, type Transport } from '../../features/looping';
 import { waitFor } from '../sound';
 
 export interface FilmControls {
-  /** Plays the range of each pass, and resolves once the player has reported its pause. */
-  play(rangeOfPass: (pass: number) => TimeRange | null, signal: AbortSignal): Promise<void>;
+  /**
+   * Plays each pass, and resolves once the player has reported its pause. `onPosition` gets the film's
+   * clock about every 20 ms.
+   */
+  play(
+    passAt: (index: number) => Pass | null,
+    signal: AbortSignal,
+    onPosition?: (ms: number) => void,
+  ): Promise<void>;
   setSpeed(speed: number): void;
   /** Where to wait after playing. A seek decodes from the last keyframe, so it is best done before the tap. */
   restAt(ms: number | null): void;
@@ -39,6 +45,8 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
         player.play();
       }),
     pause: () => whileOpen(() => player.pause()),
+    // Android would not pause a muted player for a call.
+    setSilent: (silent) => whileOpen(() => (player.volume = silent ? 0 : 1)),
     positionMs: () => player.currentTime * 1000,
     listen(onTick, onMediaEnd) {
       player.timeUpdateEventInterval = PLAYING_TICK_S;
@@ -82,7 +90,7 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
     });
 
   return {
-    async play(rangeOfPass, signal) {
+    async play(passAt, signal, onPosition) {
       if (life.signal.aborted) return;
       const run = new AbortController();
       active = true;
@@ -96,7 +104,7 @@ export function createFilmControls(player: VideoPlayer): FilmControls {
             ({ status }) => status === 'error' && reportFault(),
           );
           life.signal.addEventListener('abort', done);
-          void firstLoad.then(() => playRanges(transport, rangeOfPass, run.signal)).then(done, fail);
+          void firstLoad.then(() => playRanges(transport, passAt, run.signal, onPosition)).then(done, fail);
           return () => {
             life.signal.removeEventListener('abort', done);
             subscription.remove();
