@@ -3,26 +3,40 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { describeFailure } from '../features/format';
 import { createRequiredContext } from './requiredContext';
 
+/** A button on a toast, such as Undo. Pressing it closes the toast. */
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 export interface ToastMessage {
   text: string;
   failed: boolean;
+  action?: ToastAction;
 }
 
 interface Toast {
-  say(text: string): void;
+  say(text: string, action?: ToastAction): void;
   /** Made to be passed to `catch`. */
   fail(failure: unknown): void;
+  close(): void;
 }
 
 const SHORTEST_MS = 3000;
+const TIME_TO_ACT_MS = 4000;
 const READING_MS_PER_CHARACTER = 70;
 
 const [ToastContext, useToast] = createRequiredContext<Toast>('ToastProvider');
 export { useToast };
 
+export interface ToastViewProps {
+  message: ToastMessage | null;
+  onClose: () => void;
+}
+
 interface ToastProviderProps {
   children: ReactNode;
-  view: (props: { message: ToastMessage | null }) => ReactNode;
+  view: (props: ToastViewProps) => ReactNode;
 }
 
 /** Shows one short message at a time, over everything else. */
@@ -30,23 +44,24 @@ export function ToastProvider({ children, view: View }: ToastProviderProps): Rea
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const toast = useMemo<Toast>(
     () => ({
-      say: (text) => setMessage({ text, failed: false }),
+      say: (text, action) => setMessage({ text, failed: false, action }),
       fail: (failure) => setMessage({ text: describeFailure(failure), failed: true }),
+      close: () => setMessage(null),
     }),
     [],
   );
 
   useEffect(() => {
     if (!message) return;
-    const shownMs = Math.max(SHORTEST_MS, message.text.length * READING_MS_PER_CHARACTER);
-    const timer = setTimeout(() => setMessage(null), shownMs);
+    const readingMs = Math.max(SHORTEST_MS, message.text.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => setMessage(null), readingMs + (message.action ? TIME_TO_ACT_MS : 0));
     return () => clearTimeout(timer);
   }, [message]);
 
   return (
     <ToastContext value={toast}>
       {children}
-      <View message={message} />
+      <View message={message} onClose={toast.close} />
     </ToastContext>
   );
 }

@@ -3,21 +3,38 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOURS, RADIUS, SHADOW, SPACE } from '../../constants/theme';
-import type { ToastMessage } from '../../context/toast';
-import { announceOnIos, shared, Words } from '../basics';
+import type { ToastViewProps } from '../../context/toast';
+import { announceOnIos, shared, Tappable, Words } from '../basics';
 
 /** The current toast. Its live region stays mounted, or screen readers would miss the change. */
-export function ToastView({ message }: { message: ToastMessage | null }): ReactElement {
+export function ToastView({ message, onClose }: ToastViewProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const action = message?.action;
   useEffect(() => announceOnIos(message?.text), [message]);
 
   return (
-    <View aria-live="polite" style={[shared.column, styles.place, { top: top + 60 }]}>
+    <View
+      aria-live="polite"
+      style={[shared.column, styles.place, action && styles.tappable, { top: top + 60 }]}
+    >
       {message && (
         <View style={[styles.toast, message.failed && styles.failed]}>
-          <Words type="label" colour="onFill">
+          <Words type="label" colour="onFill" style={[shared.fill, styles.part]}>
             {message.text}
           </Words>
+          {action && (
+            <Tappable
+              style={[shared.centred, styles.part]}
+              onPress={() => {
+                onClose();
+                action.onPress();
+              }}
+            >
+              <Words type="label" colour="blueTint" style={styles.action}>
+                {action.label}
+              </Words>
+            </Tappable>
+          )}
         </View>
       )}
     </View>
@@ -26,12 +43,15 @@ export function ToastView({ message }: { message: ToastMessage | null }): ReactE
 
 const styles = StyleSheet.create({
   place: { pointerEvents: 'none', position: 'absolute' },
+  tappable: { pointerEvents: 'box-none' },
   toast: {
+    alignItems: 'center',
     backgroundColor: COLOURS.text,
     borderRadius: RADIUS.thumbnail,
     boxShadow: SHADOW.floating,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.m,
+    flexDirection: 'row',
   },
   failed: { backgroundColor: COLOURS.red },
+  part: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  action: { textDecorationLine: 'underline' },
 });

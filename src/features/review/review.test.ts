@@ -6,6 +6,7 @@ test('a starred line is due tomorrow at stage 0, across a year end', () => {
   expect(firstReview('a', '2027-12-31')).toEqual({
     lineId: 'a',
     stage: 0,
+    stageBefore: 0,
     nextDue: '2028-01-01',
     lastReviewed: null,
   });
@@ -34,6 +35,19 @@ test('a line rises at most one stage a day', () => {
   const once = nextReview(at(2), 'got-it', '2027-03-10');
   expect(nextReview(once, 'got-it', '2027-03-10')).toEqual(once);
   expect(nextReview(once, 'got-it', '2027-03-11').stage).toBe(4);
+});
+
+test.each([
+  [['again', 'got-it'], 'got-it'],
+  [['got-it', 'again'], 'again'],
+  [['got-it', 'again', 'again', 'got-it'], 'got-it'],
+])('%j on one day comes to the same as %s alone', (verdicts, last) => {
+  const after = verdicts.reduce((review, verdict) => nextReview(review, verdict, '2027-03-10'), at(3));
+  expect(after).toEqual(nextReview(at(3), last, '2027-03-10'));
+});
+
+test('yesterday’s Again stands', () => {
+  expect(nextReview(nextReview(at(4), 'again', '2027-03-10'), 'got-it', '2027-03-11').stage).toBe(1);
 });
 
 test.each([

@@ -1,23 +1,70 @@
-import type { Favourite, Review } from '../../types/library';
-import type { Connection } from './connection';
+import { firstReview, nextReview, today, type ReviewRecord, type Verdict } from '../../features/review';
+import type { Favourite } from '../../types/library';
+import type { Connection, Sql } from './connection';
 
 export interface ReviewStore {
-  find(lineId: string): Promise<Review | null>;
-  save(review: Review): Promise<void>;
+  find(lineId: string): Promise<ReviewRecord | null>;
   remove(lineId: string): Promise<void>;
+  /** Starts a line's reviews, or takes them up where they were if it was unstarred a moment ago. */
+  star(lineId: string): Promise<void>;
+  /** Deletes a line's review, and gives it for `save` to bring back. Null when it had none. */
+  unstar(lineId: string): Promise<ReviewRecord | null>;
+  /** Does nothing for a line that has a review already, or has been deleted. */
+  save(review: ReviewRecord): Promise<void>;
+  /** Gives the new schedule, or null when the line is no longer starred. */
+  mark(lineId: string, verdict: Verdict): Promise<ReviewRecord | null>;
   /** Every starred line: newest movie first, then in the movie's order. */
   favourites(): Promise<Favourite[]>;
 }
 
-/** The review schedule of each starred line. */
+/** A star that comes back this soon was taken off by mistake. */
+const SLIP_MS = 60_000;
+
+async function insert(sql: Sql, review: ReviewRecord): Promise<void> {
+  const { lineId, stage, stageBefore = 0, nextDue, lastReviewed } = review;
+  await sql.runAsync(
+    `INSERT OR IGNORE INTO reviews (lineId, stage, stageBefore, nextDue, lastReviewed)
+     SELECT id, ?, ?, ?, ? FROM lines WHERE id = ?`,
+    [stage, stageBefore, nextDue, lastReviewed, lineId],
+  );
+}
+
+async function remove(sql: Sql, lineId: string): Promise<ReviewRecord | null> {
+  const [review] = await sql.getAllAsync<ReviewRecord>('SELECT * FROM reviews WHERE lineId = ?', [lineId]);
+  await sql.runAsync('DELETE FROM reviews WHERE lineId = ?', [lineId]);
+  return review ?? null;
+}
+
+/** The review schedule of each starred line. Each change is one transaction, so quick taps cannot interleave. */
 export function createReviewStore(connection: Connection): ReviewStore {
+  const unstarred = new Map<string, { review: ReviewRecord; atMs: number }>();
+
   return {
-    find: (lineId) => connection.first<Review>('SELECT * FROM reviews WHERE lineId = ?', lineId),
-
-    save: ({ lineId, stage, nextDue, lastReviewed }) =>
-      connection.run('REPLACE INTO reviews VALUES (?, ?, ?, ?)', lineId, stage, nextDue, lastReviewed),
-
+    find: (lineId) => connection.first('SELECT * FROM reviews WHERE lineId = ?', lineId),
     remove: (lineId) => connection.run('DELETE FROM reviews WHERE lineId = ?', lineId),
+    save: (review) => connection.transaction((sql) => insert(sql, review)),
+
+    star: (lineId) =>
+      connection.transaction((sql) => {
+        const last = unstarred.get(lineId);
+        const slipped = last && Date.now() - last.atMs < SLIP_MS;
+        return insert(sql, slipped ? last.review : firstReview(lineId, today()));
+      }),
+
+    unstar: (lineId) =>
+      connection.transaction(async (sql) => {
+        const review = await remove(sql, lineId);
+        if (review) unstarred.set(lineId, { review, atMs: Date.now() });
+        return review;
+      }),
+
+    mark: (lineId, verdict) =>
+      connection.transaction(async (sql) => {
+        const review = await remove(sql, lineId);
+        const next = review && nextReview(review, verdict, today());
+        if (next) await insert(sql, next);
+        return next;
+      }),
 
     // CROSS JOIN keeps SQLite from walking every line of every film to find the starred few.
     favourites: () =>

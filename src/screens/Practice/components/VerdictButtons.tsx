@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { shared } from '../../../components/basics';
 import { Button } from '../../../components/controls';
-import { useLibraryChanges } from '../../../context/libraryChanges';
+import { useReviewChanges } from '../../../context/reviewChanges';
 import { useToast } from '../../../context/toast';
 import { describeDue, today, type Verdict } from '../../../features/review';
 import { useStack } from '../../navigation/routes';
@@ -18,10 +18,10 @@ interface VerdictButtonsProps {
 /** Again and Got it. Either moves on to the next due line, or ends the review. */
 export function VerdictButtons({ lineId, onNext }: VerdictButtonsProps): ReactElement {
   const navigation = useStack();
-  const changes = useLibraryChanges();
+  const changes = useReviewChanges();
   const toast = useToast();
   const { mutate, isPending } = useMutation({
-    mutationFn: (verdict: Verdict) => changes.markReviewed(lineId, verdict),
+    mutationFn: (verdict: Verdict) => changes.mark(lineId, verdict),
     onError: toast.fail,
     onSuccess: (review) => {
       if (review) toast.say(`Stage ${review.stage}. ${describeDue(review.nextDue, today())}.`);
