@@ -12,11 +12,9 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
   const refresh = (...keys: string[][]): Promise<unknown> =>
     Promise.all(keys.map((queryKey) => cache.invalidateQueries({ queryKey })));
 
-  async function thenRefresh<Result>(change: Promise<Result>, ...keys: string[][]): Promise<Result> {
-    const result = await change;
-    await refresh(...keys);
-    return result;
-  }
+  // A change that fails may still have been made in part.
+  const thenRefresh = <Result>(change: Promise<Result>, ...keys: string[][]): Promise<Result> =>
+    change.finally(() => refresh(...keys));
 
   // One row changed, and reading a film's thousands again would be felt.
   async function refreshLine({ id, movieId }: Line): Promise<void> {

@@ -1,7 +1,8 @@
+import { describeFailure } from '../../features/format';
 import { firstReview, nextReview, today, type Verdict } from '../../features/review';
 import type { Movie, Review } from '../../types/library';
 import type { Database } from '../database';
-import { subtitlePath, type FileStore } from '../files/types';
+import { FOLDERS, subtitlePath, type FileStore } from '../files/types';
 
 export { withNotedWrites } from './notedFiles';
 
@@ -67,7 +68,16 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
       removeAll([subtitlePath(id), ...paths]).catch(() => undefined);
     },
 
-    deleteRecordings: async () => removeAll(await database.attempts.forgetAudio()),
+    async deleteRecordings() {
+      await database.attempts.forgetAudio();
+      // Those that an earlier try failed to remove are still listed.
+      const recordings = (await database.looseFiles.list()).filter((path) => path.startsWith(FOLDERS.takes));
+      await removeAll(recordings).catch((cause: unknown) => {
+        throw new Error(`Some recordings could not be deleted (${describeFailure(cause)}). Try again.`, {
+          cause,
+        });
+      });
+    },
 
     sweep: async () => removeAll(await database.looseFiles.list()),
   };
