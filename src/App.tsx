@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './components/basics';
 import { FailurePage, ToastView } from './components/feedback';
 import { LaunchProvider } from './context/launch';
 import { QueryCacheProvider } from './context/queryCache';
@@ -13,15 +14,17 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <ErrorBoundary FallbackComponent={FailurePage}>
-        <ToastProvider view={ToastView}>
-          <QueryCacheProvider>
-            <LaunchProvider>
-              <Navigator />
-            </LaunchProvider>
-          </QueryCacheProvider>
-        </ToastProvider>
-      </ErrorBoundary>
+      <DoubleTapGuard>
+        <ErrorBoundary FallbackComponent={FailurePage}>
+          <ToastProvider view={ToastView}>
+            <QueryCacheProvider>
+              <LaunchProvider>
+                <Navigator />
+              </LaunchProvider>
+            </QueryCacheProvider>
+          </ToastProvider>
+        </ErrorBoundary>
+      </DoubleTapGuard>
     </SafeAreaProvider>
   );
 }

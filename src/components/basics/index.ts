@@ -1,4 +1,5 @@
 export { announceOnIos } from './announceOnIos';
+export { DoubleTapGuard, TapShield } from './doubleTap';
 export { ErrorText } from './ErrorText';
 export { Icon, type IconName } from './Icon';
 export { Pill } from './Pill';

@@ -24,6 +24,7 @@ export function Segments<Value extends string>({
         <Tappable
           key={option}
           role="radio"
+          repeatable
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={[shared.centred, shared.fill, option === value && styles.chosen]}

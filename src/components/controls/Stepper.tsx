@@ -36,6 +36,7 @@ export function Stepper({
           label={`Decrease ${label.toLowerCase()}`}
           colour="blueText"
           fill="blueTint"
+          repeatable
           disabled={value <= min}
           onPress={() => moveBy(-step)}
         />
@@ -47,6 +48,7 @@ export function Stepper({
           label={`Increase ${label.toLowerCase()}`}
           colour="blueText"
           fill="blueTint"
+          repeatable
           disabled={value >= max}
           onPress={() => moveBy(step)}
         />

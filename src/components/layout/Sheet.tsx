@@ -1,19 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOURS, COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
-import { shared, Words } from '../basics';
+import { shared, Tappable, TapShield, Words } from '../basics';
 import { IconButton } from '../controls';
 
 interface SheetProps {
   title: string;
+  /** Shown in place of the title, which still names the sheet for screen readers. */
+  heading?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel over the bottom of the screen, open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, heading, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -26,12 +28,16 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.l }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={[shared.row, styles.heading]}>
-            <Words type="dialogTitle" role="heading" numberOfLines={2} style={shared.fill}>
-              {title}
-            </Words>
+            <View style={shared.fill}>
+              {heading ?? (
+                <Words type="dialogTitle" role="heading" numberOfLines={2}>
+                  {title}
+                </Words>
+              )}
+            </View>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -39,6 +45,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

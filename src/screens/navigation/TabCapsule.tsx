@@ -23,6 +23,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
             <Tappable
               key={key}
               role="tab"
+              repeatable
               aria-selected={active}
               onPress={() => navigation.navigate(name)}
               style={[shared.centred, shared.fill, landscape ? styles.wideTab : styles.tab]}

@@ -9,7 +9,8 @@ export type StackRoutes = {
   Tabs: undefined;
   Import: undefined;
   ManualEntry: undefined;
-  LineList: { movieId: string };
+  /** Opens with `lineId` in view, or else the last line practised. `replace` asks for a new file at once. */
+  LineList: { movieId: string; lineId?: string; replace?: 'video' | 'subtitles' };
   /** A `reviewQueue` puts Practice in review mode, stepping through those lines. */
   Practice: LineAddress & { reviewQueue?: LineAddress[] };
   Player: { movieId: string };
