@@ -21,7 +21,11 @@ export const LINES = [
 
 export const SCORE = {
   overall: 43,
-  delivery: null,
+  delivery: {
+    pace: null,
+    tips: [{ kind: 'flat', at: null }],
+    melody: Array(3).fill({ actor: [], user: [] }),
+  },
   words: [
     { expected: "I'll", heard: null, status: 'missing', confidence: 0, window: null, finding: null },
     {
@@ -52,7 +56,6 @@ export const SCORE = {
   stress: {
     source: 'actor',
     match: 100,
-    flat: true,
     points: [
       { expected: 0, user: null },
       { expected: 0, user: 0 },

@@ -10,14 +10,13 @@ export interface AttemptStore {
   /** Newest first. */
   list(lineId: string): Promise<Attempt[]>;
   find(id: string): Promise<AttemptDetail | null>;
-  /** Unlinks every recording and gives their files. Scores stay. */
-  forgetAudio(): Promise<string[]>;
+  /** Unlinks every recording, which leaves its file loose. Scores stay. */
+  forgetAudio(): Promise<void>;
 }
 
 interface StressColumns {
   stressSource: StressResult['source'];
   stressMatch: number | null;
-  flatVoice: number;
   delivery: string | null;
 }
 type WordRow = Omit<WordResult, 'window' | 'finding'> & {
@@ -54,8 +53,7 @@ export function createAttemptStore(connection: Connection): AttemptStore {
         const score = result.outcome === 'scored' ? result : null;
         const [attempt] = await sql.getAllAsync<{ lineId: string }>(
           `UPDATE attempts
-           SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, flatVoice = ?,
-             delivery = ?
+           SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, delivery = ?
            WHERE id = ? AND unscoredReason = 'unavailable' RETURNING lineId`,
           [
             score?.overall ?? null,
@@ -63,7 +61,6 @@ export function createAttemptStore(connection: Connection): AttemptStore {
             result.outcome === 'no-speech' ? '' : result.transcript,
             score?.stress.source ?? null,
             score?.stress.match ?? null,
-            score && Number(score.stress.flat),
             score && JSON.stringify(score.delivery),
             id,
           ],
@@ -94,11 +91,11 @@ export function createAttemptStore(connection: Connection): AttemptStore {
 
     async find(id) {
       const row = await connection.first<Attempt & StressColumns>(
-        `SELECT ${COLUMNS}, stressSource, stressMatch, flatVoice, delivery FROM attempts WHERE id = ?`,
+        `SELECT ${COLUMNS}, stressSource, stressMatch, delivery FROM attempts WHERE id = ?`,
         id,
       );
       if (!row) return null;
-      const { stressSource: source, stressMatch: match, flatVoice, delivery, ...attempt } = row;
+      const { stressSource: source, stressMatch: match, delivery, ...attempt } = row;
       if (attempt.overall === null) return { ...attempt, score: null };
       const words = await connection.all<WordRow>(
         `SELECT expected, heard, status, confidence, startMs, endMs, finding
@@ -109,7 +106,7 @@ export function createAttemptStore(connection: Connection): AttemptStore {
         'SELECT expected, user FROM stressPoints WHERE attemptId = ? ORDER BY position',
         id,
       );
-      const stress = { source, match, flat: flatVoice === 1, points };
+      const stress = { source, match, points };
       return {
         ...attempt,
         score: {
@@ -121,14 +118,6 @@ export function createAttemptStore(connection: Connection): AttemptStore {
       };
     },
 
-    forgetAudio: () =>
-      connection.transaction(async (sql) => {
-        const rows = await sql.getAllAsync<{ audioPath: string }>(
-          'SELECT audioPath FROM attempts WHERE audioPath IS NOT NULL',
-          [],
-        );
-        await sql.execAsync('UPDATE attempts SET audioPath = NULL');
-        return rows.map(({ audioPath }) => audioPath);
-      }),
+    forgetAudio: () => connection.run('UPDATE attempts SET audioPath = NULL'),
   };
 }

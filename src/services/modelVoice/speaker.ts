@@ -21,12 +21,20 @@ export async function listVoices(): Promise<ModelVoice[]> {
   }
 }
 
+export interface SpeakingOptions {
+  /** Goes through the text at volume 0, which takes as long as saying it. */
+  silent?: boolean;
+  /** Gets the place in the text of each word as it is reached. Some voices never call it. */
+  onWord?: (charIndex: number) => void;
+}
+
 /** Reads text aloud. A voice is always named, or the system might pick a Korean or an online one. */
 export async function speak(
   text: string,
   voice: ModelVoice,
   rate: number,
   signal: AbortSignal,
+  { silent, onWord }: SpeakingOptions = {},
 ): Promise<void> {
   try {
     await waitFor(signal, (done, fail) => {
@@ -38,6 +46,8 @@ export async function speak(
         voice: voice.id,
         language: voice.language,
         rate,
+        volume: silent ? 0 : 1,
+        onBoundary: ({ charIndex }: { charIndex: number }) => void (over || onWord?.(charIndex)),
         onStart: () => {
           clearTimeout(timer);
           if (!over) timer = setTimeout(done, ANSWER_MS + text.length * MAX_MS_PER_CHARACTER);
