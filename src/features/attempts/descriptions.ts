@@ -1,6 +1,8 @@
+import { upperFirst } from 'es-toolkit';
+
 import type { Attempt, AttemptDetail, UnscoredReason } from '../../types/library';
-import type { WordResult } from '../../types/scoring';
-import { wordColumns } from './columns';
+import type { StressResult, WordResult } from '../../types/scoring';
+import { matchStress } from '../scoring/stressMatch';
 
 /** What to tell the learner about a take with no score. */
 export const UNSCORED_TITLES: Record<UnscoredReason, string> = {
@@ -32,11 +34,25 @@ export function describeWord({ expected, heard, status, finding }: WordResult): 
   return finding.kind === 'other-words' ? `${expected} sounded like ${heard}` : `${expected} was unclear`;
 }
 
+/** How the stress match is read off the dots: "2 of your 3 strong words match". Null where there is none. */
+export function describeStressMatch({ points, source }: StressResult): string | null {
+  const match = matchStress(points);
+  if (!match) return null;
+  const { row, strong, matched } = match;
+  const whose = row === 'user' ? 'your' : source === 'actor' ? 'the actor’s' : 'the line’s';
+  if (strong > 1)
+    return `${matched} of ${whose} ${strong} strong words ${matched === 1 ? 'matches' : 'match'}`;
+  return upperFirst(`${whose} one strong word ${matched === 1 ? 'matches' : 'does not match'}`);
+}
+
 /** A whole result in one breath, for a screen reader. */
-export function summariseAttempt({ score, unscoredReason }: AttemptDetail): string {
+export function summariseAttempt({
+  score,
+  unscoredReason,
+}: Pick<AttemptDetail, 'score' | 'unscoredReason'>): string {
   if (!score) return `Not scored. ${UNSCORED_TITLES[unscoredReason ?? 'unavailable']}.`;
-  const faults = wordColumns(score).flatMap(({ word, text }) =>
-    word.status === 'correct' ? [] : `${text}, ${word.status}.`,
+  const faults = score.words.flatMap(({ expected, heard, status }) =>
+    status === 'correct' ? [] : `${expected ?? heard}, ${status}.`,
   );
   const stress = score.stress.match === null ? [] : [`Stress match ${score.stress.match} percent.`];
   return [

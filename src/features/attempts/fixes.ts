@@ -1,0 +1,96 @@
+import { countBy, orderBy, uniqBy } from 'es-toolkit';
+
+import type { Score } from '../../types/scoring';
+import type { Finding } from '../../types/sounds';
+import { adviseOnDelivery, markLetters, type MarkedText } from '../coaching';
+import { scoredWords, type ScoredWord } from './lineWords';
+
+/** One thing to do better in the next take. */
+export interface Fix {
+  title: MarkedText;
+  detail: string;
+  /** The word whose sheet says more, if it is about one. */
+  word: ScoredWord | null;
+}
+
+/**
+ * How much a fault is worth telling. A named sound can be taught; one missing word already shows in the line,
+ * but two together outweigh anything.
+ */
+const WORTH: Record<Finding['kind'] | 'missing' | 'extra', number> = {
+  sounds: 4,
+  'other-words': 3.5,
+  worded: 3.5,
+  missing: 3,
+  unclear: 2,
+  extra: 1,
+};
+/** Listeners go by the strong words, and a fault that recurs is a habit. */
+const BONUS = { strongWord: 0.4, recurring: 0.8 };
+
+/** The faulty words, with neighbours that are all missing or all extra taken as one fault. */
+function faultsOf(words: ScoredWord[]): ScoredWord[][] {
+  const faults: ScoredWord[][] = [];
+  words.forEach((word, at) => {
+    const { status } = word.result;
+    if (status === 'correct') return;
+    if (status !== 'mispronounced' && words[at - 1]?.result.status === status) faults.at(-1)?.push(word);
+    else faults.push([word]);
+  });
+  return faults;
+}
+
+/** A fix for a fault, with what it is worth and a key that is shared by faults of one habit. */
+function rate(fault: ScoredWord[], index: number): { fix: Fix; worth: number; habit: string } {
+  const [word] = fault;
+  const { status, finding } = word.result;
+  const kind = status === 'missing' || status === 'extra' ? status : (finding?.kind ?? 'unclear');
+  const sound = finding?.kind === 'sounds' ? finding.sounds[0] : null;
+  const several = status === 'missing' ? 'They were not heard' : 'They are not in the line';
+  return {
+    fix: {
+      title: markLetters(fault.map(({ text }) => text).join(' '), word.result),
+      detail: fault.length > 1 ? several : word.advice[0].heard,
+      word,
+    },
+    worth: WORTH[kind] * fault.length + (word.stress?.expected ? BONUS.strongWord : 0),
+    habit: sound ? `${sound.kind} ${sound.expected} ${sound.heard}` : String(index),
+  };
+}
+
+/** The most useful first. A habit comes once, and its other words only after every other fault. */
+function wordFixes(words: ScoredWord[]): Fix[] {
+  const rated = faultsOf(words).map(rate);
+  const counts = countBy(rated, ({ habit }) => habit);
+  const ranked = orderBy(
+    rated,
+    [({ worth, habit }) => worth + (counts[habit] > 1 ? BONUS.recurring : 0)],
+    ['desc'],
+  );
+  return [...new Set([...uniqBy(ranked, ({ habit }) => habit), ...ranked])].map(({ fix }) => fix);
+}
+
+/** Everything to fix, the most useful first: the worst word and the most audible tip lead. */
+export function listFixes(line: string, score: Score): Fix[] {
+  const words = scoredWords(line, score);
+  const written = words.filter(({ result }) => result.status !== 'extra');
+  const inWords = wordFixes(words);
+  const inDelivery = (score.delivery?.tips ?? []).map((tip): Fix => {
+    const { heard, remedy } = adviseOnDelivery(tip, score);
+    return {
+      title: [{ text: heard, marked: false }],
+      detail: remedy.replace(/\.$/, ''),
+      word: tip.at === null ? null : written[tip.at],
+    };
+  });
+  return [...inWords.slice(0, 1), ...inDelivery, ...inWords.slice(1)];
+}
+
+/** What went well, claiming only what was measured. Null when there is nothing to say. */
+export function praiseFor({ words, stress, delivery }: Score): string | null {
+  const clear = words.every(({ status }) => status === 'correct');
+  const whole = words.every(({ status }) => status !== 'missing');
+  const close = whole && stress.source === 'actor' && delivery?.tips.length === 0;
+  if (clear) return close ? 'Every word was clear, and close to the actor' : 'Every word was clear';
+  return close ? 'Your delivery was close to the actor' : null;
+}
