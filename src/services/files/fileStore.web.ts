@@ -1,6 +1,9 @@
 import { StorageFullError } from './storageFull';
 import type { FileStore, OutsideFile } from './types';
 
+/** When storage fills, Chromium also closes the pipe that feeds the file, and either error may come first. */
+const STORAGE_FULL_ERRORS = ['QuotaExceededError', 'AbortError'];
+
 const addresses = new Map<string, string>();
 
 const isNamed = (error: unknown, name: string): boolean => error instanceof Error && error.name === name;
@@ -43,7 +46,7 @@ async function create(path: string, content: Response): Promise<void> {
     await content.body?.pipeTo(await (await handleAt(path, true)).createWritable());
   } catch (error) {
     await remove(path);
-    throw isNamed(error, 'QuotaExceededError') ? new StorageFullError() : error;
+    throw STORAGE_FULL_ERRORS.some((name) => isNamed(error, name)) ? new StorageFullError() : error;
   }
 }
 
