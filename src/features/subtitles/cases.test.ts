@@ -5,8 +5,8 @@ import path from 'node:path';
 import expected from '../../../tests/fixtures/subtitle-cases/expected.json';
 import { parseSubtitles, readSubtitles } from '.';
 
-/** CP949 files with too little Korean for chardet to name their encoding. */
-const MISJUDGED = ['06-english-in-cp949.srt', '20-one-syllable-cp949.smi', '27-bad-byte-cp949.smi'];
+/** Too little Korean, beside a damaged byte, for chardet to name its encoding. */
+const MISJUDGED = ['27-bad-byte-cp949.smi'];
 
 const bytesOf = (name) => readFileSync(path.join(__dirname, '../../../tests/fixtures/subtitle-cases', name));
 const outcomeOf = ({ lines, error }) => ({ lines, error });
