@@ -4,3 +4,5 @@ export const MAX_SUBTITLE_MEGABYTES = 10;
 export const MAX_SUBTITLE_BYTES = MAX_SUBTITLE_MEGABYTES * 1024 * 1024;
 /** The most cues that one language of a subtitle file may have. */
 export const MAX_CUES = 20_000;
+/** The longest text of one line, imported or typed. A take's 30 s hold about half of it. */
+export const MAX_LINE_CHARACTERS = 1000;

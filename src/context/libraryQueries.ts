@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
+import { filmUri } from '../services/film';
 import type {
   Attempt,
   AttemptDetail,
@@ -78,9 +79,10 @@ export function usePreloadedFavourites(): void {
 export function useVideoUri(movie: Movie | null | undefined): string | null | undefined {
   const { files } = useServices();
   const path = movie?.videoFormat === 'mkv' ? null : movie?.videoPath;
+  const audioTrack = movie?.audioTrack ?? null;
   return useQuery({
-    queryKey: ['videoUri', path],
-    queryFn: () => (path ? files.playableUri(path) : null),
+    queryKey: ['videoUri', path, audioTrack],
+    queryFn: () => (path ? filmUri(files, path, audioTrack) : null),
     staleTime: 0,
   }).data;
 }

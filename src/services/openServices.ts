@@ -8,6 +8,7 @@ import { cutAudio } from './film';
 import { createImporter } from './importing';
 import { keptOnceOpen } from './keptOnceOpen';
 import { createLibrary, withNotedWrites, type Library } from './library';
+import { clearPickedCopies } from './pickers';
 import { createRecogniserHost } from './recogniserHost';
 import { claimStorage } from './storageLock';
 import { createSoundOwner, restorePlaybackSession, type SoundOwner } from './sound';
@@ -38,6 +39,7 @@ async function wireServices(): Promise<Services> {
   // Launch waits for neither. If one fails, the next launch or take does it again.
   restorePlaybackSession().catch(() => undefined);
   library.sweep().catch(() => undefined);
+  clearPickedCopies();
 
   return {
     database,

@@ -106,7 +106,7 @@ test('reviews are scheduled and grouped in calendar days', async () => {
   });
 
   expect(result).toEqual({
-    review: { lineId: 'a', stage: 3, nextDue: '2027-03-04', lastReviewed: '2027-02-25' },
+    review: { lineId: 'a', stage: 3, stageBefore: 2, nextDue: '2027-03-04', lastReviewed: '2027-02-25' },
     today: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
     due: expect.stringMatching(/tomorrow/i),
     groups: 1,

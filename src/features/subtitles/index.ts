@@ -1,2 +1,3 @@
-export { parseSubtitles, readSubtitles } from './readSubtitles';
-export type { SubtitleError, Subtitles } from './types';
+export { parseSubtitles, readKorean, readSubtitles } from './readSubtitles';
+export { withTranslations } from './secondFile';
+export type { Refusal, Subtitles } from './types';

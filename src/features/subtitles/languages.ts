@@ -58,7 +58,7 @@ export function chooseTracks(tracks: Track[]): { english?: Track; korean?: Track
 }
 
 /** Parts a cue's rows by language. An English row that only quotes a Korean word stays English. */
-export function splitByLanguage({ rows }: Cue): { textEn: string; textKo: string } {
+export function splitByLanguage({ rows }: Pick<Cue, 'rows'>): { textEn: string; textKo: string } {
   const text = rows.length === 1 ? rows[0] : rows.join(' ');
   if (!hasHangul(text)) return { textEn: text, textKo: '' };
   const isKorean = rows.every(hasHangul) ? (row: string) => !isMostlyLatin(row) : hasHangul;

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import type { TimeRange } from '../../types/scoring';
 import { chooseTracks, splitByLanguage } from './languages';
 import { attachTranslations, type Translation } from './translations';
@@ -52,4 +54,14 @@ export function linesOf(tracks: Track[]): TimedLine[] {
 
   attachTranslations(lines, translations.sort(byStart));
   return lines;
+}
+
+/** The Korean of whichever track has the most, in order of start. */
+export function koreanOf(tracks: Track[]): Translation[] {
+  const inEach = tracks.map(({ cues }) =>
+    inOrder(cues)
+      .map((cue) => ({ startMs: cue.startMs, endMs: cue.endMs, text: splitByLanguage(cue).textKo }))
+      .filter(({ text }) => text),
+  );
+  return maxBy(inEach, ({ length }) => length) ?? [];
 }

@@ -1,9 +1,10 @@
-import { MAX_SUBTITLE_BYTES } from '../../constants/subtitles';
+import { MAX_LINE_CHARACTERS, MAX_SUBTITLE_BYTES } from '../../constants/subtitles';
 import { decodeText } from './decodeText';
-import { linesOf } from './lines';
+import { koreanOf, linesOf } from './lines';
 import { parseSmi } from './smi';
 import { parseSrt } from './srt';
-import type { ParsedFile, SubtitleError, Subtitles } from './types';
+import type { Translation } from './translations';
+import type { ParsedFile, Refusal, Subtitles } from './types';
 import { parseVtt } from './vtt';
 
 type Format = Subtitles['format'];
@@ -24,8 +25,7 @@ function formatOf(text: string): Format | null {
   return mark[2] ? 'smi' : 'srt';
 }
 
-/** Parses SRT, VTT or SMI, told apart by content, into English lines with any Korean beside them. */
-export function parseSubtitles(text: string): Subtitles | { error: SubtitleError } {
+function parseTracks(text: string): (ParsedFile & { format: Format }) | Refusal {
   const format = formatOf(text);
   if (!format) return { error: text.trim() ? 'unparseable' : 'empty' };
 
@@ -38,11 +38,29 @@ export function parseSubtitles(text: string): Subtitles | { error: SubtitleError
     return { error: isRecognised && skippedCues === 0 ? 'empty' : 'unparseable' };
   }
 
+  const long = tracks.flatMap(({ cues }) => cues).find(({ rows }) => rows.join(' ').length > MAX_LINE_CHARACTERS);
+  return long ? { error: 'too-large', longCueAtMs: long.startMs } : { format, tracks, skippedCues };
+}
+
+/** Parses SRT, VTT or SMI, told apart by content, into English lines with any Korean beside them. */
+export function parseSubtitles(text: string): Subtitles | Refusal {
+  const parsed = parseTracks(text);
+  if ('error' in parsed) return parsed;
+  const { format, tracks, skippedCues } = parsed;
   const lines = linesOf(tracks);
   return lines.length > 0 ? { format, lines, skippedCues } : { error: 'no-english' };
 }
 
 /** Reads a subtitle file in any supported format and encoding. It never throws. */
-export function readSubtitles(bytes: Uint8Array): Subtitles | { error: SubtitleError } {
+export function readSubtitles(bytes: Uint8Array): Subtitles | Refusal {
   return bytes.length > MAX_SUBTITLE_BYTES ? { error: 'too-large' } : parseSubtitles(decodeText(bytes));
+}
+
+/** Reads only the Korean of a subtitle file, to go beside another file's English. It never throws. */
+export function readKorean(bytes: Uint8Array): { translations: Translation[] } | Refusal {
+  if (bytes.length > MAX_SUBTITLE_BYTES) return { error: 'too-large' };
+  const parsed = parseTracks(decodeText(bytes));
+  if ('error' in parsed) return parsed;
+  const translations = koreanOf(parsed.tracks);
+  return translations.length > 0 ? { translations } : { error: 'no-korean' };
 }

@@ -30,5 +30,8 @@ export interface Subtitles {
   skippedCues: number;
 }
 
-/** Why a subtitle file has no lines to practise. */
-export type SubtitleError = 'empty' | 'unparseable' | 'no-english' | 'too-large';
+/** Why a subtitle file is of no use. `longCueAtMs` is given when it is one cue that is too large. */
+export interface Refusal {
+  error: 'empty' | 'unparseable' | 'no-english' | 'no-korean' | 'too-large';
+  longCueAtMs?: number;
+}

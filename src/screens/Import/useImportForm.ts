@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useLibraryChanges } from '../../context/libraryChanges';
 import { useToast } from '../../context/toast';
 import { titleProblem } from '../../features/entry';
-import { countOf, describeFailure } from '../../features/format';
+import { describeFailure } from '../../features/format';
 import type { OutsideFile } from '../../services/files/types';
 import { checkSubtitleName, checkVideoName, titleFromFileName } from '../../services/importing';
 import { useStack } from '../navigation/routes';
@@ -39,8 +39,8 @@ export function useImportForm(): ImportForm {
   const { mutate, isPending } = useMutation({
     mutationFn: useLibraryChanges().importMovie,
     onError: report,
-    onSuccess: ({ movie, skippedCues }) => {
-      if (skippedCues > 0) toast.say(`Skipped ${countOf(skippedCues, 'broken subtitle')}.`);
+    onSuccess: ({ movie, notices }) => {
+      if (notices.length > 0) toast.say(notices.join(' '));
       navigation.replace('LineList', { movieId: movie.id });
     },
   });

@@ -1,10 +1,11 @@
 import { StorageFullError } from './storageFull';
-import type { FileStore, OutsideFile } from './types';
+import type { FileStore, OutsideFile, Overlay } from './types';
 
 /** When storage fills, Chromium also closes the pipe that feeds the file, and either error may come first. */
 const STORAGE_FULL_ERRORS = ['QuotaExceededError', 'AbortError'];
 
-const addresses = new Map<string, string>();
+/** By path, then by the overlays. */
+const addresses = new Map<string, Record<string, string>>();
 
 const isNamed = (error: unknown, name: string): boolean => error instanceof Error && error.name === name;
 const bytesOf = async (body: Blob | Response): Promise<Uint8Array> =>
@@ -26,13 +27,13 @@ async function handleAt(path: string, create = false): Promise<FileSystemFileHan
 
 const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile();
 
-function releaseAddress(path: string): void {
-  URL.revokeObjectURL(addresses.get(path) ?? '');
+function releaseAddresses(path: string): void {
+  Object.values(addresses.get(path) ?? {}).forEach((address) => URL.revokeObjectURL(address));
   addresses.delete(path);
 }
 
 async function remove(path: string): Promise<void> {
-  releaseAddress(path);
+  releaseAddresses(path);
   const [folder, name] = path.split('/');
   await folderNamed(folder)
     .then((handle) => handle.removeEntry(name))
@@ -41,7 +42,7 @@ async function remove(path: string): Promise<void> {
 
 /** Makes a file whole, or leaves none. */
 async function create(path: string, content: Response): Promise<void> {
-  releaseAddress(path);
+  releaseAddresses(path);
   try {
     await content.body?.pipeTo(await (await handleAt(path, true)).createWritable());
   } catch (error) {
@@ -57,6 +58,11 @@ async function openOutside({ name, uri }: OutsideFile): Promise<Response> {
   return response;
 }
 
+/** A blob only points to its parts, so nothing is read or copied. */
+function overlaid(file: Blob, { at, ascii }: Overlay): Blob {
+  return new Blob([file.slice(0, at), ascii, file.slice(at + ascii.length)], { type: file.type });
+}
+
 /** App storage in a browser: the origin private file system. */
 export const fileStore: FileStore = {
   write: (path, bytes) => create(path, new Response(bytes as Uint8Array<ArrayBuffer>)),
@@ -70,12 +76,12 @@ export const fileStore: FileStore = {
     return { size: file.size, read: (start, end) => bytesOf(file.slice(start, end)), close: () => {} };
   },
 
-  async playableUri(path) {
+  async playableUri(path, overlays = []) {
     const file = await fileAt(path).catch(nullIfMissing);
     if (!file) return null;
-    const address = addresses.get(path) ?? URL.createObjectURL(file);
-    addresses.set(path, address);
-    return address;
+    const made = addresses.get(path) ?? {};
+    addresses.set(path, made);
+    return (made[JSON.stringify(overlays)] ??= URL.createObjectURL(overlays.reduce(overlaid, file)));
   },
 
   async freeBytes() {

@@ -15,6 +15,12 @@ export interface RangeReader {
   close(): void;
 }
 
+/** A few bytes to be read in place of a file's own. */
+export interface Overlay {
+  at: number;
+  ascii: string;
+}
+
 /** App storage. Paths are relative, as "folder/name". */
 export interface FileStore {
   write(path: string, bytes: Uint8Array): Promise<void>;
@@ -23,8 +29,8 @@ export interface FileStore {
   bringIn(file: OutsideFile, path: string): Promise<void>;
   readOutside(file: OutsideFile): Promise<Uint8Array>;
   open(path: string): Promise<RangeReader>;
-  /** An address that a player can load, or null when the file is gone. */
-  playableUri(path: string): Promise<string | null>;
+  /** An address that a player can load, or null when the file is gone. Only a browser takes overlays. */
+  playableUri(path: string, overlays?: Overlay[]): Promise<string | null>;
   /** Does nothing when the file is already gone. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;

@@ -1,17 +1,18 @@
 import { CustomSource, Input, MP4, QTFF } from 'mediabunny';
 
 import type { FileStore, RangeReader } from '../files/types';
+import { readTrackBoxes, type TrackBox } from './trackBoxes';
 
-interface Film {
-  files: FileStore;
-  path: string;
+/** A film's index: mediabunny's reading of it, and what that leaves out, by track id. */
+export interface Film {
   input: Input;
+  trackBoxes: Map<number, TrackBox>;
 }
 
 /** Room for a line's packets. The film's index is held apart from this. */
 const CACHE_BYTES = 1024 * 1024;
 
-let lastFilm: Film | null = null;
+let lastFilm: (Film & { files: FileStore; path: string }) | null = null;
 let reader: RangeReader;
 let queue: Promise<unknown> = Promise.resolve();
 
@@ -20,8 +21,8 @@ function forgetLastFilm(): void {
   lastFilm = null;
 }
 
-function inputFor(files: FileStore, path: string): Input {
-  if (lastFilm?.files === files && lastFilm.path === path) return lastFilm.input;
+async function filmAt(files: FileStore, path: string): Promise<Film> {
+  if (lastFilm?.files === files && lastFilm.path === path) return lastFilm;
   forgetLastFilm();
   const source = new CustomSource({
     getSize: () => reader.size,
@@ -32,8 +33,9 @@ function inputFor(files: FileStore, path: string): Input {
     // Reading ahead may outlast the open file, and nothing waits for it.
     handleUnhandledError: () => undefined,
   });
-  lastFilm = { files, path, input: new Input({ source, formats: [MP4, QTFF] }) };
-  return lastFilm.input;
+  const trackBoxes = await readTrackBoxes(reader);
+  lastFilm = { files, path, trackBoxes, input: new Input({ source, formats: [MP4, QTFF] }) };
+  return lastFilm;
 }
 
 /**
@@ -43,12 +45,12 @@ function inputFor(files: FileStore, path: string): Input {
 export function withFilm<Result>(
   files: FileStore,
   path: string,
-  work: (input: Input) => Promise<Result>,
+  work: (film: Film, file: RangeReader) => Promise<Result>,
 ): Promise<Result> {
   const result = queue.then(async () => {
     reader = await files.open(path);
     try {
-      return await work(inputFor(files, path));
+      return await work(await filmAt(files, path), reader);
     } finally {
       reader.close();
     }

@@ -1,6 +1,11 @@
 import type { VideoFormat } from '../../types/library';
 
-const VIDEO_FORMATS: VideoFormat[] = ['mp4', 'mov', 'mkv'];
+const VIDEO_FORMATS = new Map<string, VideoFormat>([
+  ['mp4', 'mp4'],
+  ['m4v', 'mp4'],
+  ['mov', 'mov'],
+  ['mkv', 'mkv'],
+]);
 const SUBTITLE_EXTENSIONS = ['srt', 'vtt', 'smi'];
 const EXTENSION = /\.([^.]*)$/;
 
@@ -8,7 +13,7 @@ const extensionOf = (name: string): string => EXTENSION.exec(name)?.[1].toLowerC
 
 /** A film's format by its name, when it is one that can be imported. */
 export const videoFormatOf = (name: string): VideoFormat | undefined =>
-  VIDEO_FORMATS.find((format) => format === extensionOf(name));
+  VIDEO_FORMATS.get(extensionOf(name));
 
 /** The message for a film with an unsupported extension. */
 export const unsupportedVideo = (name: string): string =>

@@ -43,7 +43,7 @@ beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
 test('stores the film, its subtitles and its lines', async () => {
   const { importer, movies, request, contents } = await setUp();
-  const { movie, skippedCues } = await importer.importMovie(request());
+  const { movie, notices } = await importer.importMovie(request());
 
   expect(movie).toMatchObject({
     title: 'A Film',
@@ -52,7 +52,7 @@ test('stores the film, its subtitles and its lines', async () => {
     hasKorean: false,
   });
   expect(movie.durationMs).toBeCloseTo(130_000, -3);
-  expect(skippedCues).toBe(0);
+  expect(notices).toEqual([]);
   expect(await movies.find(movie.id)).toEqual(movie);
   expect(await contents()).toEqual({
     files: [`subtitles/${movie.id}`, movie.videoPath],

@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Movie } from '../../types/library';
+import type { LineDraft, Movie } from '../../types/library';
 import type { MovieStore } from '../database';
 import { StorageFullError } from '../files/storageFull';
 import { subtitlePath, type FileStore, type OutsideFile } from '../files/types';
 import { titleFromFileName } from './fileNames';
 import { unsavedMessage } from './messages';
 import { sampleFiles } from './sampleFiles';
-import { loadSubtitles } from './subtitleFile';
+import { loadKorean, loadSubtitles, type SubtitleFile } from './subtitleFile';
 import { storeVideo } from './videoFile';
 
 interface ImportRequest {
@@ -18,8 +18,8 @@ interface ImportRequest {
 
 interface Imported {
   movie: Movie;
-  /** Cues left out because their times could not be read. */
-  skippedCues: number;
+  /** Things to tell the learner that did not stop it. */
+  notices: string[];
 }
 
 /** Brings films into the library. Every rejection has a message that is ready to show, and leaves nothing behind. */
@@ -27,8 +27,12 @@ export interface Importer {
   importMovie(request: ImportRequest): Promise<Imported>;
   /** Gives the sample that is already there, if there is one. */
   importSample(): Promise<Movie>;
-  /** Attaches another film to a movie, keeping its lines and progress. */
-  replaceVideo(movie: Movie, video: OutsideFile): Promise<void>;
+  /** Attaches another film to a movie, keeping its lines and progress. The old film stays until the new one is in. */
+  replaceVideo(movie: Movie, video: OutsideFile): Promise<Pick<Imported, 'notices'>>;
+  /** Reads subtitles to replace a movie's own. Stores nothing. */
+  readSubtitles(file: OutsideFile): Promise<SubtitleFile>;
+  /** The same lines, with a second file's Korean in place of any that they had. Stores nothing. */
+  withKorean<Line extends LineDraft>(lines: Line[], file: OutsideFile): Promise<Line[]>;
 }
 
 interface ImporterParts {
@@ -60,8 +64,8 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
 
   async function add({ title, video, subtitles }: ImportRequest, isSample: boolean): Promise<Imported> {
     // Subtitles go first: they are quick to check, and a refusal leaves the picked film ready for another try.
-    const { bytes, format, lines, skippedCues } = await loadSubtitles(files, subtitles);
-    const stored = await storeVideo(files, video, newId());
+    const { bytes, format, lines, notices } = await loadSubtitles(files, subtitles);
+    const { stored, notices: filmNotices } = await storeVideo(files, video, newId());
     const movie: Movie = {
       ...stored,
       id: newId(),
@@ -76,7 +80,7 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
       await files.write(subtitlePath(movie.id), bytes);
       await movies.add(movie, lines);
     });
-    return { movie, skippedCues };
+    return { movie, notices: [...notices, ...filmNotices] };
   }
 
   const findOrAddSample = async (): Promise<Movie> =>
@@ -91,7 +95,7 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
     },
 
     async replaceVideo({ id }, video) {
-      const stored = await storeVideo(files, video, newId());
+      const { stored, notices } = await storeVideo(files, video, newId());
       await saveOrDiscard([stored.videoPath], async () => {
         // Read again, since the movie may have changed or gone while the film was being copied.
         const current = await movies.find(id);
@@ -99,6 +103,10 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
         await movies.attachVideo(id, stored);
         if (current.videoPath) await discard([current.videoPath]);
       });
+      return { notices };
     },
+
+    readSubtitles: (file) => loadSubtitles(files, file),
+    withKorean: (lines, file) => loadKorean(files, lines, file),
   };
 }

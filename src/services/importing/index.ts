@@ -1,2 +1,3 @@
 export { checkSubtitleName, checkVideoName, titleFromFileName } from './fileNames';
 export { createImporter, type Importer } from './importer';
+export type { SubtitleFile } from './subtitleFile';

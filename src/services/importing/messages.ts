@@ -1,19 +1,35 @@
-import { MAX_CUES, MAX_SUBTITLE_MEGABYTES } from '../../constants/subtitles';
-import type { SubtitleError } from '../../features/subtitles';
+import { MAX_CUES, MAX_LINE_CHARACTERS, MAX_SUBTITLE_MEGABYTES } from '../../constants/subtitles';
+import { formatFilmTime } from '../../features/format';
+import type { Refusal } from '../../features/subtitles';
 import type { FilmFault } from '../film';
 
 const CONVERT = 'Convert it to MP4 with H.264 video and AAC audio, then import it again.';
 
-/** What to tell the learner about subtitles that were refused. */
-export const SUBTITLE_MESSAGES: Record<SubtitleError, string> = {
+const inWords = (count: number): string => count.toLocaleString('en-US');
+
+const SUBTITLE_MESSAGES: Record<Refusal['error'], string> = {
   empty: 'The subtitle file is empty. Choose one that has lines in it.',
   unparseable:
     'The subtitle file could not be read as SRT, VTT or SMI. It may be damaged or in another format.',
-  'no-english': 'The subtitle file has no English lines. Choose one that includes English.',
+  'no-english':
+    'The subtitle file has no English lines. Choose one that includes English. ' +
+    'Korean from a second file can be added in the movie’s menu.',
+  'no-korean': 'The subtitle file has no Korean lines. Choose one that includes Korean.',
   'too-large':
     `The subtitle file is too large. The limit is ${MAX_SUBTITLE_MEGABYTES} MB and ` +
-    `${MAX_CUES / 1000},000 cues; check that you chose the right file.`,
+    `${inWords(MAX_CUES)} cues; check that you chose the right file.`,
 };
+
+/** What to tell the learner about subtitles that were refused. */
+export const subtitleMessage = ({ error, longCueAtMs }: Refusal): string =>
+  longCueAtMs === undefined
+    ? SUBTITLE_MESSAGES[error]
+    : `The subtitle at ${formatFilmTime(longCueAtMs)} is too long. The limit is ` +
+      `${inWords(MAX_LINE_CHARACTERS)} characters a line; the file may be damaged.`;
+
+/** What to tell the learner when no Korean cue is shown with any line. */
+export const KOREAN_MISFIT_MESSAGE =
+  'These Korean subtitles do not fit the times of any line. They may be for another film.';
 
 /** What to tell the learner about a film that was refused. */
 export function filmMessage(film: FilmFault): string {
@@ -29,7 +45,7 @@ export function filmMessage(film: FilmFault): string {
     case 'incomplete':
       return 'This video is incomplete: its end is missing. Copy it to this device again, then import it.';
     case 'unreadable':
-      return 'This video could not be read. It may be damaged, or not really an MP4 or MOV file.';
+      return 'This video could not be read. It may be empty, damaged, or not really an MP4, MOV or MKV file.';
   }
 }
 

@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import type { VideoFormat } from '../../types/library';
 import { StorageFullError } from '../files/storageFull';
 import { FOLDERS, type FileStore, type OutsideFile } from '../files/types';
-import { probeFilm } from '../film';
+import { probeFilm, type FilmFault, type Playable } from '../film';
 import { unsupportedVideo, videoFormatOf } from './fileNames';
 import { filmMessage, spaceMessage, unreachableMessage } from './messages';
 
@@ -18,8 +19,17 @@ export interface StoredVideo {
 /** Left free after a film is copied, for its lines and the first recordings. */
 const SPARE_BYTES = 20e6;
 
+const MATROSKA_SIGNATURE = [0x1a, 0x45, 0xdf, 0xa3];
+
+/** An MKV is never played, so it need only begin as one. */
+async function probeMkv(files: FileStore, videoPath: string): Promise<Partial<Playable> | FilmFault> {
+  const file = await files.open(videoPath);
+  const head = await file.read(0, Math.min(file.size, MATROSKA_SIGNATURE.length)).finally(file.close);
+  return isEqual([...head], MATROSKA_SIGNATURE) ? {} : { fault: 'unreadable' };
+}
+
 /** Copies a picked film into app storage if it can be played, or rejects with a message and leaves nothing. */
-export async function storeVideo(files: FileStore, video: OutsideFile, id: string): Promise<StoredVideo> {
+export async function storeVideo(files: FileStore, video: OutsideFile, id: string): Promise<{ stored: StoredVideo; notices: string[] }> {
   const videoFormat = videoFormatOf(video.name);
   if (!videoFormat) throw new Error(unsupportedVideo(video.name));
 
@@ -30,13 +40,12 @@ export async function storeVideo(files: FileStore, video: OutsideFile, id: strin
   await files.bringIn(video, videoPath).catch((cause: unknown) => {
     throw cause instanceof StorageFullError ? cause : new Error(unreachableMessage(video.name), { cause });
   });
-  // An MKV is never played, so there is nothing to check.
-  if (videoFormat === 'mkv') return { videoPath, videoFormat, durationMs: null, audioTrack: null };
 
   try {
-    const film = await probeFilm(files, videoPath, Platform.OS);
+    const film = await (videoFormat === 'mkv' ? probeMkv(files, videoPath) : probeFilm(files, videoPath, Platform.OS));
     if ('fault' in film) throw new Error(filmMessage(film));
-    return { videoPath, videoFormat, durationMs: film.durationMs, audioTrack: film.audioTrack ?? null };
+    const { durationMs = null, audioTrack = null, warning } = film;
+    return { stored: { videoPath, videoFormat, durationMs, audioTrack }, notices: warning ? [warning] : [] };
   } catch (error) {
     await files.remove(videoPath);
     throw error;

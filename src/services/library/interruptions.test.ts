@@ -14,6 +14,7 @@ jest.mock('../importing/subtitleFile', () => ({
   loadSubtitles: async () => ({
     bytes: new Uint8Array(1),
     format: 'srt',
+    notices: [],
     lines: ['One', 'Two'].map((textEn) => ({ startMs: 0, endMs: 1, textEn, textKo: null })),
   }),
 }));

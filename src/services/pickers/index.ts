@@ -1,8 +1,13 @@
+import { attempt } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import type { OutsideFile } from '../files/types';
+
+/** Where each picker leaves its copies, in a phone's cache. */
+const COPY_FOLDERS = ['DocumentPicker', 'ImagePicker'];
 
 async function pickDocument(): Promise<OutsideFile | null> {
   // iOS may delete its own copy a minute after the pick. Android would make one on the main thread.
@@ -32,4 +37,11 @@ export async function pickVideoFromLibrary(): Promise<OutsideFile | null> {
     size: picked.fileSize ?? 0,
     isOwnCopy: Platform.OS !== 'web',
   };
+}
+
+/** Frees the space of films that were picked and never imported. Call it at launch, before any pick. */
+export function clearPickedCopies(): void {
+  if (Platform.OS === 'web') return;
+  // Deleting a folder that is not there throws.
+  for (const name of COPY_FOLDERS) attempt(() => new Directory(Paths.cache, name).delete());
 }

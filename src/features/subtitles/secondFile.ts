@@ -1,0 +1,65 @@
+import { maxBy, sum } from 'es-toolkit';
+
+import type { LineDraft } from '../../types/library';
+import { attachTranslations, type Translation } from './translations';
+import type { TimedLine } from './types';
+
+/** Files are made for films at 23.976, 24 or 25 frames a second. */
+const RATES = [1, 24 / 23.976, 23.976 / 24, 25 / 24, 24 / 25, 25 / 23.976, 23.976 / 25];
+const MAX_OFFSET_MS = 120_000;
+const STEP_MS = 100;
+/** Two people who time the same speech agree to within about this many steps. */
+const SLACK_STEPS = 3;
+/** With fewer cues than this, some offset always fits by chance. */
+const MIN_CUES = 50;
+/** The starts of two files of one film meet three to five times as often as chance has them. */
+const SAME_FILM_RATIO = 1.5;
+
+/** A way to retime one file, and how many of its cues then start with one of the other's. */
+interface Fit {
+  rate: number;
+  offsetMs: number;
+  meetings: number;
+}
+
+/** The fit of every offset at one rate. Both lists are in order. */
+function fitsAt(rate: number, lines: TimedLine[], translations: Translation[]): Fit[] {
+  const votes = new Array<number>((2 * MAX_OFFSET_MS) / STEP_MS + 1).fill(0);
+  let first = 0;
+  for (const { startMs } of translations) {
+    const earliestMs = startMs * rate - MAX_OFFSET_MS;
+    while (lines[first]?.startMs < earliestMs) first += 1;
+    for (let at = first; lines[at]?.startMs <= earliestMs + 2 * MAX_OFFSET_MS; at++) {
+      votes[Math.round((lines[at].startMs - earliestMs) / STEP_MS)] += 1;
+    }
+  }
+  return votes.map((_, step) => ({
+    rate,
+    offsetMs: step * STEP_MS - MAX_OFFSET_MS,
+    meetings: sum(votes.slice(Math.max(0, step - SLACK_STEPS), step + SLACK_STEPS + 1)),
+  }));
+}
+
+/** Translations moved onto the lines' clock, when another offset or frame rate fits clearly better than their own. */
+function inStepWith(lines: TimedLine[], translations: Translation[]): Translation[] {
+  if (Math.min(lines.length, translations.length) < MIN_CUES) return translations;
+  const fits = RATES.flatMap((rate) => fitsAt(rate, lines, translations));
+  const asWritten = fits[MAX_OFFSET_MS / STEP_MS];
+  const { rate, offsetMs, meetings } = maxBy(fits, (fit) => fit.meetings) ?? asWritten;
+  if (meetings < SAME_FILM_RATIO * asWritten.meetings) return translations;
+  return translations.map(({ startMs, endMs, text }) => ({
+    startMs: startMs * rate + offsetMs,
+    endMs: endMs * rate + offsetMs,
+    text,
+  }));
+}
+
+const isTimed = (line: LineDraft): line is TimedLine => line.startMs !== null && line.endMs !== null;
+
+/** Lines with their Korean taken from a second file, which may have been timed for another copy of the film. */
+export function withTranslations<Line extends LineDraft>(lines: Line[], translations: Translation[]): Line[] {
+  const translated = lines.map((line): Line => ({ ...line, textKo: null }));
+  const timed = (translated as LineDraft[]).filter(isTimed);
+  attachTranslations(timed, inStepWith(timed, translations));
+  return translated;
+}
