@@ -25,6 +25,7 @@ export function StarButton({ line }: { line: Line }): ReactElement {
 
   return (
     <IconButton
+      repeatable
       icon={line.starred ? 'star' : 'star-outline'}
       colour={line.starred ? 'amberMark' : 'supporting'}
       label={`${line.starred ? 'Unstar' : 'Star'} line ${line.index + 1}`}

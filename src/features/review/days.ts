@@ -13,11 +13,15 @@ export const addDays = (day: Day, count: number): Day => dayjs(day).add(count, '
 /** How long until the next local midnight. */
 export const msUntilTomorrow = (): number => dayjs().add(1, 'day').startOf('day').diff(dayjs());
 
-/** A due date as a learner would say it. */
-export function describeDue(due: Day, day: Day): string {
-  const date = dayjs(due).format('MMM D');
-  if (due < day) return `Due since ${date}`;
-  if (due === day) return 'Due today';
-  if (due === addDays(day, 1)) return 'Due tomorrow';
-  return `Due in ${dayjs(due).diff(day, 'day')} days, ${date}`;
+const shortDate = (day: Day): string => dayjs(day).format('MMM D');
+
+/** A day that has not passed, as a learner would say it on `from`. */
+export function describeDay(day: Day, from: Day): string {
+  if (day === from) return 'today';
+  if (day === addDays(from, 1)) return 'tomorrow';
+  return `in ${dayjs(day).diff(from, 'day')} days, ${shortDate(day)}`;
 }
+
+/** A due date as a learner would say it. */
+export const describeDue = (due: Day, day: Day): string =>
+  due < day ? `Due since ${shortDate(due)}` : `Due ${describeDay(due, day)}`;

@@ -1,4 +1,6 @@
-import type { Day, Favourite, LineAddress } from '../../types/library';
+import type { Day, Favourite } from '../../types/library';
+import { countOf } from '../format';
+import { describeDay } from './days';
 import { isDue } from './schedule';
 
 export interface FavouriteGroup {
@@ -22,10 +24,11 @@ export function groupFavourites(favourites: Favourite[], day: Day): FavouriteGro
   return [...groups.values()].filter((group) => group.favourites.length > 0);
 }
 
-/** The lines of one sitting: the chosen one, then every other that is due. */
-export function reviewQueue(chosen: Favourite, favourites: Favourite[], day: Day): LineAddress[] {
-  const others = favourites.filter(
-    (favourite) => favourite.lineId !== chosen.lineId && isDue(favourite, day),
-  );
-  return [chosen, ...others].map(({ movieId, lineId }) => ({ movieId, lineId }));
+/** When the next review falls and how long it is, as a sentence. Null with no favourites. */
+export function describeNextReview(favourites: Favourite[], day: Day): string | null {
+  const [earliest] = favourites.map(({ nextDue }) => nextDue).sort();
+  if (!earliest) return null;
+  const next = earliest < day ? day : earliest;
+  const count = favourites.filter((favourite) => isDue(favourite, next)).length;
+  return `Next review: ${countOf(count, 'line')} ${describeDay(next, day)}.`;
 }

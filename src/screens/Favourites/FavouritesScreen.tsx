@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { shared, Words } from '../../components/basics';
 import { EmptyState } from '../../components/feedback';
 import { LongList, Page, PageTitle } from '../../components/layout';
+import { Tally } from '../../components/review';
 import { SPACE } from '../../constants/theme';
 import { useFavourites } from '../../context/libraryQueries';
 import { useToday } from '../../context/today';
-import { groupFavourites, reviewQueue, type FavouriteGroup } from '../../features/review';
+import { groupFavourites, isDue, startRun, type FavouriteGroup } from '../../features/review';
 import type { Favourite } from '../../types/library';
 import { useStack } from '../navigation/routes';
 import { FavouriteRow } from './components/FavouriteRow';
-import { Tally } from './components/Tally';
 
 type Row = FavouriteGroup | Favourite;
 
@@ -41,9 +41,10 @@ export function FavouritesScreen(): ReactElement {
     );
   }
 
+  const dueCount = favourites.filter((favourite) => isDue(favourite, day)).length;
   const review = (chosen: Favourite): void => {
-    const queue = reviewQueue(chosen, favourites, day);
-    navigation.navigate('Practice', { ...queue[0], reviewQueue: queue });
+    const run = startRun(chosen, favourites, day);
+    navigation.navigate('Practice', { ...run.lines[0], review: run });
   };
 
   return (
@@ -55,7 +56,7 @@ export function FavouritesScreen(): ReactElement {
         ListHeaderComponent={
           <View style={[shared.listItem, styles.title]}>
             <PageTitle>Favourites</PageTitle>
-            <Tally favourites={favourites} day={day} />
+            <Tally counts={{ 'To review': dueCount, Starred: favourites.length }} />
           </View>
         }
         renderItem={({ item }) => (

@@ -13,7 +13,7 @@ const ENGINE_DELAY_MS = 400;
 
 /** Loads a line for drilling, and holds the engine ready for as long as the screen is open. */
 export function PracticeScreen({ route }: ScreenProps<'Practice'>): ReactElement {
-  const { movieId, lineId, reviewQueue } = route.params;
+  const { movieId, lineId } = route.params;
   const { recogniser } = useServices();
   const { changeSettings } = useSettings();
   const sounds = useSounds();
@@ -37,5 +37,5 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>): ReactElement
   }, [lineId, changeSettings, sounds]);
 
   if (!movie || !lines || !line || uri === undefined) return <Page header={<TopBar>{null}</TopBar>} />;
-  return <Drill movie={movie} lines={lines} line={line} uri={uri} reviewQueue={reviewQueue} />;
+  return <Drill movie={movie} lines={lines} line={line} uri={uri} />;
 }

@@ -12,6 +12,7 @@ import { LineListScreen } from '../LineList/LineListScreen';
 import { ManualEntryScreen } from '../ManualEntry/ManualEntryScreen';
 import { PlayerScreen } from '../Player/PlayerScreen';
 import { PracticeScreen } from '../Practice/PracticeScreen';
+import { ReviewSummaryScreen } from '../ReviewSummary/ReviewSummaryScreen';
 import { SettingsScreen } from '../Settings/SettingsScreen';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabCapsule } from './TabCapsule';
@@ -41,6 +42,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
         <Stack.Screen name="LineList" component={LineListScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="ReviewSummary" component={ReviewSummaryScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ReviewRun } from '../../features/review';
 import type { LineAddress } from '../../types/library';
 
 export type TabRoutes = { Home: undefined; Favourites: undefined; Settings: undefined };
@@ -11,8 +12,9 @@ export type StackRoutes = {
   ManualEntry: undefined;
   /** Opens with `lineId` in view, or else the last line practised. `replace` asks for a new file at once. */
   LineList: { movieId: string; lineId?: string; replace?: 'video' | 'subtitles' };
-  /** A `reviewQueue` puts Practice in review mode, stepping through those lines. */
-  Practice: LineAddress & { reviewQueue?: LineAddress[] };
+  /** A `review` puts Practice in review mode, stepping through its lines. */
+  Practice: LineAddress & { review?: ReviewRun };
+  ReviewSummary: { review: ReviewRun };
   Player: { movieId: string };
 };
 

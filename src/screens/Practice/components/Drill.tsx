@@ -5,8 +5,9 @@ import { shared } from '../../../components/basics';
 import { Page, useWindowShape } from '../../../components/layout';
 import { VideoBanner } from '../../../components/movie';
 import { SPACE } from '../../../constants/theme';
+import { useAttempts } from '../../../context/libraryQueries';
 import { findWrittenWords } from '../../../features/wording/writtenWords';
-import type { Line, LineAddress, Movie } from '../../../types/library';
+import type { Line, Movie } from '../../../types/library';
 import { useActorReading } from '../hooks/useActorReading';
 import { useOriginal } from '../hooks/useOriginal';
 import { useRecorder } from '../hooks/useRecorder';
@@ -20,34 +21,30 @@ import { MicrophoneBanner } from './MicrophoneBanner';
 import { ProgressBar } from './ProgressBar';
 import { RecordDock } from './RecordDock';
 import { ResultPanel } from './result/ResultPanel';
-import { VerdictButtons } from './VerdictButtons';
+import { VerdictButtons } from '../review/VerdictButtons';
 
 interface DrillProps {
   movie: Movie;
   lines: Line[];
   line: Line;
   uri: string | null;
-  reviewQueue: LineAddress[] | undefined;
 }
 
 /** Listen, record, see the result: one column upright, two on its side. */
-export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): ReactElement {
+export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const { landscape } = useWindowShape();
   // By line, so that a take which is stored late cannot appear under the next one.
   const [shownIds, setShownIds] = useState<Record<string, string>>({});
-  const [triedIds, setTriedIds] = useState<string[]>([]);
   const show = (attemptId: string): void => setShownIds((before) => ({ ...before, [line.id]: attemptId }));
   const shownId: string | null = shownIds[line.id] ?? null;
 
-  const steps = useSteps(lines, line, reviewQueue);
+  const steps = useSteps(lines, line);
+  const attempts = useAttempts(line.id) ?? [];
   const original = useOriginal(movie, line, uri);
   const actor = useActorReading(movie, lines, line);
   const replay = useReplay(movie, line, original, actor);
   const scoring = useScoring(line, actor);
-  const recorder = useRecorder(line, scoring, (attemptId) => {
-    show(attemptId);
-    setTriedIds((before) => [...before, line.id]);
-  });
+  const recorder = useRecorder(line, scoring, show);
 
   const working = shownId !== null && scoring.stateOf(shownId).working;
   const revealed = recorder.live || !shownId ? null : `${shownId} ${working}`;
@@ -71,9 +68,7 @@ export function Drill({ movie, lines, line, uri, reviewQueue }: DrillProps): Rea
   const prompts = (
     <>
       {recorder.denied && <MicrophoneBanner />}
-      {reviewQueue && !recorder.live && (triedIds.includes(line.id) || !speakable) && (
-        <VerdictButtons lineId={line.id} onNext={steps.next} />
-      )}
+      {!recorder.live && !working && <VerdictButtons line={line} attempts={attempts} />}
     </>
   );
 

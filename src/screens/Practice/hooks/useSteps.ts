@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { findWrittenWords } from '../../../features/wording/writtenWords';
 import type { Line, LineAddress } from '../../../types/library';
 import { useStack } from '../../navigation/routes';
+import { usePlaceInReview } from '../review/useReviewRun';
 
 export interface Steps {
   /** Counts from 1. */
@@ -21,15 +22,30 @@ function nearestSpoken(lines: Line[], from: number, direction: 1 | -1): LineAddr
   return undefined;
 }
 
-/** Where previous and next lead: through the review queue, or the movie's lines that have words to say. */
-export function useSteps(lines: Line[], line: Line, reviewQueue: LineAddress[] | undefined): Steps {
+/** Where previous and next lead: through the review, or the movie's lines that have words to say. */
+export function useSteps(lines: Line[], line: Line): Steps {
   const navigation = useStack();
+  const review = usePlaceInReview(line.id);
+
   return useMemo(() => {
-    const index = reviewQueue ? reviewQueue.findIndex(({ lineId }) => lineId === line.id) : line.index;
-    const step = (direction: 1 | -1): (() => void) | null => {
-      const address = reviewQueue ? reviewQueue[index + direction] : nearestSpoken(lines, index, direction);
-      return address ? () => navigation.setParams(address) : null;
+    const opening = (address: LineAddress | undefined): Steps['next'] =>
+      address ? () => navigation.setParams(address) : null;
+
+    if (!review) {
+      return {
+        position: line.index + 1,
+        total: lines.length,
+        previous: opening(nearestSpoken(lines, line.index, -1)),
+        next: opening(nearestSpoken(lines, line.index, 1)),
+      };
+    }
+    const index = review.run.lines.findIndex(({ lineId }) => lineId === line.id);
+    const onlyOneLeft = review.isLast && line.starred && !review.reviewed;
+    return {
+      position: index + 1,
+      total: review.run.lines.length,
+      previous: opening(review.run.lines[index - 1]),
+      next: onlyOneLeft ? null : review.moveOn,
     };
-    return { position: index + 1, total: (reviewQueue ?? lines).length, previous: step(-1), next: step(1) };
-  }, [navigation, lines, line, reviewQueue]);
+  }, [navigation, lines, line, review]);
 }

@@ -1,0 +1,2 @@
+export { SchedulePills } from './SchedulePills';
+export { Tally } from './Tally';
