@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 
 import { MenuRow } from '../../components/controls';
 import { Group, Page, PageTitle } from '../../components/layout';
-import { useSilenceOnLeaving } from '../../context/sounds';
 import { DeleteRecordings } from './components/DeleteRecordings';
 import { ReminderGroup } from './components/ReminderGroup';
 import { VoiceGroup } from './components/VoiceGroup';
 
 /** The Settings tab. */
 export function SettingsScreen(): ReactElement {
-  useSilenceOnLeaving();
   return (
     <Page inTabs scrolls>
       <PageTitle>Settings</PageTitle>

@@ -1,2 +1,2 @@
 export { listVoices, speak } from './speaker';
-export { voiceInUse, type ModelVoice } from './voices';
+export { describeVoiceSwap, voiceInUse, type ModelVoice } from './voices';

@@ -64,3 +64,9 @@ export const offlineEnglishVoices = (installed: Voice[]): ModelVoice[] =>
 /** The chosen voice or, when none is chosen or it has been removed, the best. */
 export const voiceInUse = (voices: ModelVoice[], chosenId: string): ModelVoice | undefined =>
   voices.find(({ id }) => id === chosenId) ?? voices[0];
+
+/** What to tell the learner when the voice in use is not the one that they chose. */
+export const describeVoiceSwap = (inUse: ModelVoice, chosenId: string): string | null =>
+  chosenId && inUse.id !== chosenId
+    ? `The voice you chose is no longer installed, so ${inUse.name} is speaking instead.`
+    : null;

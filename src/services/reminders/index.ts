@@ -4,6 +4,16 @@ import type { Reminders } from './types';
 
 const ID = 'daily-review';
 
+// Without a handler, a reminder that falls due while the app is open is dropped. A sound would spoil a take.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 /** A local notification each day. Null where the platform has none. */
 export const reminders: Reminders | null = {
   async schedule(time) {

@@ -5,12 +5,23 @@ import { reminders } from '.';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
 }));
 
+const [[handler]] = Notifications.setNotificationHandler.mock.calls;
+
 beforeEach(() => jest.clearAllMocks());
+
+test('a reminder that falls due while the app is open is shown, silently', async () => {
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+  });
+});
 
 test('a new time replaces the one daily reminder', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });

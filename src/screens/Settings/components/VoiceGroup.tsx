@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { MenuRow, Stepper } from '../../../components/controls';
+import { Button, MenuRow, Stepper } from '../../../components/controls';
+import { Banner } from '../../../components/feedback';
 import { Group } from '../../../components/layout';
 import { SPACE } from '../../../constants/theme';
 import { useModelVoice } from '../../../context/modelVoice';
 import { useSettings } from '../../../context/settings';
-import { voiceInUse } from '../../../services/modelVoice';
+import { describeVoiceSwap, voiceInUse } from '../../../services/modelVoice';
 import { RATE_RANGE } from '../../../services/settings';
 import { VoicePicker } from './VoicePicker';
 
@@ -23,9 +24,20 @@ export function VoiceGroup(): ReactElement {
   const { voices } = useModelVoice();
   const [picking, setPicking] = useState(false);
   const voice = voices && voiceInUse(voices, settings.voiceId);
+  const swap = voice && describeVoiceSwap(voice, settings.voiceId);
 
   return (
     <>
+      {!!swap && (
+        <Banner tone="caution" title={swap}>
+          <Button
+            label={`Keep ${voice.name}`}
+            kind="outline"
+            small
+            onPress={() => changeSettings({ voiceId: voice.id })}
+          />
+        </Banner>
+      )}
       <Group title="Model voice">
         {voice ? (
           <MenuRow

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Pill, shared, Tappable, Words } from '../../../components/basics';
@@ -25,6 +25,8 @@ export function VoicePicker({ voices, chosenId, onClose }: VoicePickerProps): Re
   const { reading } = useModelVoice();
   // A toast would be hidden behind the sheet, so a failure shows on the voice's own row.
   const [failedId, setFailedId] = useState<string | null>(null);
+
+  useEffect(() => sound.stop, [sound]);
 
   function preview(id: string): void {
     setFailedId(null);

@@ -20,19 +20,20 @@ export function useReminder(reminders: Reminders): Reminder {
   const [denied, setDenied] = useState(false);
   const on = settings.reminderOn;
 
-  // Permission can be taken away in system settings at any time.
+  // Permission can be given or taken away in system settings at any time.
   useEffect(() => {
-    if (!on) return;
+    if (!on && !denied) return;
     async function check(): Promise<void> {
-      if (await reminders.permitted()) return;
+      const permitted = await reminders.permitted();
+      setDenied(!permitted);
+      if (permitted || !on) return;
       await reminders.cancel();
-      setDenied(true);
       changeSettings({ reminderOn: false });
     }
     check().catch(toast.fail);
     const subscription = AppState.addEventListener('change', () => void check().catch(toast.fail));
     return () => subscription.remove();
-  }, [on, reminders, changeSettings, toast]);
+  }, [on, denied, reminders, changeSettings, toast]);
 
   async function apply(wanted: boolean, reminderTime: string): Promise<void> {
     const reminderOn = wanted && (await reminders.schedule(reminderTime));
