@@ -138,6 +138,7 @@ for (const { name, timezoneId, offset, hour } of PLACES) {
         await expect(app.button('Got it')).toBeHidden();
         await app.say(speech('see-you-tomorrow.slt'));
         await app.tap('Got it');
+        await app.tap('Done');
         await expect(app.button(new RegExp(`Stage ${stage + 1}`))).toBeVisible();
       }
       await expect(app.button(/Stage 3.*Due in 7 days, Mar 17/)).toBeVisible();

@@ -1,2 +1,2 @@
-export { listVoices, speak } from './speaker';
+export { listVoices, speak, type SpeakingOptions } from './speaker';
 export { describeVoiceSwap, voiceInUse, type ModelVoice } from './voices';

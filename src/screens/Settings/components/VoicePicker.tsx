@@ -30,7 +30,7 @@ export function VoicePicker({ voices, chosenId, onClose }: VoicePickerProps): Re
 
   function preview(id: string): void {
     setFailedId(null);
-    sound.play('voice', reading(PREVIEW, id)).catch(() => setFailedId(id));
+    sound.play('voice', reading(PREVIEW, { voiceId: id })).catch(() => setFailedId(id));
   }
 
   return (
