@@ -9,9 +9,12 @@ module.exports = {
   setupFiles: ['<rootDir>/tests/jestSetup.js'],
   moduleNameMapper: { '^mediabunny$': '<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs' },
   // Large libraries are loaded by import(), which Jest cannot run as it is.
-  transform: { [SOURCE]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }] },
+  transform: {
+    [SOURCE]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.mjs$': [babel, babelOptions],
+  },
   // These ship only as ES modules, so Babel must see them.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|'),
+    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|d3-array|pitchy|'),
   ),
 };

@@ -1,9 +1,11 @@
 // Scores recorded takes with the app's engine: npm run -s score -- TAKES.jsonl
 import path from 'node:path';
 
+import { pick } from 'es-toolkit';
+
 import { createEngine } from '../src/engine';
-import { describeWord } from '../src/features/attempts';
-import type { ActorWord, TakeResult } from '../src/types/scoring';
+import { hintFor } from '../src/features/coaching';
+import type { ActorWord, TakeResult, WordResult } from '../src/types/scoring';
 import { studyWholeClip } from './lib/actor';
 import { runCommand } from './lib/command';
 import { readModelFile } from './lib/modelFiles';
@@ -20,16 +22,27 @@ interface TakeRow {
 /** WebAssembly is compiled for speed only once it has run for a while. */
 const WARM_UP_RUNS = 3;
 
-function describe(result: TakeResult, actor: ActorWord[] | null): object {
+function printedWord(word: WordResult): object {
+  const { finding, ...fields } = word;
+  if (!finding) return fields;
+  const sounds = finding.kind === 'sounds' ? finding.sounds : undefined;
+  return {
+    ...fields,
+    hint: hintFor(word),
+    sounds: sounds?.map((sound) => pick(sound, ['expected', 'heard'])),
+  };
+}
+
+function printedResult(result: TakeResult, actor: ActorWord[] | null): object {
   if (result.outcome !== 'scored') {
     const stress = { source: actor ? 'actor' : 'typical', match: null, points: [] };
-    return { ...result, overall: null, words: [], stress };
+    return { ...result, overall: null, words: [], stress, delivery: { pace: null, tips: [] } };
   }
+  const { pace = null, tips = [] } = result.delivery ?? {};
   return {
     ...result,
-    words: result.words.map(({ finding, ...word }) =>
-      finding ? { ...word, hint: describeWord({ ...word, finding }) } : word,
-    ),
+    words: result.words.map(printedWord),
+    delivery: { pace, tips: tips.map((tip) => pick(tip, ['kind', 'at'])) },
   };
 }
 
@@ -53,7 +66,7 @@ async function main(file?: string): Promise<void> {
     const actor = actorSamples && (await studyWholeClip(engine, actorSamples, text));
     const result = await engine.scoreTake({ samples, text, actor });
     const ms = Math.round(performance.now() - start);
-    console.log(JSON.stringify({ id, ...describe(result, actor), ms }));
+    console.log(JSON.stringify({ id, ...printedResult(result, actor), ms }));
   }
 }
 

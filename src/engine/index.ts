@@ -9,13 +9,13 @@ export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
   const recogniser = await createRecogniser(readFile);
   const scorer = createScorer(recogniser.pronounce);
   return {
-    async scoreTake({ samples, text, actor }) {
+    async scoreTake({ samples, text, actor, playbackRate }) {
       const wording = parseWording(text);
       // Whatever was said, it was not a line that has nothing to say.
       if (wording.words.length === 0) return { outcome: 'different-line', transcript: '' };
       const recognition = await recogniser.recognise(samples, wording);
       if (recognition.outcome !== 'heard') return recognition;
-      const score = scorer.score({ wording, heard: recognition.words, samples, actor });
+      const score = scorer.score({ wording, heard: recognition.words, samples, actor, playbackRate });
       return { outcome: 'scored', transcript: recognition.transcript, ...score };
     },
     guideWords(text) {

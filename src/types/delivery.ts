@@ -18,3 +18,13 @@ export interface Delivery {
   /** One for each written word. */
   melody: { actor: PitchContour; user: PitchContour }[];
 }
+
+/** How one word was said. */
+export interface WordProsody {
+  pitch: PitchContour;
+  lengthMs: number;
+  /** Against the loudest moment of its line. */
+  loudnessDb: number;
+  /** The time until the next word that was found. Null for a line's last word. */
+  pauseAfterMs: number | null;
+}

@@ -1,4 +1,4 @@
-import type { Delivery } from './delivery';
+import type { Delivery, WordProsody } from './delivery';
 import type { Finding, Pronunciation } from './sounds';
 
 export type WordStatus = 'correct' | 'mispronounced' | 'missing' | 'extra';
@@ -37,8 +37,6 @@ export interface StressResult {
   source: 'actor' | 'typical';
   /** A percentage, or null where the line cannot give one. */
   match: number | null;
-  /** @deprecated A flat voice is a delivery tip. */
-  flat?: boolean;
   points: StressPoint[];
 }
 
@@ -60,6 +58,8 @@ export type TakeResult =
 export interface ActorWord {
   stress: Stress;
   window: TimeRange | null;
+  /** Absent where the word could not be measured. */
+  prosody?: WordProsody;
 }
 
 /** What a take is held against. */

@@ -1,3 +1,4 @@
+import { quantile } from 'd3-array';
 import { chunk, range } from 'es-toolkit';
 import FFT from 'fft.js';
 
@@ -23,16 +24,12 @@ const BASS_BINS = Math.round((BASS_HZ * FRAME) / SAMPLE_RATE);
 /** Pauses this far below the speech hold nothing that could sway a word's window or loudness. */
 const CLEAN_RANGE_DB = 25;
 
-function quantile(values: Float32Array, share: number): number {
-  return values.slice().sort()[Math.floor(share * values.length)];
-}
-
 /** Whether music or noise goes on through the pauses. */
 export function hasBackground(samples: Float32Array): boolean {
   const energies = Float32Array.from(range(0, samples.length - FRAME, FRAME), (start) =>
     samples.subarray(start, start + FRAME).reduce((energy, sample) => energy + sample ** 2, 0),
   );
-  return 10 * Math.log10(quantile(energies, 0.9) / quantile(energies, 0.05)) < CLEAN_RANGE_DB;
+  return 10 * Math.log10(quantile(energies, 0.9)! / quantile(energies, 0.05)!) < CLEAN_RANGE_DB;
 }
 
 /** Spectral subtraction at one pitch. A spectrum holds that pitch's real part at `real`, then the imaginary. */
@@ -40,7 +37,7 @@ function subtractSteadyLevel(spectra: Float32Array[], real: number): void {
   const levels = Float32Array.from(spectra, (spectrum) => Math.hypot(spectrum[real], spectrum[real + 1]));
   for (const frames of chunk(range(spectra.length), FRAMES_PER_ESTIMATE)) {
     const around = levels.subarray(Math.max(0, frames[0] - REACH), frames[0] + frames.length + REACH);
-    const background = OVERSUBTRACTION * quantile(around, BACKGROUND_QUANTILE);
+    const background = OVERSUBTRACTION * quantile(around, BACKGROUND_QUANTILE)!;
     for (const frame of frames) {
       const gain = Math.sqrt(Math.max(LEAST_GAIN ** 2, 1 - (background / (levels[frame] || 1)) ** 2));
       spectra[frame][real] *= gain;

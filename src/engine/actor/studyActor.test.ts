@@ -8,12 +8,12 @@ const cue = { text: 'Come over here', startMs: 1500, endMs: 3000 };
 /** Studies the cue with a recogniser that gives these hearings in turn, and notes the words it was asked for. */
 async function study(hearings, context = {}) {
   const asked = [];
-  const recognise = async (_, { words }) => {
+  const locate = async (_, { words }) => {
     const heard = hearings[asked.push(words.map(({ text }) => text).join(' ')) - 1];
     return heard ? { outcome: 'heard', transcript: '', words: heard } : { outcome: 'no-speech' };
   };
   const clip = { samples: hum, startMs: 0, cue, before: null, after: null, ...context };
-  const words = await studyActor({ recognise, pronounce }, clip);
+  const words = await studyActor({ locate, pronounce }, clip);
   return { asked, windows: words?.map(({ window }) => window && [window.startMs, window.endMs]) ?? null };
 }
 

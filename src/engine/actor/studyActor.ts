@@ -1,17 +1,16 @@
 import { SAMPLE_RATE } from '../../constants/audio';
-import { judgeWords, measureStress } from '../../features/scoring';
+import { judgeWords } from '../../features/scoring';
 import { parseWording, type Wording } from '../../features/wording';
 import type { ActorWord, TimeRange, WordResult } from '../../types/scoring';
 import type { ActorClip, Recogniser } from '../types';
-import { hasBackground, suppressBackground } from './background';
+import { hasBackground } from './background';
 import { pullInEdges } from './edges';
+import { measureActor } from './measureActor';
 import { choosePassages, CUE_SLACK_MS, type Passage } from './passage';
 
 /** Subtitles drop the odd word, and music blurs others, so not every word need be found or clear. */
 const LEAST_SHARE_PLACED = 0.75;
 const LEAST_SHARE_CLEAR = 0.5;
-/** A word too faint to find still counts among the line's words, as the weakest. */
-const SWALLOWED: TimeRange = { startMs: 0, endMs: 0 };
 
 function shifted(window: TimeRange | null, ms: number): TimeRange | null {
   return window && { startMs: Math.round(window.startMs + ms), endMs: Math.round(window.endMs + ms) };
@@ -63,13 +62,9 @@ export async function studyActor(recogniser: Recogniser, clip: ActorClip): Promi
   const words = await findLine(recogniser, clip, line);
   if (!words) return null;
 
-  const isMixed = hasBackground(clip.samples);
-  const windows = isMixed
+  const windows = hasBackground(clip.samples)
     ? pullInEdges(words, line, recogniser.pronounce)
     : words.map(({ window }) => window);
-  const pattern = measureStress(
-    isMixed ? suppressBackground(clip.samples) : clip.samples,
-    windows.map((window) => shifted(window, -clip.startMs) ?? SWALLOWED),
-  );
-  return windows.map((window, index) => ({ stress: pattern[index] ?? 0, window }));
+  const inClip = windows.map((window) => shifted(window, -clip.startMs));
+  return measureActor(clip.samples, inClip).map((word, at) => ({ ...word, window: windows[at] }));
 }

@@ -6,8 +6,7 @@ const MOST_WORDS_NAMED = 2;
 
 /** What to change in the next take's stress, or null when there is nothing. */
 export function stressAdvice(score: Score): string | null {
-  const { flat, match } = score.stress;
-  if (flat) return 'Your voice was flat. Make the strong words louder and longer.';
+  const { match } = score.stress;
   if (match === null || match === 100) return null;
 
   const wordsMeantToBe = (stress: Stress): string =>

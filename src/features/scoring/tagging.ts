@@ -1,6 +1,7 @@
 import nlp from 'compromise/two';
 
 import { plainSpelling, type Wording } from '../wording';
+import { punctuationAfter } from './punctuation';
 
 /** A written word, as the part-of-speech tagger saw it in its sentence. */
 export interface TaggedWord {
@@ -26,13 +27,11 @@ function tagTerms(sentence: string): { start: number; tags?: Set<string> }[] {
 }
 
 /** Tags each written word of a line. A contraction has the tags of its first half. */
-export function tagWords({ text, words }: Wording): TaggedWord[] {
+export function tagWords(wording: Wording): TaggedWord[] {
+  const { words } = wording;
   const spellings = words.map((word) => plainSpelling(word.text));
   const isShouted = !spellings.some((word) => /[a-z]/.test(word));
-  const marks = words.map(({ end }, index) => {
-    const gap = text.slice(end, words[index + 1]?.start);
-    return /[.,;:!?]/.exec(gap)?.[0] ?? (/[…–—-]/.test(gap) ? ',' : '');
-  });
+  const marks = punctuationAfter(wording);
   // The tagger splits words its own way, so it gets a copy of the line in which each word's place is known.
   const pieces = spellings.map((word, index) => `${isShouted ? word.toLowerCase() : word}${marks[index]} `);
   const terms = tagTerms(pieces.join(''));

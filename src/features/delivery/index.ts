@@ -1,0 +1,2 @@
+export { judgeDelivery } from './judgeDelivery';
+export { measureProsody } from './prosody';
