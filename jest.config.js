@@ -15,6 +15,6 @@ module.exports = {
   },
   // These ship only as ES modules, so Babel must see them.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|d3-array|pitchy|'),
+    pattern.replace('(?!(', '(?!(@exodus/bytes|n2words|marked|d3-array|pitchy|'),
   ),
 };

@@ -1,5 +1,4 @@
-// ONNX Runtime ships ONNX's protobuf classes but does not export them. Its version is pinned.
-import { onnx } from '../../node_modules/onnxruntime-web/lib/onnxjs/ort-schema/protobuf/onnx';
+import { onnx } from 'onnx-proto';
 
 export { onnx };
 
