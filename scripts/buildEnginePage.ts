@@ -1,10 +1,12 @@
 // Builds the engine into one self-contained page, assets/engine/engine.html, that may use no network.
+// Beside it goes the engine's version, a hash of that page and the model files.
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { MODEL_FILES } from '../src/constants/modelFiles';
 import { ENGINE_FOLDER, ENGINE_PAGE } from './lib/modelFiles';
 
 const SOURCE = path.resolve(__dirname, '../src/engine/page');
@@ -17,8 +19,8 @@ function bundle(entry: string): string {
     format: 'iife',
     minify: true,
     write: false,
-    // The oldest web views that have WebAssembly SIMD and compute it rightly.
-    target: ['safari16.5', 'chrome91'],
+    // The oldest web views that compute WebAssembly SIMD rightly and know 'wasm-unsafe-eval'.
+    target: ['safari16.5', 'chrome97'],
     // ONNX Runtime builds a URL from this, which throws for a worker that was started from a file.
     define: { 'import.meta.url': '"app://engine/"' },
   });
@@ -53,3 +55,10 @@ const page = `<!doctype html>
 
 fs.mkdirSync(ENGINE_FOLDER, { recursive: true });
 fs.writeFileSync(ENGINE_PAGE, page);
+
+const version = createHash('sha256').update(page);
+for (const name of MODEL_FILES) version.update(fs.readFileSync(path.join(ENGINE_FOLDER, name)));
+fs.writeFileSync(
+  path.join(ENGINE_FOLDER, 'version.json'),
+  JSON.stringify(version.digest('hex').slice(0, 16)),
+);

@@ -2,6 +2,7 @@ import { createScorer, typicalStress } from '../features/scoring';
 import { parseWording } from '../features/wording';
 import { studyActor } from './actor';
 import { createRecogniser } from './recogniser';
+import { dictateClip } from './sync/dictateClip';
 import type { Engine, ReadModelFile } from './types';
 
 /** Loads the models and joins the recogniser to the Scorer. */
@@ -27,5 +28,6 @@ export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
       });
     },
     studyActor: (clip) => studyActor(recogniser, clip),
+    dictate: (clip) => dictateClip(recogniser, clip),
   };
 }

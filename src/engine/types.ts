@@ -2,6 +2,7 @@ import type { HeardWord, Pronounce } from '../features/scoring/types';
 import type { Wording } from '../features/wording/types';
 import type { ActorWord, CueInContext, Reference, TakeResult, WordGuide } from '../types/scoring';
 import type { Pronunciation } from '../types/sounds';
+import type { Dictation } from '../types/timing';
 
 /** Gives the bytes of one bundled model file, by its name. */
 export type ReadModelFile = (name: string) => Promise<Uint8Array>;
@@ -27,11 +28,14 @@ export interface TakeToScore extends Reference {
   samples: Float32Array;
 }
 
-/** A few seconds of film around one cue. All times are the film's. */
-export interface ActorClip extends CueInContext {
+/** A few seconds of film, and the film's time at their start. */
+export interface FilmClip {
   samples: Float32Array;
   startMs: number;
 }
+
+/** The film around one cue. All times are the film's. */
+export interface ActorClip extends FilmClip, CueInContext {}
 
 /** Everything that runs in the worker. All samples are mono at `SAMPLE_RATE`. */
 export interface Engine {
@@ -39,4 +43,5 @@ export interface Engine {
   guideWords(text: string): WordGuide[];
   /** One for each written word, or null when the clip does not say the line. */
   studyActor(clip: ActorClip): Promise<ActorWord[] | null>;
+  dictate(clip: FilmClip): Promise<Dictation>;
 }

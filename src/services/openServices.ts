@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { prepareDatabase, type Database } from './database';
 import { fileStore } from './files';
 import type { FileStore } from './files/types';
-import { cutAudio } from './film';
+import { cutAudio, listSoundTracks } from './film';
 import { createImporter } from './importing';
 import { keptOnceOpen } from './keptOnceOpen';
 import { createLibrary, withNotedWrites, type Library } from './library';
@@ -12,7 +13,8 @@ import { clearPickedCopies } from './pickers';
 import { createRecogniserHost } from './recogniserHost';
 import { claimStorage } from './storageLock';
 import { createSoundOwner, restorePlaybackSession, type SoundOwner } from './sound';
-import { createActorStudy, createTakeKeeper, type StudyActor, type TakeKeeper } from './takes';
+import { createSync, type Sync } from './sync';
+import { createTakeKeeper, type TakeKeeper } from './takes';
 
 /** Everything that lives as long as the app does. */
 export interface Services {
@@ -22,7 +24,7 @@ export interface Services {
   importer: ReturnType<typeof createImporter>;
   recogniser: ReturnType<typeof createRecogniserHost>;
   takes: TakeKeeper;
-  studyActor: StudyActor;
+  sync: Sync;
   sound: SoundOwner;
 }
 
@@ -48,9 +50,12 @@ async function wireServices(): Promise<Services> {
     recogniser,
     importer: createImporter({ files, movies: database.movies }),
     takes: createTakeKeeper(database, files, randomUUID),
-    studyActor: createActorStudy(database, recogniser, (videoPath, range) =>
-      cutAudio(files, videoPath, range),
-    ),
+    sync: createSync({
+      database,
+      recogniser,
+      cutAudio: (...args) => cutAudio(files, ...args),
+      listSoundTracks: (videoPath) => listSoundTracks(files, videoPath, Platform.OS),
+    }),
     sound: createSoundOwner(),
   };
 }

@@ -1,11 +1,19 @@
 import type { ActorWord, CueInContext, Reference, TakeResult, WordGuide } from './scoring';
+import type { Dictation } from './timing';
+
+/** A few seconds of a film's audio, still compressed, and where they start in the film. */
+export interface CutMessage {
+  cutBase64: string;
+  startMs: number;
+}
 
 /** What the app asks of the engine page, as JSON. It asks one thing at a time, and `start` first. */
 export type EngineRequest =
   | { type: 'start'; fileUrls: Record<string, string> }
   | { type: 'scoreTake'; int16Base64: string; reference: Reference }
   | { type: 'guideWords'; text: string }
-  | { type: 'studyActor'; cutBase64: string; startMs: number; context: CueInContext };
+  | ({ type: 'studyActor'; context: CueInContext } & CutMessage)
+  | ({ type: 'dictate' } & CutMessage);
 
 /** The answer to each kind of request. */
 export interface EngineAnswers {
@@ -13,6 +21,7 @@ export interface EngineAnswers {
   scoreTake: TakeResult;
   guideWords: WordGuide[];
   studyActor: ActorWord[] | null;
+  dictate: Dictation;
 }
 
 /** What the engine page tells the app, as JSON. */
@@ -21,8 +30,8 @@ export type PageMessage =
   | { type: 'answer'; value: EngineAnswers[keyof EngineAnswers] }
   /** The request's audio is at fault. The engine is well, and asking again would not help. */
   | { type: 'refused'; cause: string }
-  /** The engine is at fault, and cannot be trusted until the page is loaded again. */
-  | { type: 'failed'; cause: string };
+  /** The engine is at fault, and cannot be trusted until the page is loaded again. `detail` is for developers. */
+  | { type: 'failed'; cause: string; detail: string };
 
 /** The page's global function, through which a phone's web view passes it a request. */
 export const PAGE_INBOX = 'receiveFromApp';

@@ -65,7 +65,8 @@ export const SCORE = {
 };
 
 export const SCORED = { outcome: 'scored', transcript: 'um be bag', ...SCORE };
-export const ACTOR_WORDS = [{ stress: 1, window: { startMs: 1000, endMs: 1200 } }];
+export const READING_SOURCE = { engineVersion: '1', audioTrack: 1, text: LINES[0].textEn };
+export const READING = { words: null, times: { startMs: 1000, endMs: 2000 }, isSettled: true };
 export const PLAYER_SETTINGS = { scope: 'starred', perLineRepeats: 3, listRepeats: 2 };
 
 /** Gives a movie something in every table, and returns its first line. */
@@ -82,7 +83,8 @@ export async function fillMovie(database, id) {
     lastReviewed: '2027-01-02',
   });
   await database.movies.savePlayerSettings(id, PLAYER_SETTINGS);
-  await database.lines.saveActorReading(line.id, aMovie(id), ACTOR_WORDS);
+  await database.actorReadings.save(line.id, READING_SOURCE, READING);
+  await database.timings.change(id, () => ({ isAnnounced: true }));
   return line;
 }
 

@@ -1,10 +1,10 @@
 import { toByteArray } from 'base64-js';
 import { proxy, type Remote, transfer } from 'comlink';
 
-import type { EngineAnswers, EngineRequest } from '../../types/engineMessages';
+import type { CutMessage, EngineAnswers, EngineRequest } from '../../types/engineMessages';
 import { decodeCut } from './decodeCut';
-import { dialogueMixes } from './dialogue';
 import { createFileReader } from './fileReader';
+import { type DecodedCut, dictateCut, studyCut } from './hearFilm';
 import { toFloatSamples } from './pcm';
 import type { EngineWorker } from './worker';
 
@@ -14,9 +14,6 @@ type Handler<Type extends EngineRequest['type']> = (
 ) => Promise<EngineAnswers[Type]>;
 
 const start: Handler<'start'> = async (worker, { fileUrls }) => {
-  if (typeof WebAssembly === 'undefined') {
-    throw new Error('WebAssembly is switched off on this device, as it is in Lockdown Mode.');
-  }
   await worker.start(proxy(createFileReader(fileUrls)));
   return null;
 };
@@ -26,13 +23,10 @@ const scoreTake: Handler<'scoreTake'> = (worker, { int16Base64, reference }) => 
   return worker.scoreTake(transfer({ samples, ...reference }, [samples.buffer]));
 };
 
-const studyActor: Handler<'studyActor'> = async (worker, { cutBase64, startMs, context }) => {
-  for (const samples of dialogueMixes(await decodeCut(toByteArray(cutBase64)))) {
-    const words = await worker.studyActor({ ...context, samples, startMs });
-    if (words) return words;
-  }
-  return null;
-};
+const decode = async ({ cutBase64, startMs }: CutMessage): Promise<DecodedCut> => ({
+  channels: await decodeCut(toByteArray(cutBase64)),
+  startMs,
+});
 
 /** Turns a request's text back into audio, and has the worker answer it. */
 export async function answer(
@@ -47,6 +41,8 @@ export async function answer(
     case 'guideWords':
       return worker.guideWords(request.text);
     case 'studyActor':
-      return studyActor(worker, request);
+      return studyCut(worker, await decode(request), request.context);
+    case 'dictate':
+      return dictateCut(worker, await decode(request));
   }
 }

@@ -25,4 +25,5 @@ expose({
   scoreTake: (take) => thenClearUp(engine.scoreTake(take)),
   guideWords: (text) => engine.guideWords(text),
   studyActor: (clip) => thenClearUp(engine.studyActor(clip)),
+  dictate: (clip) => thenClearUp(engine.dictate(clip)),
 } satisfies EngineWorker);

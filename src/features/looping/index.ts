@@ -1,3 +1,3 @@
-export { cueInContext, linePlayRange, padRange } from './ranges';
+export { linePlayRange, padRange } from './ranges';
 export { playRanges, type Pass, type Transport } from './playRanges';
 export { createPlaylist, type Playlist } from './playlist';

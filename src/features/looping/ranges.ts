@@ -1,9 +1,8 @@
 import type { Line, Movie } from '../../types/library';
-import type { CueInContext, TimeRange } from '../../types/scoring';
+import type { TimeRange } from '../../types/scoring';
 
-type Footage = Pick<Movie, 'durationMs' | 'subtitleOffsetMs'>;
-
-const LINE_MARGIN_MS = 150;
+/** What a loop plays on each side of its line. */
+export const LINE_MARGIN_MS = 150;
 
 /** Widens a range on both sides, within the media. */
 export const padRange = (range: TimeRange, marginMs: number, durationMs: number | null): TimeRange => ({
@@ -11,25 +10,28 @@ export const padRange = (range: TimeRange, marginMs: number, durationMs: number 
   endMs: Math.min(durationMs ?? Infinity, range.endMs + marginMs),
 });
 
-function filmCue(line: Line | undefined, { subtitleOffsetMs }: Footage): CueInContext['cue'] | null {
-  if (!line || line.startMs === null || line.endMs === null) return null;
-  return {
-    startMs: line.startMs + subtitleOffsetMs,
-    endMs: line.endMs + subtitleOffsetMs,
-    text: line.textEn,
-  };
-}
+/** The same range, later by `ms`. */
+export const shiftRange = ({ startMs, endMs }: TimeRange, ms: number): TimeRange => ({
+  startMs: startMs + ms,
+  endMs: endMs + ms,
+});
 
-/** What to play for a line, or null when it has no times or lies outside the film. */
-export function linePlayRange(line: Line, footage: Footage): TimeRange | null {
-  const cue = filmCue(line, footage);
-  if (!cue || cue.endMs <= 0 || cue.startMs >= (footage.durationMs ?? Infinity)) return null;
-  return padRange(cue, LINE_MARGIN_MS, footage.durationMs);
-}
+/** In milliseconds. */
+export const lengthOf = ({ startMs, endMs }: TimeRange): number => endMs - startMs;
 
-/** A line and its neighbours in the film's own time, or null when the film does not hold it. */
-export function cueInContext(lines: Line[], index: number, footage: Footage): CueInContext | null {
-  const cue = filmCue(lines[index], footage);
-  if (!cue || !linePlayRange(lines[index], footage)) return null;
-  return { cue, before: filmCue(lines[index - 1], footage), after: filmCue(lines[index + 1], footage) };
+/** How long two ranges run together. */
+export const overlapMs = (a: TimeRange, b: TimeRange): number =>
+  Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));
+
+/** Whether the loop of a line with these times plays all of some speech, but for `toleranceMs` at each end. */
+export const loopHolds = (times: TimeRange, speech: TimeRange, toleranceMs: number): boolean =>
+  Math.max(times.startMs - speech.startMs, speech.endMs - times.endMs) <= LINE_MARGIN_MS + toleranceMs;
+
+/** What to play for a line that has the film's times, or null when it has none or lies outside the film. */
+export function linePlayRange(
+  { startMs, endMs }: Pick<Line, 'startMs' | 'endMs'>,
+  { durationMs }: Pick<Movie, 'durationMs'>,
+): TimeRange | null {
+  if (startMs === null || endMs === null || endMs <= 0 || startMs >= (durationMs ?? Infinity)) return null;
+  return padRange({ startMs, endMs }, LINE_MARGIN_MS, durationMs);
 }

@@ -1,3 +1,4 @@
+import { createActorReadingStore, type ActorReadingStore } from './actorReadingStore';
 import { createAttemptStore, type AttemptStore } from './attemptStore';
 import { connect, type Sql } from './connection';
 import { createLineStore, type LineStore } from './lineStore';
@@ -5,6 +6,7 @@ import { createLooseFileStore, type LooseFileStore } from './looseFileStore';
 import { migrate } from './migrations';
 import { createMovieStore, type MovieStore } from './movieStore';
 import { createReviewStore, type ReviewStore } from './reviewStore';
+import { createTimingStore, type TimingStore } from './timingStore';
 
 export type { MovieStore };
 
@@ -13,6 +15,8 @@ export interface Database {
   lines: LineStore;
   attempts: AttemptStore;
   reviews: ReviewStore;
+  timings: TimingStore;
+  actorReadings: ActorReadingStore;
   looseFiles: LooseFileStore;
 }
 
@@ -27,6 +31,8 @@ export async function prepareDatabase(sql: Sql, newId: () => string): Promise<Da
     lines: createLineStore(connection),
     attempts: createAttemptStore(connection),
     reviews: createReviewStore(connection),
+    timings: createTimingStore(connection),
+    actorReadings: createActorReadingStore(connection),
     looseFiles: createLooseFileStore(connection),
   };
 }

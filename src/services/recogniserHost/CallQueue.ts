@@ -3,6 +3,13 @@ import { type EnginePage, RefusedError } from './EnginePage';
 import type { PageSlot } from './PageSlot';
 
 const TRIES = 2;
+const URGENCY: Record<EngineRequest['type'], number> = {
+  dictate: 0,
+  studyActor: 1,
+  guideWords: 2,
+  scoreTake: 3,
+  start: 4,
+};
 
 interface Call {
   request: EngineRequest;
@@ -49,11 +56,11 @@ export class CallQueue {
     this.onIdle();
   }
 
-  /** Takes go before actors, and the newest first, since that is the one the learner is waiting for. */
+  /** Of equally urgent calls the newest goes first, since that is the one the learner is waiting for. */
   private mostUrgent(): Call {
-    const takes = this.calls.filter(({ request }) => request.type === 'scoreTake');
-    const candidates = takes.length > 0 ? takes : this.calls;
-    return candidates[candidates.length - 1];
+    return this.calls.reduce((best, call) =>
+      URGENCY[call.request.type] >= URGENCY[best.request.type] ? call : best,
+    );
   }
 
   private async serve(page: EnginePage, call: Call): Promise<void> {

@@ -36,7 +36,7 @@ export class EnginePage {
   /** For the view: the page said this. */
   receive(json: string): void {
     const message: PageMessage = JSON.parse(json);
-    if (message.type === 'failed') this.fail(message.cause);
+    if (message.type === 'failed') this.fail(message.cause, message.detail);
     else if (message.type === 'refused') this.waiter?.reject(new RefusedError(message.cause));
     else if (message.type === 'answer') this.waiter?.resolve(message.value);
     // A second load means that the browser reloaded the page, which has lost its engine.
@@ -45,9 +45,9 @@ export class EnginePage {
   }
 
   /** Ends this page for good, with a cause that a learner can read. */
-  fail(cause: string): void {
+  fail(cause: string, detail?: string): void {
     if (this.failure) return;
-    this.failure = new Error(cause);
+    this.failure = new Error(cause, { cause: detail });
     this.waiter?.reject(this.failure);
     this.onFailure();
   }

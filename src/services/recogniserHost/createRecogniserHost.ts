@@ -1,9 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { AppState } from 'react-native';
 
+import type { CutMessage } from '../../types/engineMessages';
 import { CallQueue } from './CallQueue';
+import { ENGINE_VERSION } from './engineFiles';
 import { PageSlot } from './PageSlot';
-import type { RecogniserHost } from './types';
+import type { AudioCut, RecogniserHost } from './types';
 
 /** How long an unused engine is kept, so that going back to the list and on to another line costs no start. */
 export const RELEASE_DELAY_MS = 60_000;
@@ -13,11 +15,17 @@ export interface ViewableRecogniserHost extends RecogniserHost {
   slot: Pick<PageSlot, 'current' | 'subscribe'>;
 }
 
+const messageOf = ({ bytes, startMs }: AudioCut): CutMessage => ({
+  cutBase64: fromByteArray(bytes),
+  startMs,
+});
+
 /** Makes the app's one recogniser host. Nothing is loaded until it is retained or called. */
 export function createRecogniserHost(): ViewableRecogniserHost {
   const slot = new PageSlot();
   const queue = new CallQueue(slot, scheduleRelease);
   const holders = new Set<object>();
+  const reservations = new Set<Promise<void>>();
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRelease(): void {
@@ -30,6 +38,7 @@ export function createRecogniserHost(): ViewableRecogniserHost {
 
   return {
     slot,
+    version: ENGINE_VERSION,
 
     retain() {
       // A phone may kill the page in the background. Starting again there would only be killed again.
@@ -47,6 +56,20 @@ export function createRecogniserHost(): ViewableRecogniserHost {
       };
     },
 
+    reserve() {
+      let release = (): void => undefined;
+      const reservation = new Promise<void>((resolve) => (release = resolve));
+      reservations.add(reservation);
+      return () => {
+        reservations.delete(reservation);
+        release();
+      };
+    },
+
+    async whenFree() {
+      while (reservations.size > 0) await Promise.all(reservations);
+    },
+
     scoreTake({ samples, ...reference }) {
       const bytes = new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
       return queue.add({ type: 'scoreTake', int16Base64: fromByteArray(bytes), reference });
@@ -54,8 +77,8 @@ export function createRecogniserHost(): ViewableRecogniserHost {
 
     guideWords: (text) => queue.add({ type: 'guideWords', text }),
 
-    studyActor({ bytes, startMs }, context) {
-      return queue.add({ type: 'studyActor', cutBase64: fromByteArray(bytes), startMs, context });
-    },
+    studyActor: (cut, context) => queue.add({ type: 'studyActor', ...messageOf(cut), context }),
+
+    dictate: (cut) => queue.add({ type: 'dictate', ...messageOf(cut) }),
   };
 }

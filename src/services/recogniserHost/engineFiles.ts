@@ -19,6 +19,9 @@ const MODELS: Record<ModelFileName, number> = {
   'dictionary.bin': require('../../../assets/engine/dictionary.bin'),
 };
 
+/** A hash of the page and the model files, written whenever the page is built. */
+export const ENGINE_VERSION: string = require('../../../assets/engine/version.json');
+
 /** Despite its name, `downloadAsync` only copies a release build's asset out of the Android package. */
 async function locate(module: number): Promise<string> {
   const asset = await Asset.fromModule(module).downloadAsync();

@@ -1,2 +1,1 @@
-export { createActorStudy, type StudyActor } from './actorStudy';
 export { createTakeKeeper, type TakeKeeper } from './takeKeeper';

@@ -17,11 +17,11 @@ const LINGER_MS = 400;
 
 /** How the actor says this line, studied while the learner is still listening. */
 export function useActorReading(movie: Movie, lines: Line[], line: Line): ActorReading {
-  const { studyActor } = useServices();
+  const { sync } = useServices();
   const cache = useQueryClient();
   const study = queryOptions({
     queryKey: ['actorReading', line.id, movie.videoPath, movie.subtitleOffsetMs],
-    queryFn: () => studyActor(movie, lines, line.index),
+    queryFn: () => sync.actorOf(line),
   });
   const whenKnown = (): Promise<ActorWord[] | null> => cache.fetchQuery(study).catch(() => null);
 

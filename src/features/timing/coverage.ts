@@ -1,0 +1,56 @@
+import { maxBy, range, zip } from 'es-toolkit';
+
+import type { Cue, Timing } from '../../types/timing';
+import { AGREEMENT_MS, type FittedSection, shiftOf } from './correction';
+import { roughWordCount } from './filmTimes';
+
+/** Before the first anchor and after the last, a drift that has not shown yet stays small for this long. */
+const TRUSTED_BEYOND_MS = 12_000;
+/** Two jumps that cancel out could hide in a longer stretch with no anchor. */
+const LONGEST_UNCHECKED_MS = 600_000;
+const MOST_SEARCHES_IN_A_GAP = 3;
+const LEAST_WORDS_TO_MATCH = 3;
+
+/** Whether the anchors around a line leave no doubt where it is, even though it was not heard itself. */
+export function isPinned(sections: FittedSection[], cues: Cue[], index: number): boolean {
+  return sections.some(({ anchors }) => {
+    const [first, last] = [anchors[0], anchors[anchors.length - 1]];
+    const { startMs } = cues[index];
+    if (index === 0) return first.cue.startMs - startMs <= TRUSTED_BEYOND_MS;
+    if (index === cues.length - 1) return startMs - last.cue.startMs <= TRUSTED_BEYOND_MS;
+    return first.index <= index && index <= last.index;
+  });
+}
+
+/**
+ * The next line around which to listen, so that a faulty file is corrected from end to end: the one farthest
+ * from all that is known, in a gap that may hold drift or a jump. Null when no such gap is left.
+ */
+export function nextLineToSurvey(timing: Timing, sections: FittedSection[], cues: Cue[]): number | null {
+  const isLoneAnchorOut =
+    sections.length === 0 && timing.anchors.some((it) => Math.abs(shiftOf(it)) > AGREEMENT_MS);
+  const isFitOut = sections.some(({ shiftMs, drift }) => drift !== 0 || Math.abs(shiftMs) > AGREEMENT_MS / 2);
+  if (!isLoneAnchorOut && !isFitOut) return null;
+
+  const anchored = sections.flatMap((section) => section.anchors.map(({ index }) => ({ index, section })));
+  const candidates = zip([null, ...anchored], [...anchored, null]).flatMap(([before, after]) => {
+    const isBridged = before && after && before.section === after.section;
+    if (isBridged && cues[after.index].startMs - cues[before.index].startMs <= LONGEST_UNCHECKED_MS)
+      return [];
+
+    const [from, to] = [(before?.index ?? -1) + 1, after?.index ?? cues.length];
+    const searched = timing.searched.filter((index) => index >= from && index < to);
+    if (searched.length >= MOST_SEARCHES_IN_A_GAP) return [];
+
+    const known = [...searched, ...[before, after].flatMap((side) => side?.index ?? [])];
+    const leastMs = before && after ? 0 : TRUSTED_BEYOND_MS;
+    return range(from, to)
+      .filter((index) => roughWordCount(cues[index]) >= LEAST_WORDS_TO_MATCH)
+      .map((index) => ({
+        index,
+        distanceMs: Math.min(...known.map((other) => Math.abs(cues[other].startMs - cues[index].startMs))),
+      }))
+      .filter(({ distanceMs }) => distanceMs > leastMs);
+  });
+  return maxBy(candidates, ({ distanceMs }) => distanceMs)?.index ?? null;
+}

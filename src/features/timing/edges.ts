@@ -1,0 +1,53 @@
+import { clamp } from 'es-toolkit';
+
+import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
+import { LINE_MARGIN_MS, loopHolds } from '../looping/ranges';
+
+/** A voice fades for about this long after the recogniser has lost it. */
+const FADE_MS = 50;
+const UNPLACED_WORD_MS = 250;
+/** How far a word's edge may be misjudged. A well-timed file gets the benefit of it, and a faulty one does not. */
+const DOUBT_MS = 80;
+/** A file whose lines are this far out on the whole is likely to clip the next one too. */
+const SUSPECT_SHIFT_MS = 200;
+const LONGEST_RUN_ON_MS = 2000;
+/** The room that a mended line keeps beside its speech. It is least where a neighbour is close. */
+const ROOM_MS = { least: 70, most: 250 };
+
+/** From the first word that was placed to the last. */
+export function placedSpeech(words: ActorWord[]): TimeRange {
+  const windows = words.flatMap(({ window }) => window ?? []);
+  return { startMs: windows[0].startMs, endMs: windows[windows.length - 1].endMs + FADE_MS };
+}
+
+/** A line's speech, with time for any words at its edges that were too faint to place. */
+export function wholeSpeech(words: ActorWord[]): TimeRange {
+  const { startMs, endMs } = placedSpeech(words);
+  const before = words.findIndex(({ window }) => window);
+  const after = words.length - 1 - words.findLastIndex(({ window }) => window);
+  return { startMs: startMs - before * UNPLACED_WORD_MS, endMs: endMs + after * UNPLACED_WORD_MS };
+}
+
+/**
+ * The times for a line whose words have been found: exactly its cue's if that loop serves, and else its
+ * speech's. The cue is as parsed, its neighbours are in the film's time, and `shiftMs` is the fit's there.
+ */
+export function mendEdges(
+  words: ActorWord[],
+  { cue, before, after }: CueInContext,
+  shiftMs: number,
+): TimeRange {
+  const speech = wholeSpeech(words);
+  const isHeld =
+    Math.abs(shiftMs) > SUSPECT_SHIFT_MS
+      ? loopHolds(cue, speech, -DOUBT_MS)
+      : loopHolds(cue, placedSpeech(words), DOUBT_MS);
+  const runOnMs = Math.max(speech.startMs - cue.startMs, cue.endMs - speech.endMs);
+  if (isHeld && runOnMs <= LONGEST_RUN_ON_MS) return { startMs: cue.startMs, endMs: cue.endMs };
+
+  const roomIn = (pauseMs: number): number => clamp(pauseMs - LINE_MARGIN_MS, ROOM_MS.least, ROOM_MS.most);
+  return {
+    startMs: speech.startMs - roomIn(speech.startMs - (before?.endMs ?? -Infinity)),
+    endMs: speech.endMs + roomIn((after?.startMs ?? Infinity) - speech.endMs),
+  };
+}

@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { shared, Words } from '../../../components/basics';
+import { Button } from '../../../components/controls';
+import { Banner } from '../../../components/feedback';
+import { COLOURS } from '../../../constants/theme';
+import { useServices } from '../../../context/services';
+import { useTiming, useTimingChange } from '../../../context/timing';
+import { useToast } from '../../../context/toast';
+import { describeCorrection } from '../../../features/timing';
+import type { Movie } from '../../../types/library';
+import type { Misfit } from '../../../types/timing';
+import { useStack } from '../../navigation/routes';
+
+const MISFITS: Record<Misfit, { title: string; detail: string; replace: ('subtitles' | 'video')[] }> = {
+  'other-film': {
+    title: 'These subtitles seem to be another film’s',
+    detail: 'The film does not say these lines. It may also be dubbed.',
+    replace: ['subtitles', 'video'],
+  },
+  silent: {
+    title: 'This film seems to have no sound',
+    detail: 'Every part of it that was checked is silent.',
+    replace: ['video'],
+  },
+  'unplayable-track': {
+    title: 'This device cannot play the English sound track',
+    detail: 'Convert the film so that English is its only track.',
+    replace: ['video'],
+  },
+};
+
+/** Says once that the subtitles have been corrected, with a way back. */
+function useCorrectionNotice(movieId: string): void {
+  const toast = useToast();
+  const timing = useTiming(movieId);
+  const change = useTimingChange(movieId);
+  const fault =
+    timing?.correction.length && !timing.isAnnounced ? describeCorrection(timing.correction) : null;
+
+  const announce = useEffectEvent(() => {
+    const undo = (): void => void change(() => ({ isUndone: true })).catch(toast.fail);
+    toast.say(`${fault} Fixed.`, { label: 'Undo', onPress: undo });
+    change(() => ({ isAnnounced: true })).catch(toast.fail);
+  });
+  const isDue = fault !== null;
+  useEffect(() => {
+    if (isDue) announce();
+  }, [isDue]);
+}
+
+/** What listening to the film is doing, or has found wrong. Draws nothing when all is well. */
+export function SyncStatus({ movie }: { movie: Movie }): ReactElement | null {
+  const { sync } = useServices();
+  const navigation = useStack();
+  const isSearching = useSyncExternalStore(sync.subscribe, sync.isSearching);
+  const misfit = useTiming(movie.id)?.misfit;
+  useCorrectionNotice(movie.id);
+
+  if (misfit) {
+    const { title, detail, replace } = MISFITS[misfit];
+    return (
+      <Banner tone="caution" title={title} detail={detail}>
+        {replace.map((file) => (
+          <Button
+            key={file}
+            label={`Replace ${file}`}
+            kind="outline"
+            small
+            onPress={() => navigation.popTo('LineList', { movieId: movie.id, replace: file })}
+          />
+        ))}
+      </Banner>
+    );
+  }
+  if (!isSearching) return null;
+  return (
+    <View aria-live="polite" style={[shared.row, shared.centred]}>
+      <ActivityIndicator color={COLOURS.blueMark} aria-hidden />
+      <Words type="supporting" colour="supporting" style={shared.shrink}>
+        Finding this line in the film…
+      </Words>
+    </View>
+  );
+}

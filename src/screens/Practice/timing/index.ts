@@ -1,0 +1,3 @@
+export { SyncStatus } from './SyncStatus';
+export { TimingSheet } from './TimingSheet';
+export { useOpenLine } from './useOpenLine';

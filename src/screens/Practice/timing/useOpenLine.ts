@@ -1,0 +1,56 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+
+import { useMovie, useVideoUri } from '../../../context/libraryQueries';
+import { useServices } from '../../../context/services';
+import { useTiming } from '../../../context/timing';
+import type { Line } from '../../../types/library';
+import type { ActorWord } from '../../../types/scoring';
+
+/** Lines that are only skipped past are not worth the engine's time. */
+const LINGER_MS = 400;
+
+/**
+ * Puts a line in step and studies its actor while the learner is still listening, then prepares what follows.
+ * The words are null until they are known, and where the film does not say the line.
+ */
+export function useOpenLine({ id, movieId, textEn }: Line): { words: ActorWord[] | null } {
+  const { sync } = useServices();
+  const cache = useQueryClient();
+  const movie = useMovie(movieId);
+  const timing = useTiming(movieId);
+  const isPlayable = !!useVideoUri(movie) && !!timing;
+  const [reading, setReading] = useState<{ id: string; words: ActorWord[] | null }>();
+
+  useEffect(
+    () => sync.subscribe(() => void cache.invalidateQueries({ queryKey: ['movie', movieId] })),
+    [sync, cache, movieId],
+  );
+
+  // What the learner can change, each of which calls for a new look. Listening's own changes do not.
+  const choices = JSON.stringify([
+    textEn,
+    movie?.videoPath,
+    movie?.audioTrack,
+    movie?.subtitleOffsetMs,
+    timing?.nudged[id],
+    timing?.isUndone,
+  ]);
+  useEffect(() => {
+    if (!isPlayable) return;
+    const leaving = new AbortController();
+    const { signal } = leaving;
+    const open = async (): Promise<void> => {
+      await delay(LINGER_MS, { signal });
+      await sync.putInStep({ id, movieId }, signal, (words) => setReading({ id, words }));
+      await sync.prepareNext({ id, movieId }, signal);
+      await sync.survey(movieId, signal);
+    };
+    // Practice goes on with the times and the stress pattern that it has. A failed engine is reported with a take.
+    open().catch(() => undefined);
+    return () => leaving.abort();
+  }, [sync, id, movieId, isPlayable, choices]);
+
+  return { words: reading?.id === id ? reading.words : null };
+}

@@ -1,0 +1,142 @@
+import { minBy } from 'es-toolkit';
+
+import { linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
+import { correctRange, isPinned, type Match, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
+import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
+import type { Cue } from '../../types/timing';
+import type { ActorReading, ReadingSource } from '../database/actorReadingStore';
+import type { Search } from './Search';
+import type { TimedFilm } from './TimedFilm';
+
+/** Room for a subtitle that is a little early or late, and for its neighbours' words. */
+const CLIP_MARGIN_MS = 1500;
+/** The engine looks this far beyond a cue, so times that differ by less give the same answer. */
+const SAME_PLACE_MS = 300;
+/** A shorter line can be heard in music, or in another line's speech. */
+const LEAST_WORDS_OF_ANCHOR = 3;
+/** A line's own words, heard this near its time, need no other line to bear them out. */
+const NEARBY_MS = 5000;
+
+const distanceMs = (a: TimeRange, b: TimeRange): number =>
+  Math.max(Math.abs(a.startMs - b.startMs), Math.abs(a.endMs - b.endMs));
+
+const placedCount = (words: ActorWord[] | null): number => words?.filter(({ window }) => window).length ?? 0;
+
+/** Looks for one line's words in its film, and keeps what it finds. */
+export class LineStudy {
+  words: ActorWord[] | null = null;
+  private isSettled = false;
+  private readonly looks: Pick<ActorReading, 'times' | 'words'>[] = [];
+
+  private constructor(
+    private readonly film: TimedFilm,
+    private readonly index: number,
+    private source: ReadingSource,
+  ) {}
+
+  /** Looks at the line's present times, unless a stored reading has. */
+  static async begin(film: TimedFilm, index: number): Promise<LineStudy> {
+    const { job, movie, lines, cues } = film;
+    const source = {
+      engineVersion: job.recogniser.version,
+      audioTrack: movie.audioTrack,
+      text: cues[index].text,
+    };
+    const study = new LineStudy(film, index, source);
+    const stored = await job.database.actorReadings.find(lines[index].id, source);
+    if (stored && distanceMs(stored.times, film.timesOf(index)) < SAME_PLACE_MS) {
+      study.looks.push(stored);
+      return Object.assign(study, { words: stored.words, isSettled: stored.isSettled });
+    }
+    study.words = await study.look(film.timesOf(index));
+    await study.keep(study.isFound || (study.words !== null && isPinned(film.sections, cues, index)));
+    return study;
+  }
+
+  /** Whether there is doubt where the line is, which a search could settle. */
+  get needsSearch(): boolean {
+    return !this.isSettled && this.film.isMovable(this.index);
+  }
+
+  /** Searches the film for the line, and keeps the outcome for good. */
+  async settle(search: Search): Promise<void> {
+    const lookAgain = (): Promise<boolean> => this.lookAgain(search.matches());
+    if (!(await lookAgain())) await search.around(this.index, lookAgain);
+    await this.keep(true);
+  }
+
+  /** Whether enough words were placed that this must be the line. */
+  private get isFound(): boolean {
+    return placedCount(this.words) >= LEAST_WORDS_OF_ANCHOR;
+  }
+
+  /** Looks wherever a search now suggests: at dictation that matches the line, or where the fit puts it. */
+  private async lookAgain(matches: Match[]): Promise<boolean> {
+    const { film, index } = this;
+    if (this.source.audioTrack !== film.movie.audioTrack) {
+      this.source = { ...this.source, audioTrack: film.movie.audioTrack };
+      this.looks.length = 0;
+    }
+
+    const expected = correctRange(film.sections, film.cues[index]);
+    const nearby = matches.filter(
+      (match) => match.index === index && distanceMs(match.speech, expected) < NEARBY_MS,
+    );
+    const own =
+      film.timing.anchors.find((anchor) => anchor.index === index) ??
+      minBy(nearby, ({ speech }) => distanceMs(speech, expected));
+    this.words = (own && (await this.look(own.speech))) ?? (await this.look(expected));
+    return this.isFound;
+  }
+
+  /** Stores the reading, with the edges and the anchor that follow from it. */
+  private async keep(isSettled: boolean): Promise<void> {
+    const { film, index, words } = this;
+    const { id } = film.lines[index];
+    if (words && film.isMovable(index)) {
+      const { startMs, endMs } = film.cues[index];
+      const anchor = { index, cue: { startMs, endMs }, speech: wholeSpeech(words) };
+      const context = { ...this.contextAt(anchor.speech), cue: film.cues[index] };
+      const times = mendEdges(words, context, shiftAt(film.sections, startMs));
+      await film.learn(this.isFound ? [anchor] : [], isSettled ? { [id]: times } : {});
+    }
+    this.isSettled = isSettled && film.isMovable(index);
+    const reading = { words, times: film.timesOf(index), isSettled: this.isSettled };
+    await film.job.database.actorReadings.save(id, this.source, reading);
+  }
+
+  private async look(times: TimeRange): Promise<ActorWord[] | null> {
+    const earlier = this.looks.find((look) => distanceMs(look.times, times) < SAME_PLACE_MS);
+    if (earlier) return earlier.words;
+
+    const first = await this.studyAt(times);
+    // Speech that spills out of the times may have been heard only in part.
+    const spills = first && !loopHolds(times, wholeSpeech(first), 0);
+    const second = spills ? await this.studyAt(wholeSpeech(first)) : null;
+    const words = placedCount(second) >= placedCount(first) ? second : first;
+    this.looks.push({ times, words });
+    return words;
+  }
+
+  private async studyAt(times: TimeRange): Promise<ActorWord[] | null> {
+    const { film } = this;
+    if (!linePlayRange(times, film.movie)) return null;
+    const cut = await film.cut(padRange(times, CLIP_MARGIN_MS, film.movie.durationMs));
+    return film.job.recogniser.studyActor(cut, this.contextAt(times));
+  }
+
+  /** The line at these times. Neighbours that have not been found themselves move with it. */
+  private contextAt({ startMs, endMs }: TimeRange): CueInContext {
+    const { cues, timing } = this.film;
+    const own = cues[this.index];
+    const neighbour = (index: number, shiftMs: number): Cue | null => {
+      const anchor = timing.anchors.find((it) => it.index === index);
+      return cues[index] ? { ...cues[index], ...(anchor?.speech ?? shiftRange(cues[index], shiftMs)) } : null;
+    };
+    return {
+      cue: { startMs, endMs, text: own.text },
+      before: neighbour(this.index - 1, startMs - own.startMs),
+      after: neighbour(this.index + 1, Math.max(startMs - own.startMs, endMs - own.endMs)),
+    };
+  }
+}

@@ -1,0 +1,118 @@
+import { AbortError } from 'es-toolkit';
+
+import {
+  addAnchors,
+  correctionOf,
+  cueOf,
+  filmTimes,
+  fitSections,
+  type FittedSection,
+  isAutomatic,
+} from '../../features/timing';
+import type { Line, Movie } from '../../types/library';
+import type { TimeRange } from '../../types/scoring';
+import type { Anchor, Cue, Timing } from '../../types/timing';
+import type { TimingChange } from '../database/timingStore';
+import type { AudioCut } from '../recogniserHost/types';
+import type { PlayableMovie, SyncNeeds } from './types';
+
+/** One piece of work on a film. With a `signal` it is background work, which gives way to takes. */
+export interface Job extends SyncNeeds {
+  signal: AbortSignal | null;
+  onChange(): void;
+}
+
+const isPlayable = (movie: Movie | null): movie is PlayableMovie =>
+  !!movie?.videoPath && movie.durationMs !== null && movie.videoFormat !== 'mkv';
+
+/** A movie's lines and all that is known of their timing, for the length of one job. Changes are stored at once. */
+export class TimedFilm {
+  /** As parsed. */
+  readonly cues: Cue[];
+  /** The best guess, for choosing where to listen. Only `timing.correction` is sure enough to move lines. */
+  sections: FittedSection[];
+
+  private constructor(
+    readonly job: Job,
+    public movie: PlayableMovie,
+    readonly lines: Line[],
+    public timing: Timing,
+  ) {
+    this.cues = lines.map(cueOf);
+    this.sections = fitSections(timing.anchors, this.cues);
+  }
+
+  /** Null for a movie with nothing to listen to. */
+  static async load(job: Job, movieId: string): Promise<TimedFilm | null> {
+    const { movies, lines, timings } = job.database;
+    const movie = await movies.find(movieId);
+    if (!isPlayable(movie)) return null;
+
+    const film = new TimedFilm(job, movie, await lines.list(movieId), await timings.find(movieId));
+    const engineVersion = job.recogniser.version;
+    if (film.timing.engineVersion !== engineVersion) {
+      await film.change(() => ({ engineVersion, misfit: null, searched: [] }));
+    }
+    return film;
+  }
+
+  get isAutomatic(): boolean {
+    return isAutomatic(this.movie, this.timing);
+  }
+
+  indexOf(lineId: string): number {
+    return this.lines.findIndex(({ id }) => id === lineId);
+  }
+
+  /** Whether listening may move this line. */
+  isMovable(index: number): boolean {
+    return this.isAutomatic && !(this.lines[index].id in this.timing.nudged);
+  }
+
+  /** The times that a line loops on now. */
+  timesOf(index: number): TimeRange {
+    return filmTimes(this.lines[index], this.movie.subtitleOffsetMs, this.timing);
+  }
+
+  /** Cuts some of the film for the engine, which is free for it when this resolves. */
+  async cut(range: TimeRange, audioTrack = this.movie.audioTrack): Promise<AudioCut> {
+    const cut = await this.job.cutAudio(this.movie.videoPath, range, audioTrack);
+    if (this.job.signal) await this.job.recogniser.whenFree();
+    this.throwIfAborted();
+    return cut;
+  }
+
+  async change(change: TimingChange): Promise<void> {
+    // The learner has left, and may be about to replace the files that this was found from.
+    this.throwIfAborted();
+    this.timing = await this.job.database.timings.change(this.movie.id, change);
+    this.job.onChange();
+  }
+
+  /** Fits the correction again with more anchors, unless the learner has taken over in the meantime. */
+  async learn(added: Anchor[], mended: Timing['mended'] = {}): Promise<void> {
+    const movie = await this.job.database.movies.find(this.movie.id);
+    if (isPlayable(movie)) this.movie = movie;
+    await this.change((timing) => {
+      if (!isAutomatic(this.movie, timing)) return {};
+      const anchors = addAnchors(timing.anchors, added);
+      this.sections = fitSections(anchors, this.cues);
+      return {
+        anchors,
+        correction: correctionOf(this.sections),
+        mended: { ...timing.mended, ...mended },
+        misfit: this.sections.length > 0 ? null : timing.misfit,
+      };
+    });
+  }
+
+  async switchTrack(audioTrack: number): Promise<void> {
+    await this.job.database.timings.chooseTrack(this.movie.id, audioTrack);
+    this.movie = { ...this.movie, audioTrack };
+    await this.change(() => ({}));
+  }
+
+  private throwIfAborted(): void {
+    if (this.job.signal?.aborted) throw new AbortError();
+  }
+}
