@@ -1,7 +1,8 @@
 import { upperFirst } from 'es-toolkit';
 
 import type { Attempt, AttemptDetail, UnscoredReason } from '../../types/library';
-import type { StressResult, WordResult } from '../../types/scoring';
+import type { Stress, StressResult, WordResult } from '../../types/scoring';
+import { adviseOnDelivery } from '../coaching';
 import { matchStress } from '../scoring/stressMatch';
 
 /** What to tell the learner about a take with no score. */
@@ -34,6 +35,13 @@ export function describeWord({ expected, heard, status, finding }: WordResult): 
   return finding.kind === 'other-words' ? `${expected} sounded like ${heard}` : `${expected} was unclear`;
 }
 
+/** A word's dots in words: "strong" before a take, and "expected strong, yours weak" after one. */
+export function describeDots(expected: Stress, user?: Stress | null): string {
+  const name = (stress: Stress): string => (stress ? 'strong' : 'weak');
+  if (user === undefined) return name(expected);
+  return `expected ${name(expected)}${user === null ? '' : `, yours ${name(user)}`}`;
+}
+
 /** How the stress match is read off the dots: "2 of your 3 strong words match". Null where there is none. */
 export function describeStressMatch({ points, source }: StressResult): string | null {
   const match = matchStress(points);
@@ -59,5 +67,6 @@ export function summariseAttempt({
     `Score ${score.overall} percent.`,
     ...(faults.length > 0 ? faults : ['Every word correct.']),
     ...stress,
+    ...(score.delivery?.tips ?? []).map((tip) => adviseOnDelivery(tip, score).remedy),
   ].join(' ');
 }

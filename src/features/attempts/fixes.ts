@@ -1,6 +1,6 @@
-import { countBy, orderBy, uniqBy } from 'es-toolkit';
+import { countBy, isEqual, orderBy, uniqBy } from 'es-toolkit';
 
-import type { Score } from '../../types/scoring';
+import type { Score, WordResult } from '../../types/scoring';
 import type { Finding } from '../../types/sounds';
 import { adviseOnDelivery, markLetters, type MarkedText } from '../coaching';
 import { scoredWords, type ScoredWord } from './lineWords';
@@ -28,13 +28,21 @@ const WORTH: Record<Finding['kind'] | 'missing' | 'extra', number> = {
 /** Listeners go by the strong words, and a fault that recurs is a habit. */
 const BONUS = { strongWord: 0.4, recurring: 0.8 };
 
-/** The faulty words, with neighbours that are all missing or all extra taken as one fault. */
+/** Neighbours share a fault when both are missing, both are extra, or both were said as one word ("I'll"). */
+function shareFault(first: WordResult, second: WordResult): boolean {
+  if (first.status !== second.status) return false;
+  return (
+    first.status !== 'mispronounced' ||
+    (first.heard === second.heard && isEqual(first.finding, second.finding))
+  );
+}
+
+/** The faulty words, in runs that are one fault each. */
 function faultsOf(words: ScoredWord[]): ScoredWord[][] {
   const faults: ScoredWord[][] = [];
   words.forEach((word, at) => {
-    const { status } = word.result;
-    if (status === 'correct') return;
-    if (status !== 'mispronounced' && words[at - 1]?.result.status === status) faults.at(-1)?.push(word);
+    if (word.result.status === 'correct') return;
+    if (at > 0 && shareFault(words[at - 1].result, word.result)) faults.at(-1)?.push(word);
     else faults.push([word]);
   });
   return faults;
@@ -46,14 +54,15 @@ function rate(fault: ScoredWord[], index: number): { fix: Fix; worth: number; ha
   const { status, finding } = word.result;
   const kind = status === 'missing' || status === 'extra' ? status : (finding?.kind ?? 'unclear');
   const sound = finding?.kind === 'sounds' ? finding.sounds[0] : null;
+  const size = status === 'mispronounced' ? 1 : fault.length;
   const several = status === 'missing' ? 'They were not heard' : 'They are not in the line';
   return {
     fix: {
       title: markLetters(fault.map(({ text }) => text).join(' '), word.result),
-      detail: fault.length > 1 ? several : word.advice[0].heard,
+      detail: size > 1 ? several : word.advice[0].heard,
       word,
     },
-    worth: WORTH[kind] * fault.length + (word.stress?.expected ? BONUS.strongWord : 0),
+    worth: WORTH[kind] * size + (word.stress?.expected ? BONUS.strongWord : 0),
     habit: sound ? `${sound.kind} ${sound.expected} ${sound.heard}` : String(index),
   };
 }

@@ -2,13 +2,14 @@ export { wordColumns, type WordColumn } from './columns';
 export {
   bestBefore,
   describeChange,
+  describeDots,
   describeStressMatch,
   describeWord,
   summariseAttempt,
   UNSCORED_TITLES,
 } from './descriptions';
 export { listFixes, praiseFor, type Fix } from './fixes';
-export { linePieces, scoredPieces, type LinePiece } from './linePieces';
+export { linePieces, scoredPieces, splitTurns, type LinePiece } from './linePieces';
 export type { LineWord } from './lineWords';
 export { melodyPath, pitchRange, type PitchRange } from './melody';
 export { stressAdvice } from './stressAdvice';

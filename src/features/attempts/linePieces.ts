@@ -38,3 +38,15 @@ export function scoredPieces(line: string, score: Score): LinePiece[] {
   });
   return [...pieces, ...waiting];
 }
+
+/** Splits a line's pieces where a dash after a sentence brings in another speaker. */
+export function splitTurns(pieces: LinePiece[]): LinePiece[][] {
+  const turns: LinePiece[][] = [[]];
+  pieces.forEach((piece, at) => {
+    const previous: LinePiece | undefined = pieces[at - 1];
+    const isDash = !piece.word && /^[-‐–—]/.test(piece.unspoken);
+    if (isDash && previous?.word && /[.!?…]/.test(previous.after)) turns.push([]);
+    turns[turns.length - 1].push(piece);
+  });
+  return turns;
+}

@@ -92,6 +92,6 @@ export const HOW_TO_END: Record<Phone, string | undefined> = {
   B: 'Keep your voice on as your lips close, adding no 으.',
   D: 'Keep your voice on as your tongue tip meets the ridge behind your top teeth, adding no 으.',
   G: 'Keep your voice on as the back of your tongue closes, adding no 으.',
-  L: 'Pull the back of your tongue back, and finish with its tip on the ridge behind your top teeth.',
+  L: 'Hold the back of your tongue as for 어, and finish with its tip on the ridge behind your top teeth.',
   R: 'Pull your tongue back as the vowel ends, its tip touching nothing, unlike ㄹ.',
 };

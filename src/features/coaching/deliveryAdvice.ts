@@ -23,7 +23,7 @@ export function adviseOnDelivery(tip: DeliveryTip, { words, stress }: Score): Ad
     case 'pause':
       return advice('A long pause', `Run straight on from ${written[tip.at - 1]} to ${word}`);
     case 'flat':
-      return advice('Your voice was flat', 'Let it rise and fall on the strong words');
+      return advice('Your voice was flat', 'Let your pitch rise and fall on the strong words');
     case 'slow':
       return advice('Too slow', 'Speed up and run the words together');
     case 'fast':

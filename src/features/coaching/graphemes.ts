@@ -5,7 +5,7 @@
 const SPELLINGS: Record<string, string> = {
   AA: 'a o aa ah au aw ow ou oh e augh ough',
   AE: 'a au ai',
-  AH: 'a e i o u y ou oo oe ai ia io ie ei eo ea au ah uh oi iou eou',
+  AH: 'a e i o u y ou oo oe ai ia io ie ei eo ea ua au ah uh oi iou eou',
   AO: 'o a au aw ou oa oo augh ough',
   AW: 'ou ow au ao ough',
   AY: 'i y ie ye ei ey ai ay ae uy igh eigh eye',
@@ -34,7 +34,7 @@ const SPELLINGS: Record<string, string> = {
   P: 'p pp',
   R: 'r rr',
   S: 's ss c sc z zz',
-  SH: 'sh ch sch s ss c t ti ci si ssi sci',
+  SH: 'sh ch sch s ss c t ti ci si ssi sci xi',
   T: 't tt th ed$',
   TH: 'th',
   V: 'v vv f ph w',
@@ -49,6 +49,8 @@ const SPELLINGS: Record<string, string> = {
   'T S': 'z zz',
   'T TH': 'th',
   'NG G': 'ng',
+  'NG K': 'ng',
+  'HH W': 'wh',
   'W AH': 'o',
   'Y UW': 'u ew eu ue eau iew ou',
   'Y UH': 'u eu',
@@ -72,7 +74,9 @@ export interface Grapheme {
   phones: string[];
 }
 
-/** Every grapheme of the table. */
-export const GRAPHEMES: Grapheme[] = Object.entries(SPELLINGS).flatMap(([phones, spellings]) =>
-  spellings.split(' ').map((letters) => ({ letters, phones: phones.split(' ') })),
-);
+/** Every grapheme, the longest first, so that the sh of "station" takes "ti" and not only "t". */
+export const GRAPHEMES: Grapheme[] = Object.entries(SPELLINGS)
+  .flatMap(([phones, spellings]) =>
+    spellings.split(' ').map((letters) => ({ letters, phones: phones.split(' ') })),
+  )
+  .sort((a, b) => b.letters.length - a.letters.length);

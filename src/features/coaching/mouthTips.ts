@@ -14,7 +14,12 @@ const VOICELESS_TWINS: Record<Phone, Phone | undefined> = {
 };
 /** Korean follows these with 이 or 위, and other consonants with 으. */
 const PALATALS = ['CH', 'JH', 'SH', 'ZH'];
-const ASPIRATES: Record<Phone, string | undefined> = { P: 'ㅍ', T: 'ㅌ', K: 'ㅋ' };
+/** English p, t and k are like Korean's aspirated stops at the start of a word, and like its tense ones after s. */
+const STOPS: Record<Phone, { aspirated: string; tense: string } | undefined> = {
+  P: { aspirated: 'ㅍ', tense: 'ㅃ' },
+  T: { aspirated: 'ㅌ', tense: 'ㄸ' },
+  K: { aspirated: 'ㅋ', tense: 'ㄲ' },
+};
 
 /** Whether a word ends in an -ed or -es whose e is silent, as "walked" and "makes" do. */
 const hasSilentEEnding = ({ spelling, phones }: Pronunciation): boolean =>
@@ -71,13 +76,17 @@ function tipForVoicing({ phones }: Pronunciation, at: number, heard: Phone): str
     return `Hold the vowel before it longer, and end on a soft /${symbolOf(phone)}/ with your voice still on.`;
   if (VOICELESS_TWINS[heard] !== phone) return undefined;
   if (final) return `Cut the vowel before it short, and turn your voice off for the /${symbolOf(phone)}/.`;
-  const aspirate = at === 0 && ASPIRATES[phone];
+  const aspirate = at === 0 && STOPS[phone]?.aspirated;
   return aspirate ? `Let out a strong puff of air before your voice starts, as for ${aspirate}.` : undefined;
 }
 
 function howToSay({ phones }: Pronunciation, at: number): string {
   const phone = withoutStress(phones[at]);
-  return (endsSyllable(phones, at) && HOW_TO_END[phone]) || HOW_TO_SAY[phone];
+  if (endsSyllable(phones, at)) return HOW_TO_END[phone] ?? HOW_TO_SAY[phone];
+  const tense = phones[at - 1] === 'S' && STOPS[phone]?.tense;
+  return tense
+    ? `Stop the air firmly after the s, and let it go with no voice, as for ${tense}.`
+    : HOW_TO_SAY[phone];
 }
 
 /** Whether a consonant surely closes its syllable: no vowel comes after it, or it is an l or r before a consonant. */

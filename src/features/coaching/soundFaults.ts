@@ -2,6 +2,8 @@ import type { Pronunciation, WrongSound } from '../../types/sounds';
 import { spellPhones } from './letters';
 import { consonantName, isVowel, symbolOf, VOWELS } from './phones';
 
+const ADDED_VOWELS: Record<string, string | undefined> = { IY: 'ee', IH: 'ih', UW: 'oo' };
+
 const inSlashes = (phone: string): string => `/${symbolOf(phone)}/`;
 
 /** Whether a consonant is spelt with its own name, unlike the /z/ of "leaves", which would be misread as "the s". */
@@ -28,9 +30,9 @@ function describeSwap(word: Pronunciation, at: number, heard: string): string {
 
 function describeAddition(word: Pronunciation, at: number, heard: string): string {
   const place = at === 0 ? `before the ${nameOf(word, 0)}` : `after the ${nameOf(word, at - 1)}`;
-  if (!isVowel(heard)) return `An extra ${consonantName(heard)} came ${place}`;
+  if (!isVowel(heard)) return `An extra ${inSlashes(heard)} came ${place}`;
   if (at < word.phones.length) return `An extra vowel came ${place}`;
-  return `An extra vowel made it “${word.spelling}-${heard === 'IY' || heard === 'IH' ? 'ee' : 'uh'}”`;
+  return `An extra vowel made it “${word.spelling}-${ADDED_VOWELS[heard] ?? 'uh'}”`;
 }
 
 /** The phone to mark for a wrong sound. An added sound has none of its own, so it is the one that it clings to. */

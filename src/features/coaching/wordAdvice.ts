@@ -52,9 +52,9 @@ export function markIpa(guide: WordGuide | null, result: WordResult | null): Mar
   if (result?.finding?.kind === 'sounds') {
     const { word, sounds } = result.finding;
     const marked = transcribe(word.phones, sounds.map(phoneAtFault));
-    const place = usual.findIndex(({ spelling }) => spelling === word.spelling);
-    // The learner may have chosen another reading than the usual one: "I will" for "I'll".
-    words = place < 0 ? [marked] : words.map((other, at) => (at === place ? marked : other));
+    const places = usual.flatMap(({ spelling }, at) => (spelling === word.spelling ? at : []));
+    // It has no one place in "bye-bye", or when "I will" was said for "I'll".
+    words = places.length === 1 ? words.map((other, at) => (at === places[0] ? marked : other)) : [marked];
   }
   if (words.length === 0) return null;
   const plain = (text: string): MarkedText[number] => ({ text, marked: false });

@@ -8,7 +8,8 @@ import type { LineWord } from '../../../../features/attempts';
 import type { Stress } from '../../../../types/scoring';
 import { ScoreHeading } from '../result/ScoreHeading';
 import { StressKey } from '../result/StressKey';
-import { LineWords, LONG_LINE } from './LineWords';
+import { layoutFor } from './layout';
+import { LineWords } from './LineWords';
 import type { LitWord, ShownResult } from './types';
 
 interface LineCardProps {
@@ -27,44 +28,35 @@ interface LineCardProps {
   children?: ReactNode;
 }
 
+/** Past this many characters, a line at full size would not be in view at once. */
+const LONG_LINE = 70;
+
 /**
  * The picture and the line. With a result, the picture shrinks beside the score and the same words carry the marks.
  * Only styles change around the picture, since a video that is mounted anew stops and blinks.
  */
 export function LineCard({ translation, picture, result, children, ...line }: LineCardProps): ReactElement {
   const { landscape, short } = useWindowShape();
-  const besideWords = !!picture && !result && landscape && short;
-  const thumbnail = besideWords && (line.text.length > LONG_LINE ? styles.stamp : styles.thumbnail);
+  const layout = layoutFor({
+    scored: !!result,
+    pictured: !!picture,
+    long: line.text.length > LONG_LINE,
+    landscape,
+    short,
+  });
 
   return (
     <View
       role="region"
       aria-label={result && !result.awaiting ? 'Result' : 'Line'}
-      style={[shared.card, besideWords && styles.sideBySide]}
+      style={[shared.card, styles.card, layout.card]}
     >
-      <View style={result ? styles.heading : thumbnail}>
-        {!!picture && (
-          <View
-            style={[
-              styles.picture,
-              result || besideWords ? styles.rounded : styles.banner,
-              result && styles.shrunk,
-            ]}
-          >
-            {picture}
-          </View>
-        )}
+      <View style={layout.top}>
+        {!!picture && <View style={[styles.picture, layout.picture]}>{picture}</View>}
         {result && <ScoreHeading {...result} />}
       </View>
-      <View
-        style={[
-          styles.body,
-          short && styles.tight,
-          result && styles.underHeading,
-          besideWords && styles.beside,
-        ]}
-      >
-        <LineWords {...line} score={result?.score ?? null} />
+      <View style={[styles.body, short && styles.tight, layout.body]}>
+        <LineWords {...line} score={result?.score ?? null} type={layout.type} />
         {!!translation && (
           <Words type={short || result ? 'supporting' : 'body'} colour="supporting" centred>
             {translation}
@@ -78,23 +70,8 @@ export function LineCard({ translation, picture, result, children, ...line }: Li
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
-  heading: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACE.m,
-    paddingLeft: SPACE.l,
-    paddingRight: SPACE.m,
-    paddingTop: SPACE.m,
-  },
-  thumbnail: { paddingLeft: SPACE.m, paddingVertical: SPACE.m, width: '36%' },
-  stamp: { paddingLeft: SPACE.m, paddingVertical: SPACE.m, width: '22%' },
+  card: { borderRadius: RADIUS.card },
   picture: { aspectRatio: 16 / 9, backgroundColor: COLOURS.cinema, overflow: 'hidden', width: '100%' },
-  banner: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  rounded: { borderRadius: RADIUS.thumbnail },
-  shrunk: { maxWidth: 112, width: '26%' },
   body: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingVertical: SPACE.l },
-  tight: { gap: SPACE.xs, paddingVertical: SPACE.m },
-  underHeading: { paddingTop: SPACE.s },
-  beside: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.s },
+  tight: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: SPACE.m },
 });

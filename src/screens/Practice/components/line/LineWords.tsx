@@ -1,9 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useWindowShape } from '../../../../components/layout';
 import { SPACE, type TYPE } from '../../../../constants/theme';
-import { linePieces, pitchRange, scoredPieces, type LineWord } from '../../../../features/attempts';
+import {
+  linePieces,
+  pitchRange,
+  scoredPieces,
+  splitTurns,
+  type LinePiece,
+  type LineWord,
+} from '../../../../features/attempts';
 import type { Score, Stress } from '../../../../types/scoring';
 import type { LitWord } from './types';
 import { UnspokenColumn, WordColumn } from './WordColumn';
@@ -11,6 +17,7 @@ import { UnspokenColumn, WordColumn } from './WordColumn';
 interface LineWordsProps {
   text: string;
   score: Score | null;
+  type: keyof typeof TYPE;
   /** The dots to show before a take. */
   expectedStress?: Stress[] | null;
   hidden?: boolean;
@@ -18,51 +25,56 @@ interface LineWordsProps {
   onWord: (word: LineWord) => void;
 }
 
-/** Past this many characters, a line at full size would not be in view at once. */
-export const LONG_LINE = 70;
-
-function typeFor(text: string, scored: boolean, short: boolean): keyof typeof TYPE {
-  if (text.length > LONG_LINE) return short ? 'strong' : 'header';
-  if (short) return 'dialogTitle';
-  return scored ? 'marked' : 'spoken';
-}
+/** The last words wrap together, so that one is never left on a row by itself. */
+const KEPT_TOGETHER = 2;
 
 /** A line's words, wrapping: over their expected dots before a take, and carrying its result after. */
 export function LineWords({
   text,
   score,
+  type,
   expectedStress,
   hidden = false,
   lit,
   onWord,
 }: LineWordsProps): ReactElement {
-  const type = typeFor(text, score !== null, useWindowShape().short);
-  const pieces = useMemo(() => (score ? scoredPieces(text, score) : linePieces(text)), [text, score]);
+  const turns = useMemo(
+    () => splitTurns(score ? scoredPieces(text, score) : linePieces(text)),
+    [text, score],
+  );
   const range = useMemo(() => score && pitchRange(score.delivery), [score]);
+  const rowGap = score ? SPACE.s : SPACE.xs;
+  const rows = [styles.rows, { columnGap: useWindowDimensions().fontScale > 1 ? SPACE.xs : 0, rowGap }];
+
+  function draw(piece: LinePiece, index: number): ReactElement {
+    if (!piece.word) return <UnspokenColumn key={index} text={piece.unspoken} type={type} range={range} />;
+    const { position, stress } = piece.word;
+    return (
+      <WordColumn
+        key={index}
+        {...piece}
+        type={type}
+        expected={stress?.expected ?? (position === null ? undefined : expectedStress?.[position])}
+        range={range}
+        hidden={hidden && !score}
+        lit={lit}
+        onWord={onWord}
+      />
+    );
+  }
 
   return (
-    <View style={styles.words}>
-      {pieces.map((piece, index) => {
-        if (!piece.word)
-          return <UnspokenColumn key={index} text={piece.unspoken} type={type} range={range} />;
-        const { position, stress } = piece.word;
-        return (
-          <WordColumn
-            key={index}
-            {...piece}
-            type={type}
-            expected={stress?.expected ?? (position === null ? undefined : expectedStress?.[position])}
-            range={range}
-            hidden={hidden && !score}
-            lit={lit}
-            onWord={onWord}
-          />
-        );
-      })}
+    <View style={{ rowGap }}>
+      {turns.map((pieces, index) => (
+        <View key={index} style={rows}>
+          {pieces.slice(0, -KEPT_TOGETHER).map(draw)}
+          <View style={rows}>{pieces.slice(-KEPT_TOGETHER).map(draw)}</View>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACE.xs },
+  rows: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'center' },
 });

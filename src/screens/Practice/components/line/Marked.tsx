@@ -18,5 +18,10 @@ export function Marked({ runs }: { runs: MarkedText }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  marked: { backgroundColor: COLOURS.amberHighlight, borderRadius: SPACE.xs, color: COLOURS.amberText },
+  marked: {
+    backgroundColor: COLOURS.amberHighlight,
+    borderRadius: SPACE.xs,
+    color: COLOURS.text,
+    paddingHorizontal: 1,
+  },
 });

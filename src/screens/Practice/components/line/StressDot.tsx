@@ -23,7 +23,7 @@ export function StressDot({ row, stress, ringed }: StressDotProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  cell: { height: 18, width: 18 },
+  cell: { height: 18, marginVertical: -1, width: 18 },
   ring: { borderColor: COLOURS.amberMark, borderRadius: RADIUS.round, borderWidth: 2 },
   expected: { backgroundColor: COLOURS.supportingOnTint, borderRadius: RADIUS.round },
   user: { backgroundColor: COLOURS.blueMark, borderRadius: RADIUS.round },

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { Tappable, Words, type Colour } from '../../../../components/basics';
 import { COLOURS, RADIUS, SPACE, TYPE } from '../../../../constants/theme';
-import type { LineWord, PitchRange } from '../../../../features/attempts';
+import { describeDots, type LineWord, type PitchRange } from '../../../../features/attempts';
 import type { Stress, WordStatus } from '../../../../types/scoring';
 import { Marked } from './Marked';
 import { Melody } from './Melody';
@@ -34,14 +35,8 @@ const LOOKS: Record<WordStatus | 'unsaid', { colour: Colour; line?: TextStyle['t
 /** A word's target reaches this far over its neighbours, so that "a" is easy to hit and the line still reads as text. */
 const OVERHANG = 9;
 const SHORT_WORD = 2;
-
-function spokenLabel({ text, result, stress }: LineWord, expected: Stress | undefined): string {
-  const name = (level: Stress): string => (level ? 'strong' : 'weak');
-  if (!result) return expected === undefined ? text : `${text}, ${name(expected)}`;
-  if (!stress) return `${text}, ${result.status}`;
-  const yours = stress.user === null ? '' : `, yours ${name(stress.user)}`;
-  return `${text}, ${result.status}, expected ${name(stress.expected)}${yours}`;
-}
+/** Two spaces are about as wide as a letter. */
+const BLANK_LETTER = '\u00a0\u00a0';
 
 /** One word between its melody and its stress dots. They wrap together, so they always line up. */
 export function WordColumn({
@@ -58,10 +53,11 @@ export function WordColumn({
   const { text, position, result, stress } = word;
   const isLit = useSyncExternalStore(lit.subscribe, () => position !== null && lit.current() === position);
   const { colour, line } = LOOKS[result?.status ?? 'unsaid'];
+  const dots = expected !== undefined && describeDots(expected, stress?.user);
 
   return (
     <Tappable
-      aria-label={spokenLabel(hidden ? { ...word, text: 'Hidden word' } : word, expected)}
+      aria-label={compact([hidden ? 'Hidden word' : text, result?.status, dots]).join(', ')}
       onPress={() => onWord(word)}
       style={[styles.column, text.length <= SHORT_WORD && styles.onTop]}
     >
@@ -69,7 +65,7 @@ export function WordColumn({
       <View style={[styles.word, isLit && styles.lit, result?.status === 'missing' && styles.missing]}>
         <Words type={type} colour={isLit ? 'blueText' : colour} centred>
           {hidden ? (
-            '\u2007'.repeat(text.length)
+            BLANK_LETTER.repeat(text.length)
           ) : (
             <>
               {before}
@@ -109,8 +105,8 @@ export function UnspokenColumn({
 const styles = StyleSheet.create({
   column: {
     alignItems: 'center',
+    flexShrink: 1,
     marginHorizontal: -OVERHANG,
-    maxWidth: '100%',
     paddingHorizontal: OVERHANG,
   },
   onTop: { zIndex: 1 },

@@ -2,11 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, shared, Tappable, Words } from '../../../../components/basics';
+import { Group } from '../../../../components/layout';
 import { SPACE } from '../../../../constants/theme';
 import { listFixes, praiseFor, type Fix, type LineWord } from '../../../../features/attempts';
 import type { Score } from '../../../../types/scoring';
 import { Marked } from '../line/Marked';
-import { Group } from '../../../../components/layout';
+import { DISTINCT_LETTERS } from './distinctLetters';
 
 interface FixListProps {
   text: string;
@@ -26,7 +27,7 @@ function FixRow({
       <Words type="strong" numberOfLines={2}>
         <Marked runs={title} />
       </Words>
-      <Words type="supporting" colour="supporting">
+      <Words type="supporting" colour="supporting" style={DISTINCT_LETTERS}>
         {detail}
       </Words>
     </View>

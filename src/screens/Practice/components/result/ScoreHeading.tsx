@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../../../components/basics';
+import { useWindowShape } from '../../../../components/layout';
 import { SPACE } from '../../../../constants/theme';
 import type { ShownResult } from '../line/types';
 import { RoundControl } from '../RoundControl';
@@ -15,6 +16,7 @@ export function ScoreHeading({
   comparing,
   onCompare,
 }: ShownResult): ReactElement {
+  const { short } = useWindowShape();
   if (awaiting) {
     return (
       <View style={styles.heading}>
@@ -35,13 +37,13 @@ export function ScoreHeading({
     <View style={styles.heading}>
       <View style={shared.fill}>
         <View style={[shared.wrappingRow, styles.score]}>
-          <Words type="score" colour="blueText" maxFontSizeMultiplier={1.2}>
+          <Words type={short ? 'line' : 'score'} colour="blueText" maxFontSizeMultiplier={1.2}>
             {overall}%
           </Words>
           {earlierBest !== null && overall > earlierBest && <NewBest key={overall} />}
         </View>
         {figures.length > 0 && (
-          <Words type="supporting" colour="supporting" maxFontSizeMultiplier={1.4}>
+          <Words type={short ? 'caption' : 'supporting'} colour="supporting" maxFontSizeMultiplier={1.4}>
             {figures.join(' · ')}
           </Words>
         )}
@@ -62,5 +64,5 @@ export function ScoreHeading({
 const styles = StyleSheet.create({
   // As tall as Compare even without it, so that the words stay put while the learner speaks.
   heading: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.xs, minHeight: 64 },
-  score: { rowGap: 0 },
+  score: { columnGap: 6, rowGap: 0 },
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../../../components/basics';
-import { SPACE } from '../../../../constants/theme';
 import { describeStressMatch } from '../../../../features/attempts';
 import type { StressResult } from '../../../../types/scoring';
 import { StressDot } from '../line/StressDot';
@@ -14,6 +13,9 @@ export function StressKey({ stress }: { stress: StressResult }): ReactElement {
   return (
     <View>
       <View style={[shared.wrappingRow, shared.centred, styles.rows]}>
+        <Words type="caption" colour="supporting">
+          Estimated stress
+        </Words>
         {(['expected', 'user'] as const).map((row) => (
           <View key={row} style={styles.row}>
             <StressDot row={row} stress={1} />
@@ -23,14 +25,16 @@ export function StressKey({ stress }: { stress: StressResult }): ReactElement {
           </View>
         ))}
       </View>
-      <Words type="caption" colour="supporting" centred>
-        {match ? `${match}, by estimate` : 'Stress is an estimate'}
-      </Words>
+      {!!match && (
+        <Words type="caption" colour="supporting" centred>
+          {match}
+        </Words>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   rows: { marginBottom: 2, rowGap: 0 },
-  row: { alignItems: 'center', flexDirection: 'row', marginRight: SPACE.xs },
+  row: { alignItems: 'center', flexDirection: 'row' },
 });

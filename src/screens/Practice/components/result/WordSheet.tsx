@@ -5,10 +5,11 @@ import { shared, Words } from '../../../../components/basics';
 import { Button } from '../../../../components/controls';
 import { Sheet } from '../../../../components/layout';
 import { SPACE } from '../../../../constants/theme';
-import type { LineWord } from '../../../../features/attempts';
+import { describeDots, type LineWord } from '../../../../features/attempts';
 import { markIpa } from '../../../../features/coaching';
 import type { WordGuide } from '../../../../types/scoring';
 import { Marked } from '../line/Marked';
+import { DISTINCT_LETTERS } from './distinctLetters';
 
 const SPEAKERS = [
   ['actor', 'Actor'],
@@ -63,10 +64,17 @@ export function WordSheet({
       )}
       {word.advice.map(({ heard, remedy }, index) => (
         <View key={index} style={styles.advice}>
-          <Words type="header">{heard}</Words>
+          <Words type="header" style={DISTINCT_LETTERS}>
+            {heard}
+          </Words>
           {!!remedy && <Words colour="supportingOnTint">{remedy}</Words>}
         </View>
       ))}
+      {word.stress?.unmatched && (
+        <Words type="supporting" colour="supporting">
+          Estimated stress: {describeDots(word.stress.expected, word.stress.user)}.
+        </Words>
+      )}
       <View style={shared.wrappingRow}>
         {SPEAKERS.filter(([speaker]) => hear[speaker]).map(([speaker, name]) => (
           <Button
