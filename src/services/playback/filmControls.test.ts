@@ -1,49 +1,12 @@
-import { EventEmitter } from 'node:events';
-
+import { FakeVideoPlayer } from '../../../tests/fakes/videoPlayer';
 import { createFilmControls } from './filmControls';
 
 jest.mock('expo-audio', () => ({}));
 
-/** expo-video's player as iOS has it: state changes are reported late, and setting the rate plays. */
-class FakePlayer extends EventEmitter {
-  status = 'loading';
-  playing = false;
-  wantsToPlay = false;
-  currentTime = 0;
-  rate = 1;
-  timeUpdateEventInterval = 0;
-
-  set playbackRate(rate) {
-    this.rate = rate;
-    this.wantsToPlay = true;
-  }
-  addListener(name, listener) {
-    this.on(name, listener);
-    return { remove: () => this.off(name, listener) };
-  }
-  play() {
-    this.wantsToPlay = true;
-  }
-  pause() {
-    this.wantsToPlay = false;
-  }
-  report() {
-    this.playing = this.wantsToPlay;
-    this.emit('playingChange', { isPlaying: this.playing });
-  }
-  become(status) {
-    this.status = status;
-    this.emit('statusChange', { status });
-  }
-  tick(seconds) {
-    this.emit('timeUpdate', { currentTime: (this.currentTime = seconds) });
-  }
-}
-
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 async function startLoop() {
-  const player = new FakePlayer();
+  const player = new FakeVideoPlayer();
   const controls = createFilmControls(player);
   const stop = new AbortController();
   const over = controls.play(() => ({ startMs: 5000, endMs: 6000 }), stop.signal);
@@ -103,7 +66,7 @@ test('a stopped loop waits at its start, and plays from there without another se
 });
 
 test('a silent pass turns the volume down without muting, and up again when it is stopped', async () => {
-  const player = Object.assign(new FakePlayer(), { status: 'readyToPlay', muted: false });
+  const player = Object.assign(new FakeVideoPlayer(), { status: 'readyToPlay', muted: false });
   const stop = new AbortController();
   const over = createFilmControls(player).play(
     () => ({ startMs: 0, endMs: 1000, silent: true }),
@@ -117,7 +80,7 @@ test('a silent pass turns the volume down without muting, and up again when it i
 });
 
 test('Play on the lock screen is noticed when no range is playing', async () => {
-  const player = new FakePlayer();
+  const player = new FakeVideoPlayer();
   const listener = jest.fn();
   createFilmControls(player).onOutsidePlay(listener);
   player.tick(1);
@@ -131,7 +94,7 @@ test('Play on the lock screen is noticed when no range is playing', async () => 
 });
 
 test('a file that cannot be played gives a message', async () => {
-  const player = new FakePlayer();
+  const player = new FakeVideoPlayer();
   const over = createFilmControls(player).play(
     () => ({ startMs: 0, endMs: 1000 }),
     new AbortController().signal,

@@ -10,6 +10,8 @@ export interface FilmPlayer {
   controls: FilmControls;
   /** False while paused, as by a call, unplugged earphones or the lock screen. */
   running: boolean;
+  /** The player has read the film's list of tracks. A browser never reports this. */
+  loaded: boolean;
 }
 
 function prepare(player: VideoPlayer): void {
@@ -21,17 +23,12 @@ function prepare(player: VideoPlayer): void {
   player.preservesPitch = true;
 }
 
-/** Picks the track that import checked and the engine studies. A browser lists none, and plays the default. */
-function selectAudio(player: VideoPlayer, index: number | null): void {
-  const tracks = player.availableAudioTracks;
-  if (index !== null && tracks.length > 1 && tracks[index]) player.audioTrack = tracks[index];
-}
-
 /** A player for one film, or an empty one when `uri` is null. The title shows on the lock screen. */
-export function useFilmPlayer(uri: string | null, { title, audioTrack }: Movie): FilmPlayer {
+export function useFilmPlayer(uri: string | null, { title }: Movie): FilmPlayer {
   const player = useVideoPlayer(uri ? { uri, metadata: { title } } : null, uri ? prepare : undefined);
   const controls = useMemo(() => createFilmControls(player), [player]);
   const [running, setRunning] = useState(false);
+  const [loadedPlayer, setLoadedPlayer] = useState<VideoPlayer | null>(null);
 
   // Layout effects are undone first, while expo-video has yet to release the player.
   useLayoutEffect(() => controls.close, [controls]);
@@ -42,10 +39,12 @@ export function useFilmPlayer(uri: string | null, { title, audioTrack }: Movie):
       player.addListener('playingChange', ({ isPlaying }) =>
         setRunning(isPlaying || player.status === 'loading'),
       ),
-      player.addListener('sourceLoad', () => selectAudio(player, audioTrack)),
+      // A pause during that seek has no event of its own.
+      player.addListener('statusChange', ({ status }) => status === 'loading' || setRunning(player.playing)),
+      player.addListener('sourceLoad', () => setLoadedPlayer(player)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [player, audioTrack]);
+  }, [player]);
 
-  return { player, controls, running };
+  return { player, controls, running, loaded: loadedPlayer === player };
 }
