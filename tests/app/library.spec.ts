@@ -140,6 +140,7 @@ test('review mode steps through the due lines of every movie', async ({ launch }
   await expect(app.text('Good night')).toBeVisible();
   await app.say(speech('different-line.rms'));
   await app.tap('Again');
+  await app.tap('Done');
   await expect(app.button(/See you tomorrow.*Stage 1.*Due in 2 days/)).toBeVisible();
   await expect(app.button(/Good night.*Stage 0.*Due tomorrow/)).toBeVisible();
 });

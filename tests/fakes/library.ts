@@ -82,6 +82,7 @@ export async function fillMovie(database, id) {
     nextDue: '2027-01-06',
     lastReviewed: '2027-01-02',
   });
+  await database.playerPlaces.save(id, { all: 2, starred: 0 });
   await database.movies.savePlayerSettings(id, PLAYER_SETTINGS);
   await database.actorReadings.save(line.id, READING_SOURCE, READING);
   await database.timings.change(id, () => ({ isAnnounced: true }));

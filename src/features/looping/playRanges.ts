@@ -34,8 +34,9 @@ export function playRanges(
   onPosition?: (ms: number) => void,
 ): Promise<void> {
   return new Promise((resolve) => {
-    const first = signal.aborted ? null : passAt(0);
-    if (!first) return resolve();
+    if (signal.aborted) return resolve();
+    const first = passAt(0);
+    if (!first) return resolve(transport.pause());
 
     let pass = first;
     let index = 0;

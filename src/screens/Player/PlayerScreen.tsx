@@ -1,41 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOURS } from '../../constants/theme';
-import { useLines, useMovie, usePlayerSettings, useVideoUri } from '../../context/libraryQueries';
+import { useMovie, usePlayerSettings, useVideoUri } from '../../context/libraryQueries';
+import { useServices } from '../../context/services';
 import { useSilenceOnLeaving } from '../../context/sounds';
-import { holdLandscape } from '../../services/orientation';
+import { useFilmLines } from '../../context/timing';
 import type { ScreenProps } from '../navigation/routes';
 import { Cinema } from './components/Cinema';
-import { RepeatSheet } from './components/RepeatSheet';
+import { useLandscape } from './hooks/useLandscape';
 
 /** The Landscape Player: the film's lines, one after another, as subtitles over the picture. */
 export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
   const { movieId } = route.params;
   const movie = useMovie(movieId);
-  const lines = useLines(movieId);
+  const lines = useFilmLines(movieId);
   const settings = usePlayerSettings(movieId);
   const uri = useVideoUri(movie);
-  const [adjusting, setAdjusting] = useState(false);
+  const { playerPlaces } = useServices().database;
+  // Read afresh whenever the film opens, as playing moves them on.
+  const places = useQuery({
+    queryKey: ['playerPlaces', route.key, uri],
+    queryFn: () => playerPlaces.find(movieId),
+  }).data;
 
   useSilenceOnLeaving();
-  useEffect(() => holdLandscape(), []);
+  useLandscape();
 
   return (
     <View style={styles.ground}>
       <StatusBar hidden />
-      {movie && lines && settings && uri !== undefined && (
-        <Cinema
-          movie={movie}
-          lines={lines}
-          settings={settings}
-          uri={uri}
-          onAdjust={() => setAdjusting(true)}
-        />
-      )}
-      {adjusting && settings && (
-        <RepeatSheet movieId={movieId} saved={settings} onClose={() => setAdjusting(false)} />
+      {movie && lines && settings && places && uri !== undefined && (
+        <Cinema movie={movie} lines={lines} settings={settings} uri={uri} places={places} />
       )}
     </View>
   );

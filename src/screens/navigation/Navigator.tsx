@@ -43,7 +43,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="LineList" component={LineListScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="ReviewSummary" component={ReviewSummaryScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
+        {/* iOS would take a drag along the Player's slider for a swipe back. */}
+        <Stack.Screen name="Player" component={PlayerScreen} options={{ fullScreenGestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

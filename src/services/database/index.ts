@@ -5,6 +5,7 @@ import { createLineStore, type LineStore } from './lineStore';
 import { createLooseFileStore, type LooseFileStore } from './looseFileStore';
 import { migrate } from './migrations';
 import { createMovieStore, type MovieStore } from './movieStore';
+import { createPlayerPlaceStore, type PlayerPlaceStore } from './playerPlaceStore';
 import { createReviewStore, type ReviewStore } from './reviewStore';
 import { createTimingStore, type TimingStore } from './timingStore';
 
@@ -17,6 +18,7 @@ export interface Database {
   reviews: ReviewStore;
   timings: TimingStore;
   actorReadings: ActorReadingStore;
+  playerPlaces: PlayerPlaceStore;
   looseFiles: LooseFileStore;
 }
 
@@ -33,6 +35,7 @@ export async function prepareDatabase(sql: Sql, newId: () => string): Promise<Da
     reviews: createReviewStore(connection),
     timings: createTimingStore(connection),
     actorReadings: createActorReadingStore(connection),
+    playerPlaces: createPlayerPlaceStore(connection),
     looseFiles: createLooseFileStore(connection),
   };
 }

@@ -1,116 +1,117 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Pill, shared, Words } from '../../../components/basics';
-import { IconButton } from '../../../components/controls';
+import { shared, Tappable } from '../../../components/basics';
 import { FilmView } from '../../../components/movie';
 import { COLOURS, SPACE } from '../../../constants/theme';
-import { useSettings } from '../../../context/settings';
+import { useMoviePlayer } from '../../../context/moviePlayer';
 import { useCurrentSound, useSounds } from '../../../context/sounds';
-import { createPlaylist } from '../../../features/looping';
-import { useFilmPlayer } from '../../../services/playback';
+import { createPlaylist, type PlayerPlaces, type Playlist } from '../../../features/looping';
 import type { Line, Movie, PlayerSettings } from '../../../types/library';
-import { useStack } from '../../navigation/routes';
+import { useAutoHide } from '../hooks/useAutoHide';
 import { usePlaylist } from '../hooks/usePlaylist';
+import { LineSlider } from './LineSlider';
+import { PlayButtons } from './PlayButtons';
+import { PlayerTopBar } from './PlayerTopBar';
+import { RepeatSheet } from './RepeatSheet';
+import { Subtitle } from './Subtitle';
 
 interface CinemaProps {
   movie: Movie;
   lines: Line[];
   settings: PlayerSettings;
+  places: PlayerPlaces;
   uri: string | null;
-  onAdjust: () => void;
 }
 
-const OVER_PICTURE = { colour: 'onFill', fill: 'shade' } as const;
-
-function explainEmpty(uri: string | null, { scope }: PlayerSettings): string {
+function explainNoLine(uri: string | null, { entries, scope }: Playlist): string {
   if (!uri) return 'The video file is missing. Go back to re-import it.';
+  if (entries.length > 0) return 'That was the last line.';
   return scope === 'starred'
     ? 'No starred lines to play. Star some, or switch to all lines.'
     : 'None of these subtitles falls within the video.';
 }
 
-/** The picture, the current line over it, and the controls. */
-export function Cinema({ movie, lines, settings, uri, onAdjust }: CinemaProps): ReactElement {
-  const navigation = useStack();
+/** The picture, the current line over it, and controls that hide while it plays. */
+export function Cinema({ movie, lines, settings, places, uri }: CinemaProps): ReactElement {
   const sounds = useSounds();
-  const korean = useSettings().settings.subtitleLang === 'ko';
-  const { player, controls, running } = useFilmPlayer(uri, movie);
+  const { player, controls, running } = useMoviePlayer(uri, movie);
   const playlist = useMemo(
     () => createPlaylist(uri ? lines : [], movie, settings),
     [uri, lines, movie, settings],
   );
-  const { index, playFrom } = usePlaylist(playlist, controls);
-  const playing = useCurrentSound() === 'original' && running;
+  const { step, resume, playFrom } = usePlaylist(movie.id, playlist, places, controls);
+  const stopped = useCurrentSound() !== 'original';
+  const playing = !stopped && running;
+  const [adjusting, setAdjusting] = useState(false);
+  const [dragged, setDragged] = useState<number | null>(null);
+  const overlay = useAutoHide(stopped || adjusting || dragged !== null);
 
-  const step = playlist.stepAt(index);
-  const lineStart = index - (step?.repeat ?? 0);
-  const skipTo = (target: number) => ({
-    disabled: !playlist.stepAt(target),
-    onPress: () => playFrom(target),
-  });
+  const count = playlist.entries.length;
+  const shown =
+    dragged === null || dragged >= count
+      ? step
+      : { line: playlist.entries[dragged].line, position: dragged, repeat: 0, round: step?.round ?? 0 };
+
+  function toggle(): void {
+    overlay.show();
+    if (playing) sounds.stop();
+    else resume();
+  }
+
+  function choose(position: number): void {
+    overlay.show();
+    playFrom(position);
+  }
 
   return (
     <>
       <FilmView player={player} />
-      <SafeAreaView edges={['top', 'left', 'right']} style={shared.fill}>
-        <View style={[shared.row, styles.edge]}>
-          <IconButton {...OVER_PICTURE} icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-          <View style={[shared.wrappingRow, shared.fill]}>
-            {step && <Pill tone="overPicture" text={`Line ${step.position + 1} / ${playlist.lineCount}`} />}
-            {step && settings.perLineRepeats > 1 && (
-              <Pill tone="overPicture" text={`Repeat ${step.repeat + 1} / ${settings.perLineRepeats}`} />
-            )}
-            {step && settings.listRepeats > 1 && (
-              <Pill tone="overPicture" text={`Round ${step.round + 1} / ${settings.listRepeats}`} />
-            )}
+      <Tappable
+        aria-label={overlay.shown ? 'Hide controls' : 'Show controls'}
+        disabled={stopped}
+        onPress={overlay.shown ? overlay.hide : overlay.show}
+        style={StyleSheet.absoluteFill}
+      />
+      {overlay.shown && <PlayerTopBar playlist={playlist} step={shown} onAdjust={() => setAdjusting(true)} />}
+      <LinearGradient colors={[COLOURS.clear, COLOURS.shade]} style={[styles.fade, styles.untouchable]} />
+      <SafeAreaView
+        edges={['bottom', 'left', 'right']}
+        style={[styles.foot, !overlay.shown && styles.untouchable]}
+      >
+        <Subtitle text={shown?.line.textEn ?? explainNoLine(uri, playlist)} korean={shown?.line.textKo} />
+        {overlay.shown && count > 0 && (
+          <View style={shared.wrappingRow}>
+            <PlayButtons
+              position={step?.position ?? count}
+              count={count}
+              playing={playing}
+              onToggle={toggle}
+              onChoose={choose}
+            />
+            <LineSlider
+              position={shown?.position ?? count - 1}
+              count={count}
+              onDrag={setDragged}
+              onChoose={choose}
+            />
           </View>
-          <IconButton {...OVER_PICTURE} icon="options-outline" label="Player settings" onPress={onAdjust} />
-        </View>
+        )}
       </SafeAreaView>
-      <LinearGradient colors={[COLOURS.clear, COLOURS.shade, COLOURS.shade]} locations={[0, 0.25, 1]}>
-        <SafeAreaView
-          edges={['bottom', 'left', 'right']}
-          style={[shared.centred, styles.edge, styles.subtitles]}
-        >
-          <Words type="dialogTitle" colour="onFill" centred>
-            {step ? step.line.textEn : explainEmpty(uri, settings)}
-          </Words>
-          {korean && !!step?.line.textKo && (
-            <Words colour="onFill" centred>
-              {step.line.textKo}
-            </Words>
-          )}
-          <View style={shared.row}>
-            <IconButton
-              colour="onFill"
-              icon="play-skip-back"
-              label="Previous line"
-              {...skipTo(lineStart - settings.perLineRepeats)}
-            />
-            <IconButton
-              colour="onFill"
-              icon={playing ? 'pause' : 'play'}
-              label={playing ? 'Pause' : 'Play'}
-              disabled={!step}
-              onPress={() => (playing ? sounds.stop() : playFrom(index))}
-            />
-            <IconButton
-              colour="onFill"
-              icon="play-skip-forward"
-              label="Next line"
-              {...skipTo(lineStart + settings.perLineRepeats)}
-            />
-          </View>
-        </SafeAreaView>
-      </LinearGradient>
+      {adjusting && <RepeatSheet movieId={movie.id} saved={settings} onClose={() => setAdjusting(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  edge: { padding: SPACE.m },
-  subtitles: { gap: SPACE.xs, paddingBottom: SPACE.xs, paddingTop: SPACE.xxl },
+  fade: { height: SPACE.xxl, marginTop: 'auto' },
+  untouchable: { pointerEvents: 'none' },
+  foot: {
+    backgroundColor: COLOURS.shade,
+    flexShrink: 1,
+    paddingBottom: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+  },
 });

@@ -15,7 +15,7 @@ interface RepeatSheetProps {
 const SCOPES = { all: 'All lines', starred: 'Starred only' };
 const REPEATS = { min: 1, max: 10 };
 
-/** What the player plays and how often. A change restarts the line, so it is saved on closing. */
+/** What the player plays and how often. Changes take effect as the sheet closes. */
 export function RepeatSheet({ movieId, saved, onClose }: RepeatSheetProps): ReactElement {
   const changes = useLibraryChanges();
   const toast = useToast();

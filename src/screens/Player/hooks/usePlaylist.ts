@@ -1,37 +1,60 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 
+import { useServices } from '../../../context/services';
 import { useSounds } from '../../../context/sounds';
-import type { Playlist } from '../../../features/looping';
+import { useToast } from '../../../context/toast';
+import {
+  createPlayhead,
+  type PlayerPlaces,
+  type Playlist,
+  type PlaylistStep,
+} from '../../../features/looping';
 import type { FilmControls } from '../../../services/playback';
 
 interface PlaylistPlayback {
-  index: number;
-  playFrom(index: number): void;
+  step: PlaylistStep | null;
+  resume(): void;
+  playFrom(position: number): void;
 }
 
-/** Plays a playlist from its start, and carries on from the same line when it changes. After its end, `index` is 0. */
-export function usePlaylist(playlist: Playlist, controls: FilmControls): PlaylistPlayback {
+/** Plays a movie's playlist from its saved place, and carries on undisturbed when the playlist changes. */
+export function usePlaylist(
+  movieId: string,
+  playlist: Playlist,
+  savedPlaces: PlayerPlaces,
+  controls: FilmControls,
+): PlaylistPlayback {
+  const { playerPlaces } = useServices().database;
   const sounds = useSounds();
-  const [index, setIndex] = useState(0);
-  const reached = useRef({ index: 0, lineIndex: 0 });
+  const toast = useToast();
+  const [playhead] = useState(() =>
+    createPlayhead(
+      playlist,
+      savedPlaces,
+      (places) => void playerPlaces.save(movieId, places).catch(toast.fail),
+    ),
+  );
 
-  const playFrom = useCallback(
-    (first: number) =>
-      sounds.play('original', (signal) =>
-        controls.play((pass) => {
-          const step = playlist.stepAt(first + pass);
-          reached.current = { index: step ? first + pass : 0, lineIndex: step?.line.index ?? 0 };
-          setIndex(reached.current.index);
-          return step?.range ?? null;
-        }, signal),
-      ),
-    [sounds, controls, playlist],
+  const resume = useCallback(
+    () => sounds.play('original', (signal) => controls.play(playhead.passAt, signal, playhead.onPosition)),
+    [sounds, controls, playhead],
   );
 
   useEffect(() => {
-    playFrom(playlist.indexFrom(reached.current.lineIndex));
-    return controls.onOutsidePlay(() => playFrom(reached.current.index));
-  }, [playFrom, playlist, controls]);
+    resume();
+    return controls.onOutsidePlay(resume);
+  }, [resume, controls]);
 
-  return { index, playFrom };
+  useLayoutEffect(() => {
+    if (playhead.change(playlist)) resume();
+  }, [playhead, playlist, resume]);
+
+  return {
+    step: useSyncExternalStore(playhead.subscribe, playhead.step),
+    resume,
+    playFrom(position) {
+      playhead.moveTo(position);
+      resume();
+    },
+  };
 }
