@@ -11,6 +11,9 @@ const FIXTURES = [
   { name: 'i-will-be-back', text: 'I will be back', voices: ['slt', 'rms', 'awb'] },
   { name: 'be-back', text: 'be back', voices: ['slt', 'rms', 'awb'] },
   { name: 'see-you-tomorrow', text: 'See you tomorrow', voices: ['slt'] },
+  { name: 'tomorrow', text: 'Tomorrow', voices: ['slt'] },
+  { name: 'back', text: 'Back', voices: ['rms'] },
+  { name: 'good-night', text: 'Good night', voices: ['rms'] },
   { name: 'different-line', text: 'The weather is lovely in the mountains today', voices: ['rms'] },
   { name: 'bowl-of-lice', text: 'I want a bowl of lice', voices: ['rms'] },
 ] as const;

@@ -42,7 +42,7 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
 
     deleteMovie: (id: string) => thenRefresh(library.deleteMovie(id), ['movies'], ['line'], ['favourites']),
 
-    deleteRecordings: () => thenRefresh(library.deleteRecordings(), ['attempts'], ['attempt']),
+    deleteRecordings: library.deleteRecordings,
 
     setSubtitleOffset: (id: string, offsetMs: number) =>
       thenRefresh(database.movies.setSubtitleOffset(id, offsetMs), ['movie', id]),
@@ -59,14 +59,9 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
     markReviewed: (lineId: string, verdict: Verdict) =>
       thenRefresh(library.markReviewed(lineId, verdict), ['movies'], ['favourites']),
 
-    /** The attempt is listed whether or not its scoring succeeds. */
-    async saveResult(line: Line, attemptId: string, scoring: Promise<TakeResult>) {
-      try {
-        await database.attempts.saveResult(attemptId, await scoring);
-      } finally {
-        cache.setQueryData(['attempt', attemptId], await database.attempts.find(attemptId));
-        await Promise.all([refresh(['attempts', line.id]), refreshLine(line)]);
-      }
+    async saveResult(line: Line, attemptId: string, result: TakeResult) {
+      await database.attempts.saveResult(attemptId, result);
+      await refreshLine(line);
     },
   };
 }

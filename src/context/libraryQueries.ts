@@ -1,15 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { filmUri } from '../services/film';
-import type {
-  Attempt,
-  AttemptDetail,
-  Favourite,
-  Line,
-  Movie,
-  MovieSummary,
-  PlayerSettings,
-} from '../types/library';
+import type { Favourite, Line, Movie, MovieSummary, PlayerSettings } from '../types/library';
 import { useServices } from './services';
 import { useToday } from './today';
 
@@ -48,17 +40,6 @@ export function useLines(movieId: string): Line[] | undefined {
 export function useLine(id: string | null): Line | null | undefined {
   const { lines } = useServices().database;
   return useQuery({ queryKey: ['line', id], queryFn: () => (id === null ? null : lines.find(id)) }).data;
-}
-
-export function useAttempts(lineId: string): Attempt[] | undefined {
-  const { attempts } = useServices().database;
-  return useQuery({ queryKey: ['attempts', lineId], queryFn: () => attempts.list(lineId) }).data;
-}
-
-export function useAttempt(id: string | null): AttemptDetail | null | undefined {
-  const { attempts } = useServices().database;
-  return useQuery({ queryKey: ['attempt', id], queryFn: () => (id === null ? null : attempts.find(id)) })
-    .data;
 }
 
 function useFavouritesQuery(): UseQueryOptions<Favourite[]> {

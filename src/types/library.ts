@@ -55,7 +55,12 @@ export interface Attempt {
   createdAt: string;
 }
 
+/** The rule that ended a take: 3 s of silence, or the length limit, which may come in mid-speech. */
+export type TakeEnding = 'pause' | 'limit' | 'limit-in-speech';
+
 export interface AttemptDetail extends Attempt {
+  /** Null when the learner ended it, or format version 1 stored it. */
+  ending: TakeEnding | null;
   score: Score | null;
 }
 

@@ -31,7 +31,8 @@ test('a line loops from the moment it opens, slows down, and stops at its end wi
   await app.tap('Speed 1×');
   await expect.poll(app.video).toMatchObject({ paused: false, playbackRate: 0.75 });
 
-  await app.page.getByRole('switch', { name: 'Loop' }).click();
+  await app.tap('Loop on');
+  await app.tap('Loop with a gap');
   await expect(app.button('Play Original')).toBeVisible();
   const played = await app.page
     .locator('video')
@@ -50,6 +51,7 @@ test('a line that ends with the film loops, and one beyond it says why it cannot
 
 test('the subtitle offset moves the loop but not the listed times', async ({ app }) => {
   await app.openLine('The first line.');
+  await app.tap('Practice menu');
   await app.tap('Subtitle timing');
   await app.tap('1 s later');
   await app.tap('0.1 s earlier');

@@ -32,11 +32,20 @@ function watchSounds() {
   };
 }
 
-const LINES = ['See you tomorrow.', "I'll be back.", 'Nobody ever told me about the harbour.'];
+const LINES = ['See you tomorrow.', "I'll be back,", 'but nobody told me about the harbour.'];
 const TAPS = {
   play: /^(Play|Stop) Original/,
   voice: /Model Voice/,
-  record: /^(Record|Stop recording)$/,
+  record: /^(Record|Retry|Starting…|Stop recording|(Start|Stop) hands-free)$/,
+  loop: /^Loop/,
+  speed: /^Speed/,
+  compare: /^Compare/,
+  word: /^(you|be|told)(,|$)/,
+  hearWord: /^(Voice|You): /,
+  drill: /^Practise “/,
+  wholeLine: /^Back to/,
+  join: /^Join/,
+  attempts: /^\d+ attempts?/,
   next: /^Next line/,
   previous: /^Previous line/,
   take: /^(Play|Stop) take/,
@@ -56,37 +65,45 @@ for (const seed of [1, 2]) {
     await expect(app.result).toBeVisible();
 
     const step = fc.tuple(
-      fc.constantFrom(...Object.keys(TAPS), 'record', 'back', 'rotate'),
+      fc.constantFrom(...Object.keys(TAPS), 'record', 'record', 'handsFree', 'back', 'rotate'),
       fc.constantFrom(0, 0, 0, 30, 100, 400, 1500),
     );
-    for (const [action, pauseMs] of fc.sample(step, { seed, numRuns: 70 })) {
-      if (action === 'rotate') {
+    const press = (control) => control.evaluateAll((found) => found.at(-1)?.click());
+    for (const [action, pauseMs] of fc.sample(step, { seed, numRuns: 90 })) {
+      // These are in a word's sheet, and all else is behind it.
+      await press(app.button(['hearWord', 'drill'].includes(action) ? TAPS.word : 'Close'));
+      if (action === 'handsFree') {
+        await press(app.page.getByRole('switch', { name: 'Hands-free' }));
+      } else if (action === 'rotate') {
         const { width, height } = app.page.viewportSize();
         await app.page.setViewportSize({ width: height, height: width });
       } else if (action === 'back') {
         await app.tap('Back');
         await app.openLine(LINES[0]);
       } else {
-        await app.button(TAPS[action]).evaluateAll(([first]) => first?.click());
+        await press(app.button(TAPS[action]));
       }
       await app.page.waitForTimeout(pauseMs);
     }
 
+    await press(app.button('Close'));
     await app.tap('Back');
     await expect.poll(() => app.page.evaluate(() => window.sounding())).toEqual([]);
     expect(await app.page.evaluate(() => window.overlaps)).toEqual([]);
 
-    // Whatever a take scored, its result must be made of its own line's words.
+    // Whatever a take scored, its result must be made of its own line's words, and of no part or join.
     for (const line of LINES) {
       await app.openLine(line);
+      await expect(app.button(/, (expected )?strong/).first()).toBeVisible();
       await expect(app.button('Stop Original')).toBeVisible();
+      await press(app.button(TAPS.attempts));
       for (const take of await app.button(/^Take \d.*%/).all()) {
         await take.click();
         await expect(app.button(/, (correct|mispronounced|missing)/)).toHaveText(
           line
             .slice(0, -1)
             .split(' ')
-            .map((word) => new RegExp(`${word}$`)),
+            .map((word) => new RegExp(`^${word}\\W*$`)),
         );
       }
       await app.tap('Back');

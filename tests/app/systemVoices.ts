@@ -19,8 +19,15 @@ export function installSystemVoices() {
       speak(utterance) {
         if (window.voicesAreStuck) return;
         current = utterance;
-        window.spoken.push({ text: utterance.text, voice: utterance.voice.name, rate: utterance.rate });
+        const { text, rate, volume } = utterance;
+        window.spoken.push({
+          text,
+          voice: utterance.voice.name,
+          rate,
+          ...(volume === 0 && { silent: true }),
+        });
         utterance.onstart({});
+        utterance.onboundary?.({ charIndex: 0 });
         setTimeout(() => {
           if (current !== utterance) return;
           current = null;

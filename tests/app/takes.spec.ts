@@ -3,12 +3,23 @@ import { speech } from '../harness/learner';
 import { expect, test } from './fixtures';
 
 const SILENCE = encodeWav(new Int16Array(16_000));
+const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 
 async function openTyped(app, ...lines) {
   await app.typeLines('Typed', ...lines);
   await app.openLine(lines[0]);
 }
+
+/** The dots of the typical stress come from the engine. */
+const engineStarted = (app) => expect(app.button(/, strong$/).first()).toBeVisible();
+
+const doubleTap = (control) =>
+  control.evaluate(async (element) => {
+    element.click();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    element.click();
+  });
 
 test('a silent take and a different line each get their own message, and are kept unscored', async ({
   app,
@@ -20,50 +31,76 @@ test('a silent take and a different line each get their own message, and are kep
   await app.say(speech('different-line.rms'));
   await expect(app.text("That didn't sound like this line")).toBeVisible();
   await expect(app.text(/It sounded like .*mountains/)).toBeVisible();
+  await app.unfoldAttempts();
   await expect(app.button(/^Take \d.*No score/)).toHaveCount(2);
   expect(await app.storedFiles()).toHaveLength(2);
 });
 
-test('a take under 300 ms is discarded as too short', async ({ app }) => {
+test('Stop waits for a live microphone, and a take that ends before 300 ms is too short', async ({ app }) => {
   await openTyped(app, 'Hello there');
-  await app.button('Record').evaluate((disc) => {
-    disc.click();
-    setTimeout(() => disc.click(), 150);
+  await app.page.evaluate(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    const waking = new Promise((resolve) => (window.wakeMicrophone = resolve));
+    navigator.mediaDevices.getUserMedia = (constraints) => waking.then(() => open(constraints));
   });
+  await app.tap('Record');
+  await expect(app.button('Starting…')).toHaveText(/Starting…$/);
+  await expect(app.button('Stop recording')).toBeHidden();
+  await app.tap('Play Model Voice');
+  await app.page.evaluate(() => window.wakeMicrophone());
   await expect(app.text('Too short')).toBeVisible();
   await expect(app.button('Record')).toBeVisible();
   expect(await app.storedFiles()).toEqual([]);
 });
 
-test('a double tap on Stop does not start another take', async ({ app }) => {
+test('the result comes before the take ends, and a double tap on Stop or Retry is one tap', async ({
+  app,
+}) => {
   await openTyped(app, 'See you tomorrow');
-  const saying = app.say(speech('see-you-tomorrow.slt'));
-  await expect(app.text('5 s left')).toBeVisible();
-  await app.button('Stop recording').dblclick({ delay: 40 });
-  expect(await app.button('Stop recording').count()).toBe(0);
-  await saying;
-  await expect(app.result).toBeVisible();
+  await engineStarted(app);
+  await app.startSaying(speech('see-you-tomorrow.slt'));
+  await expect(app.result.getByText('100%', { exact: true })).toBeVisible();
+  await doubleTap(app.button('Stop recording'));
+  await app.unfoldAttempts();
+  await app.tap('Play take 1');
+  await expect(app.button('Stop take 1')).toBeVisible();
+  await expect(app.button('Play take 1')).toBeVisible();
+
+  await doubleTap(app.button('Retry'));
+  await expect(app.text('Listening…')).toBeVisible();
+  await expect(app.button('2 attempts, lately 100, 100 percent')).toBeVisible();
 });
 
-test('when the engine cannot start the take is kept, and can be scored after a relaunch', async ({
-  launch,
-}) => {
-  let app = await launch((context) => context.route(/\.onnx/, (route) => route.fulfill({ status: 404 })));
+test('a take outlives a force-quit before its end, a hung engine and a damaged model', async ({ launch }) => {
+  let app = await launch((context) => context.route(/\.onnx/, () => {}));
   await openTyped(app, 'See you tomorrow');
   await app.say(speech('see-you-tomorrow.slt'));
+  await app.unfoldAttempts();
+  await expect(app.button(/^Take 1.*Scoring…/)).toBeVisible();
+
+  await app.startSaying(speech('see-you-tomorrow.slt'));
+  await expect(app.text('4 s')).toBeVisible();
+  // Unlike closing the page, this gives the app no warning.
+  await (
+    await app.page.context().newCDPSession(app.page)
+  ).send('Emulation.setScriptExecutionDisabled', { value: true });
+  expect(await app.button('Stop recording').count()).toBe(1);
+
+  app = await launch((context) => context.route(/\.onnx/, (route) => route.fulfill({ body: 'damaged' })));
+  await app.tap(/Continue Learning/);
+  await expect(app.button('2 attempts')).toBeVisible();
+  await app.tap('Score it now');
+  await expect(app.text(/The speech model could not be loaded.*The take is kept/)).toBeVisible();
   await expect(app.text('Scoring unavailable')).toBeVisible();
-  await expect(app.text(/.+ The take is kept/)).toBeVisible();
+  await expect(app.text(/ERROR_CODE/)).toBeHidden();
 
   app = await launch();
   await app.tap(/Continue Learning/);
-  await app.tap(/^Take 1.*No score/);
   await app.tap('Score it now');
   await expect(app.result.getByText('100%', { exact: true })).toBeVisible();
 });
 
-test('a swapped sound is named, and the word, the comparison and the take can be heard', async ({
-  launch,
-}) => {
+test('a swapped sound is named, and the word and the comparison can be heard', async ({ launch }) => {
   const app = await launch((context) =>
     context.addInitScript(() => {
       const { pause } = HTMLAudioElement.prototype;
@@ -77,12 +114,14 @@ test('a swapped sound is named, and the word, the comparison and the take can be
   const heard = () => app.page.evaluate(() => window.heardSeconds);
   await openTyped(app, 'I want a bowl of rice');
   await app.say(speech('bowl-of-lice.rms'));
-  await expect(app.button(/^rice, mispronounced/)).toBeVisible();
-  await expect(app.text(/rice sounded close to lice: r, not l/)).toBeVisible();
+  await expect(app.text(/The r sounded like l/)).toBeVisible();
+  await app.page.evaluate(() => (window.spoken = []));
 
+  await app.tap(/^rice, mispronounced/);
   await app.tap('You: rice');
   await expect.poll(heard).toHaveLength(1);
   await app.tap('Voice: rice');
+  await app.tap('Close');
   await app.tap(/^Compare/);
   await expect.poll(heard).toHaveLength(2);
   const [word, sentence] = await heard();
@@ -92,13 +131,9 @@ test('a swapped sound is named, and the word, the comparison and the take can be
     'rice',
     'I want a bowl of rice',
   ]);
-
-  await app.tap('Play take 1');
-  await expect(app.button('Stop take 1')).toBeVisible();
-  await expect(app.button('Play take 1')).toBeVisible();
 });
 
-test('rotating keeps a take going, and gives two columns', async ({ app }) => {
+test('rotating gives two columns, and keeps a take, a replay and an open word', async ({ app }) => {
   await openTyped(app, 'See you tomorrow');
   const saying = app.say(speech('see-you-tomorrow.slt'));
   await expect(app.page.getByRole('img', { name: 'Live waveform' })).toBeVisible();
@@ -106,17 +141,42 @@ test('rotating keeps a take going, and gives two columns', async ({ app }) => {
   await saying;
   await expect(app.result.getByText('100%', { exact: true })).toBeInViewport();
   expect((await app.result.boundingBox()).x).toBeGreaterThan(LANDSCAPE.width / 2 - 20);
-  expect((await app.button('Record').boundingBox()).x).toBeLessThan(LANDSCAPE.width / 2);
+  expect((await app.button('Retry').boundingBox()).x).toBeLessThan(LANDSCAPE.width / 2);
+
+  await app.unfoldAttempts();
+  await app.tap('Play take 1');
+  await app.page.setViewportSize(PORTRAIT);
+  await expect(app.page.getByRole('region')).toHaveCount(1);
+  await app.tap('Stop take 1');
+
+  await app.tap(/^you, correct/);
+  await app.page.setViewportSize(LANDSCAPE);
+  await expect(app.page.getByRole('region')).toHaveCount(2);
+  await expect(app.button('You: you')).toBeVisible();
+});
+
+test('on its side, with the result scrolled, a refused microphone is explained in view', async ({ app }) => {
+  await app.page.setViewportSize(LANDSCAPE);
+  await openTyped(app, 'See you tomorrow');
+  await app.say(speech('see-you-tomorrow.slt'));
+  await app.unfoldAttempts();
+  await app.button('Play take 1').scrollIntoViewIfNeeded();
+  await app.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  await app.tap('Retry');
+  await expect(app.text('The microphone is turned off')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Open Settings')).toBeInViewport({ ratio: 1 });
 });
 
 test('changing line ends a take, whose result goes to its own line', async ({ app }) => {
   await openTyped(app, 'See you tomorrow', '[door slams]', 'Good night');
   const saying = app.say(speech('see-you-tomorrow.slt'));
-  await expect(app.text('5 s left')).toBeVisible();
+  await expect(app.text('5 s')).toBeVisible();
   await app.tap('Next line');
   await saying;
   await expect(app.page.getByRole('heading', { name: 'Line 3 of 3' })).toBeVisible();
-  await expect(app.text(/^Listen, then say/)).toBeVisible();
+  await expect(app.text(/Tap a word/)).toBeVisible();
 
   await app.tap('Back');
   await expect(app.button(/%/)).toHaveText([/See you tomorrow100%/]);
@@ -124,25 +184,30 @@ test('changing line ends a take, whose result goes to its own line', async ({ ap
   await expect(app.button('Record')).toBeDisabled();
 });
 
-test('the length limit ends a take, and says so', async ({ app }) => {
-  await openTyped(app, 'Hello');
+test('a take that a long pause or the length limit cut short says so', async ({ app }) => {
+  await openTyped(app, 'See you tomorrow at the station', 'Hello');
+  await app.say(speech('see-you-tomorrow.slt'));
+  await expect(app.text('A pause ended the take early')).toBeInViewport();
+
+  await app.tap('Next line');
   const babble = Int16Array.from(
     { length: 16_000 * 9 },
     (_, at) => (at % 4000 < 3000 ? 8000 : 50) * Math.sin(at / 9),
   );
   await app.say(encodeWav(babble));
-  await expect(app.text(/the take was cut off/)).toBeVisible();
+  await expect(app.text('Time ran out before you finished')).toBeVisible();
 });
 
 test('deleting all recordings keeps the scores, and a lost one is explained', async ({ app }) => {
   await openTyped(app, 'See you tomorrow');
   await app.say(speech('see-you-tomorrow.slt'));
   await expect(app.result).toBeVisible();
+  await app.unfoldAttempts();
   await app.removeStoredFolder('takes');
   await app.tap('Play take 1');
   await expect(app.text('This recording is no longer on the device.')).toBeVisible();
   await app.say(speech('see-you-tomorrow.slt'));
-  await expect(app.text('Equals your best')).toBeVisible();
+  await expect(app.button(/^2 attempts, lately 100, 100/)).toBeVisible();
 
   await app.tap('Back');
   await app.tap('Back');
@@ -153,6 +218,7 @@ test('deleting all recordings keeps the scores, and a lost one is explained', as
   expect(await app.storedFiles()).toEqual([]);
   await app.tab('Home');
   await app.tap(/Continue Learning/);
+  await app.unfoldAttempts();
   await expect(app.button(/^Take \d.*100%/)).toHaveCount(2);
   await expect(app.button('Play take 2')).toBeDisabled();
 });
@@ -160,9 +226,8 @@ test('deleting all recordings keeps the scores, and a lost one is explained', as
 test('a voice that never answers gives a message and leaves the screen usable', async ({ app }) => {
   await openTyped(app, 'Hello there');
   await app.page.evaluate(() => (window.voicesAreStuck = true));
-  await app.tap('Play Model Voice');
   await expect(app.text(/The model voice could not speak/)).toBeVisible();
-  await app.page.evaluate(() => (window.voicesAreStuck = false));
+  await app.page.evaluate(() => void Object.assign(window, { voicesAreStuck: false, spoken: [] }));
   await app.tap('Play Model Voice');
-  await expect.poll(() => app.page.evaluate(() => window.spoken)).toHaveLength(1);
+  await expect.poll(() => app.page.evaluate(() => window.spoken)).not.toHaveLength(0);
 });

@@ -4,6 +4,9 @@ export const speech = (name) => `tests/fixtures/speech/${name}.wav`;
 export const film = (name) => `tests/fixtures/films/${name}`;
 export const textFile = (name, text) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 
+/** Practice's main button, before and after a take. */
+export const RECORD = /^(Record|Retry)$/;
+
 /** An SRT file of `[startMs, endMs, text]` cues. */
 export function srt(cues, name = 'film.srt') {
   const time = (ms) => new Date(ms).toISOString().slice(11, 23).replace('.', ',');
@@ -32,6 +35,12 @@ export function learnerAt(page, device) {
     await choose(/Choose subtitles/, subtitles);
   }
 
+  async function startSaying(wav) {
+    device.willHear(wav);
+    await tap(RECORD);
+    await expect(button('Stop recording')).toBeVisible({ timeout: 15_000 });
+  }
+
   return {
     page,
     button,
@@ -39,6 +48,7 @@ export function learnerAt(page, device) {
     tap,
     choose,
     fillImport,
+    startSaying,
     result: page.getByRole('region', { name: 'Result' }),
     tab: (name) => page.getByRole('tab', { name }).click(),
     openLine: (content) => page.getByRole('button').filter({ hasText: content }).click(),
@@ -59,11 +69,24 @@ export function learnerAt(page, device) {
 
     /** Records a take and lets the silence rule end it. */
     async say(wav) {
-      device.willHear(wav);
-      await tap('Record');
-      await expect(button('Stop recording')).toBeVisible();
-      await expect(button('Record')).toBeVisible({ timeout: 35_000 });
+      await startSaying(wav);
+      await expect(button(RECORD)).toBeVisible({ timeout: 35_000 });
     },
+
+    /** From now on, whenever the microphone opens, says the file for the line on screen. */
+    async sayEachLine(wavs) {
+      await page.exposeFunction('onMicrophone', (position) => device.willHear(wavs[position - 1]));
+      await page.evaluate(() => {
+        const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+        navigator.mediaDevices.getUserMedia = async (constraints) => {
+          const { ariaLabel } = document.querySelector('[role=heading][aria-label^="Line "]');
+          await window.onMicrophone(Number(ariaLabel.split(' ')[1]));
+          return open(constraints);
+        };
+      });
+    },
+
+    unfoldAttempts: () => tap(/^\d+ attempts?/),
 
     video: () =>
       page

@@ -74,7 +74,7 @@ test('a take is resampled, stops after 3 s of silence and survives as a WAV', as
   const take = await onPhone((app) => {
     const builder = app.createTakeBuilder(app.takeLimitMs({ startMs: 0, endMs: 4000, textEn: 'Hello.' }));
     let latest;
-    for (let chunk = 0; !latest?.complete; chunk++) {
+    for (let chunk = 0; !latest?.ending; chunk++) {
       const loudness = chunk >= 5 && chunk < 15 ? 0.3 : 0.0005;
       latest = builder.add(
         Float32Array.from({ length: 4800 }, (_, at) => loudness * Math.sin(at / 20)),

@@ -13,7 +13,7 @@ export const UNSCORED_TITLES: Record<UnscoredReason, string> = {
 };
 
 /** The best score among the attempts made before this one, which are listed newest first. */
-export function bestBefore(attempt: Attempt, attempts: Attempt[]): number | null {
+export function bestBefore(attempt: Pick<Attempt, 'id'>, attempts: Attempt[]): number | null {
   const earlier = attempts.slice(attempts.findIndex(({ id }) => id === attempt.id) + 1);
   const scores = earlier.flatMap(({ overall }) => overall ?? []);
   return scores.length > 0 ? Math.max(...scores) : null;

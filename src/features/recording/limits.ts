@@ -12,7 +12,7 @@ const TYPED_WORD_MS = 500;
 const MIN_TYPED_LINE_MS = 2000;
 
 /** The longest that a take of this line may run: twice the line and 3 s more, up to 30 s. */
-export function takeLimitMs({ startMs, endMs, textEn }: LineDraft): number {
+export function takeLimitMs({ startMs, endMs, textEn }: Omit<LineDraft, 'textKo'>): number {
   const lineMs =
     startMs === null || endMs === null
       ? Math.max(MIN_TYPED_LINE_MS, TYPED_WORD_MS * findWrittenWords(textEn).length)

@@ -1,4 +1,4 @@
-import { createEarlyScoring, createTakeBuilder, decodeWav, encodeWav, takeLimitMs } from '.';
+import { atPlaybackLevel, createEarlyScoring, createTakeBuilder, decodeWav, encodeWav, takeLimitMs } from '.';
 import { createResampler } from './resampler';
 
 const RATE = 48_000;
@@ -10,12 +10,12 @@ const tone = (ms, db, hertz = 220, rate = RATE) =>
   );
 const room = (ms, db) => tone(ms, db, 100);
 
-/** Feeds the parts in 100 ms chunks, as a phone does, until the take is complete. */
+/** Feeds the parts in 100 ms chunks, as a phone does, until a rule ends the take. */
 function record(parts, { limitMs = 20_000, onProgress = () => {} } = {}) {
   const builder = createTakeBuilder(limitMs);
   const sound = Float32Array.from(parts.flatMap((part) => [...part]));
   let take;
-  for (let at = 0; at < sound.length && !take?.complete; at += RATE / 10) {
+  for (let at = 0; at < sound.length && !take?.ending; at += RATE / 10) {
     take = builder.add(sound.subarray(at, at + RATE / 10), RATE);
     onProgress(take);
   }
@@ -35,7 +35,7 @@ describe('a take', () => {
     ['a noisy room', -35, -18],
   ])('stops 3 s after the speech in %s', (_, roomDb, voiceDb) => {
     const take = record([room(500, roomDb), tone(4000, voiceDb), room(6000, roomDb)]);
-    expect(take).toMatchObject({ complete: true, cutOff: false });
+    expect(take).toMatchObject({ ending: 'pause' });
     expect(Math.abs(take.durationMs - 7500)).toBeLessThanOrEqual(120);
   });
 
@@ -45,18 +45,18 @@ describe('a take', () => {
 
   test('of room noise stops after 3 s with no speech, though the microphone woke with zeros and was tapped', () => {
     const take = record([new Float32Array(RATE / 2), room(1000, -45), tone(20, -6), room(5000, -45)]);
-    expect(take).toMatchObject({ complete: true, speechEndMs: 0 });
+    expect(take).toMatchObject({ ending: 'pause', speechEndMs: 0 });
     expect(take.durationMs).toBeLessThanOrEqual(3100);
   });
 
   test('says so when the limit cuts speech off, and not when it falls in the silence', () => {
     expect(record([room(900, -60), tone(9000, -20)], { limitMs: 5000 })).toMatchObject({
       durationMs: 5000,
-      cutOff: true,
+      ending: 'limit-in-speech',
     });
     expect(record([room(900, -60), tone(2000, -20), room(9000, -60)], { limitMs: 5000 })).toMatchObject({
       durationMs: 5000,
-      cutOff: false,
+      ending: 'limit',
     });
   });
 
@@ -69,6 +69,24 @@ describe('a take', () => {
       2 * samples.length,
     ]);
     expect(decodeWav(file)).toEqual(samples);
+  });
+});
+
+describe('the saved level', () => {
+  const peakDb = (samples) => 20 * Math.log10(samples.reduce((peak, one) => Math.max(peak, one)) / 2 ** 15);
+
+  test.each([
+    ['a quiet take rises', -20, -3],
+    ['a very quiet one by 20 dB at most', -45, -25],
+    ['a loud one stays, unclipped', -1, -1],
+  ])('%s', (_, voiceDb, savedDb) => {
+    const take = record([room(500, -75), tone(600, voiceDb), room(500, -75)]);
+    expect(peakDb(atPlaybackLevel(take))).toBeCloseTo(savedDb, 0);
+  });
+
+  test('a take with no speech is unchanged', () => {
+    const take = record([room(2000, -55)]);
+    expect(atPlaybackLevel(take)).toBe(take.samples);
   });
 });
 
@@ -97,20 +115,31 @@ describe.each([8000, 44_100, 48_000])('resampling from %i Hz', (rate) => {
 });
 
 describe('early scoring', () => {
-  async function scoreLengths(parts) {
+  async function scoreLengths(parts, isWhole = true) {
     const lengths = [];
-    const early = createEarlyScoring(async (samples) => lengths.push(Math.round(samples.length / 16_000)));
-    const used = await early.resultFor(record(parts, { onProgress: early.onProgress }));
+    const early = createEarlyScoring(
+      async (samples) => lengths.push(Math.round(samples.length / 16_000)),
+      () => isWhole,
+      () => {},
+    );
+    const used = await early.finish(record(parts, { onProgress: early.onProgress }));
     return { lengths, used };
   }
 
   test('scores once, in the closing silence', async () => {
-    expect(await scoreLengths([tone(1000, -20), room(5000, -60)])).toEqual({ lengths: [2], used: 1 });
+    expect(await scoreLengths([tone(1000, -20), room(5000, -60)])).toEqual({ lengths: [1], used: 1 });
+  });
+
+  test('scores all of the take again when the line seemed unfinished', async () => {
+    expect(await scoreLengths([tone(1000, -20), room(5000, -60)], false)).toEqual({
+      lengths: [1, 4],
+      used: 2,
+    });
   });
 
   test('drops that result when the learner goes on, even if they then stop by hand', async () => {
     expect(await scoreLengths([tone(1000, -20), room(2000, -60), tone(1000, -20)])).toEqual({
-      lengths: [2, 4],
+      lengths: [1, 4],
       used: 2,
     });
   });

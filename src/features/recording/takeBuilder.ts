@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '../../constants/audio';
+import type { TakeEnding } from '../../types/library';
 import { CLOSING_SILENCE_MS } from './limits';
 import { createResampler } from './resampler';
 import { FRAME_MS, lastSpeechEndMs, levelDb } from './speech';
@@ -9,10 +10,8 @@ export interface Take {
   durationMs: number;
   /** When the last speech ended; 0 when there has been none. */
   speechEndMs: number;
-  /** The silence rule or the length limit says to stop. */
-  complete: boolean;
-  /** The length limit came while the learner was still speaking. */
-  cutOff: boolean;
+  /** The rule that says to stop, once one does. */
+  ending: TakeEnding | null;
 }
 
 export interface TakeBuilder {
@@ -25,6 +24,12 @@ export interface TakeBuilder {
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 const FRAME_SAMPLES = FRAME_MS * SAMPLES_PER_MS;
 const STILL_SPEAKING_MS = 300;
+
+function endingOf(silenceMs: number, atLimit: boolean): TakeEnding | null {
+  if (silenceMs >= CLOSING_SILENCE_MS) return 'pause';
+  if (!atLimit) return null;
+  return silenceMs < STILL_SPEAKING_MS ? 'limit-in-speech' : 'limit';
+}
 
 /** Turns microphone chunks into a take. Its clocks count samples, so they start with the first one. */
 export function createTakeBuilder(limitMs: number): TakeBuilder {
@@ -48,14 +53,11 @@ export function createTakeBuilder(limitMs: number): TakeBuilder {
 
       const durationMs = Math.floor(length / SAMPLES_PER_MS);
       const speechEndMs = lastSpeechEndMs(levels);
-      const silenceMs = durationMs - speechEndMs;
-      const full = length === samples.length;
       return {
         samples: samples.subarray(0, length),
         durationMs,
         speechEndMs,
-        complete: full || silenceMs >= CLOSING_SILENCE_MS,
-        cutOff: full && silenceMs < STILL_SPEAKING_MS,
+        ending: endingOf(durationMs - speechEndMs, length === samples.length),
       };
     },
   };

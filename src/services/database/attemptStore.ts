@@ -1,14 +1,20 @@
-import type { Attempt, AttemptDetail } from '../../types/library';
+import type { Attempt, AttemptDetail, TakeEnding } from '../../types/library';
 import type { StressPoint, StressResult, TakeResult, WordResult } from '../../types/scoring';
 import type { Connection } from './connection';
 
+interface NewAttempt extends Pick<Attempt, 'id' | 'lineId' | 'audioPath' | 'durationMs' | 'createdAt'> {
+  /** What was practised, when that was less or more than the line. */
+  part?: string | null;
+  ending?: TakeEnding | null;
+}
+
 export interface AttemptStore {
-  /** Stores a take as yet unscored, so that it outlives anything that goes wrong in scoring. */
-  add(take: Pick<Attempt, 'id' | 'lineId' | 'audioPath' | 'durationMs' | 'createdAt'>): Promise<void>;
-  /** Only the first result counts: a score once shown never changes. */
+  /** Stores a take as yet unscored, so that it outlives any failure. Adding it again replaces its recording. */
+  add(take: NewAttempt): Promise<void>;
+  /** Only the first result counts: a saved score never changes. A part's is never the line's best. */
   saveResult(id: string, result: TakeResult): Promise<void>;
-  /** Newest first. */
-  list(lineId: string): Promise<Attempt[]>;
+  /** The attempts at the whole line, or else at this part, newest first. */
+  list(lineId: string, part?: string | null): Promise<Attempt[]>;
   find(id: string): Promise<AttemptDetail | null>;
   /** Unlinks every recording, which leaves its file loose. Scores stay. */
   forgetAudio(): Promise<void>;
@@ -38,23 +44,27 @@ const toWordResult = ({ startMs, endMs, finding, ...word }: WordRow): WordResult
 /** Attempts, with their word results and stress points. */
 export function createAttemptStore(connection: Connection): AttemptStore {
   return {
-    add: ({ id, lineId, audioPath, durationMs, createdAt }) =>
+    add: ({ id, lineId, audioPath, durationMs, createdAt, part = null, ending = null }) =>
       connection.run(
-        `INSERT INTO attempts (${COLUMNS}) VALUES (?, ?, ?, ?, NULL, 'unavailable', '', ?)`,
+        `INSERT INTO attempts (${COLUMNS}, part, ending) VALUES (?, ?, ?, ?, NULL, 'unavailable', '', ?, ?, ?)
+         ON CONFLICT (id) DO UPDATE
+         SET audioPath = excluded.audioPath, durationMs = excluded.durationMs, ending = excluded.ending`,
         id,
         lineId,
         audioPath,
         durationMs,
         createdAt,
+        part,
+        ending,
       ),
 
     saveResult: (id, result) =>
       connection.transaction(async (sql) => {
         const score = result.outcome === 'scored' ? result : null;
-        const [attempt] = await sql.getAllAsync<{ lineId: string }>(
+        const [attempt] = await sql.getAllAsync<{ lineId: string; part: string | null }>(
           `UPDATE attempts
            SET overall = ?, unscoredReason = ?, transcript = ?, stressSource = ?, stressMatch = ?, delivery = ?
-           WHERE id = ? AND unscoredReason = 'unavailable' RETURNING lineId`,
+           WHERE id = ? AND unscoredReason = 'unavailable' RETURNING lineId, part`,
           [
             score?.overall ?? null,
             score ? null : result.outcome,
@@ -77,21 +87,23 @@ export function createAttemptStore(connection: Connection): AttemptStore {
           `INSERT INTO stressPoints SELECT ?, key, value ->> 'expected', value ->> 'user' FROM json_each(?)`,
           [id, JSON.stringify(score.stress.points)],
         );
+        if (attempt.part !== null) return;
         await sql.runAsync('UPDATE lines SET bestScore = max(ifnull(bestScore, 0), ?) WHERE id = ?', [
           score.overall,
           attempt.lineId,
         ]);
       }),
 
-    list: (lineId) =>
+    list: (lineId, part = null) =>
       connection.all<Attempt>(
-        `SELECT ${COLUMNS} FROM attempts WHERE lineId = ? ORDER BY createdAt DESC, rowid DESC`,
+        `SELECT ${COLUMNS} FROM attempts WHERE lineId = ? AND part IS ? ORDER BY createdAt DESC, rowid DESC`,
         lineId,
+        part,
       ),
 
     async find(id) {
-      const row = await connection.first<Attempt & StressColumns>(
-        `SELECT ${COLUMNS}, stressSource, stressMatch, delivery FROM attempts WHERE id = ?`,
+      const row = await connection.first<Omit<AttemptDetail, 'score'> & StressColumns>(
+        `SELECT ${COLUMNS}, ending, stressSource, stressMatch, delivery FROM attempts WHERE id = ?`,
         id,
       );
       if (!row) return null;

@@ -34,6 +34,7 @@ async function expectFilledMovie(database, id) {
     durationMs: 900,
     overall: 43,
     unscoredReason: null,
+    ending: null,
     transcript: 'um be bag',
     createdAt: '2027-01-02T00:00:00.000Z',
     score: SCORE,

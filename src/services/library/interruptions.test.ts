@@ -20,7 +20,7 @@ jest.mock('../importing/subtitleFile', () => ({
 }));
 jest.mock('../film', () => ({ probeFilm: async () => ({ durationMs: 5000 }) }));
 
-const TAKE = { samples: new Int16Array(8000), durationMs: 500 };
+const TAKE = { samples: new Int16Array(8000), durationMs: 500, speechEndMs: 0 };
 
 /** Starts the app on a device. After `power.steps` more storage calls, it stops dead: nothing returns. */
 async function launch({ sql, files }, power = { steps: Infinity }) {
@@ -52,7 +52,11 @@ const importFilm = ({ importer, files }) =>
 
 async function saveTake({ database, takes }, movie) {
   const [line] = await database.lines.list(movie.id);
-  await database.attempts.saveResult(await takes.keep(line.id, TAKE), SCORED);
+  const { attemptId, save } = takes.newTake(line.id, null);
+  // Once in its closing pause, and again when it ends.
+  await save(TAKE);
+  await save(TAKE);
+  await database.attempts.saveResult(attemptId, SCORED);
 }
 
 /** What a relaunch finds, having checked that rows and files agree. */

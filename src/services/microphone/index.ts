@@ -1,3 +1,2 @@
 export { microphone } from './device';
 export { recordTake } from './recordTake';
-export { MicrophoneDenied } from './types';

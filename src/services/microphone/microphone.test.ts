@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { microphone, MicrophoneDenied, recordTake } from '.';
+import { microphone, recordTake } from '.';
 import { createTakeBuilder } from '../../features/recording';
 
 /** What iOS does: the stream takes the session for recording, and stopping it does not give it back. */
@@ -63,7 +63,7 @@ test.each([
 
 test('a refusal is told apart from other failures', async () => {
   mockPhone.allows = false;
-  expect(await (await start()).outcome).toBeInstanceOf(MicrophoneDenied);
+  expect(await (await start()).outcome).toBe('denied');
 });
 
 test('a microphone that is in use is explained, and the loudspeaker given back', async () => {

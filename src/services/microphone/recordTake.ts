@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import type { Take, TakeBuilder } from '../../features/recording';
 import { waitFor } from '../sound';
-import type { Microphone, OnSamples } from './types';
+import { MicrophoneDenied, type Microphone, type OnSamples } from './types';
 
 /** A call stops the phone's stream without any event. */
 const STALL_MS = 2000;
@@ -10,7 +10,7 @@ const STALL_MS = 2000;
 const WAKING_MS = 5000;
 
 /**
- * Records until the take is complete, the signal aborts, the app is left or the stream stalls.
+ * Records until a rule ends the take, the signal aborts, the app is left or the stream stalls.
  * Resolves to what was recorded, or null when it was stopped before any sound arrived.
  */
 export async function recordTake(
@@ -18,7 +18,7 @@ export async function recordTake(
   builder: TakeBuilder,
   onProgress: (take: Take) => void,
   signal: AbortSignal,
-): Promise<Take | null> {
+): Promise<Take | 'denied' | null> {
   let take: Take | null = null;
   let afterChunk = (): void => undefined;
   const onSamples: OnSamples = (samples, sampleRate) => {
@@ -27,7 +27,10 @@ export async function recordTake(
     afterChunk();
   };
 
-  const close = await microphone.open(onSamples);
+  const close = await microphone.open(onSamples).catch((failure: unknown) => {
+    if (!(failure instanceof MicrophoneDenied)) throw failure;
+  });
+  if (!close) return 'denied';
   try {
     await waitFor(signal, (done, fail) => {
       const onStall = (): void =>
@@ -35,7 +38,7 @@ export async function recordTake(
       let watchdog = setTimeout(onStall, WAKING_MS);
       afterChunk = () => {
         clearTimeout(watchdog);
-        if (take?.complete) done();
+        if (take?.ending) done();
         else watchdog = setTimeout(onStall, STALL_MS);
       };
       const subscription = AppState.addEventListener('change', (state) => state === 'background' && done());

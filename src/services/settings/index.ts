@@ -1,4 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isBoolean } from 'es-toolkit';
+
+import { LOOP_MODES, SPEEDS, type LoopMode } from '../../features/practice';
 
 export interface Settings {
   lastLineId: string | null;
@@ -9,6 +12,13 @@ export interface Settings {
   /** HH:mm, local time. */
   reminderTime: string;
   subtitleLang: 'en' | 'ko';
+  loop: LoopMode;
+  /** How fast Practice plays a line, by either speaker. */
+  speed: number;
+  /** Practice's main button starts a hands-free run, and not one take. */
+  handsFree: boolean;
+  /** Practice keeps a line's words out of sight until its result shows. */
+  hideText: boolean;
 }
 
 export interface LoadedSettings {
@@ -27,15 +37,23 @@ const DEFAULTS: Settings = {
   reminderOn: false,
   reminderTime: '20:00',
   subtitleLang: 'en',
+  loop: 'on',
+  speed: 1,
+  handsFree: false,
+  hideText: false,
 };
 
 const IS_VALID: Record<keyof Settings, (value: unknown) => boolean> = {
   lastLineId: (value) => value === null || typeof value === 'string',
   voiceId: (value) => typeof value === 'string',
   rate: (value) => typeof value === 'number' && value >= RATE_RANGE.min && value <= RATE_RANGE.max,
-  reminderOn: (value) => typeof value === 'boolean',
+  reminderOn: isBoolean,
   reminderTime: (value) => typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
   subtitleLang: (value) => value === 'en' || value === 'ko',
+  loop: (value) => LOOP_MODES.some((mode) => mode === value),
+  speed: (value) => SPEEDS.some((speed) => speed === value),
+  handsFree: isBoolean,
+  hideText: isBoolean,
 };
 
 const NAMES = Object.keys(DEFAULTS) as (keyof Settings)[];

@@ -7,9 +7,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 test('a damaged value costs only itself, and is reported once', async () => {
-  await saveSettings({ voiceId: 'zoe', subtitleLang: 'ko' });
+  await saveSettings({ voiceId: 'zoe', subtitleLang: 'ko', loop: 'gap' });
   await AsyncStorage.multiSet([
     ['settings.rate', '99'],
+    ['settings.speed', '0'],
     ['settings.reminderTime', '{"cut'],
   ]);
 
@@ -20,6 +21,10 @@ test('a damaged value costs only itself, and is reported once', async () => {
     reminderOn: false,
     reminderTime: '20:00',
     subtitleLang: 'ko',
+    loop: 'gap',
+    speed: 1,
+    handsFree: false,
+    hideText: false,
   };
   expect(await loadSettings()).toEqual({ settings, damaged: true });
   expect(await loadSettings()).toEqual({ settings, damaged: false });

@@ -1,3 +1,2 @@
+export * from '../../features/sound';
 export { restorePlaybackSession } from './audioSession';
-export { createSoundOwner, type Sound, type SoundName, type SoundOwner } from './soundOwner';
-export { waitFor } from './waitFor';

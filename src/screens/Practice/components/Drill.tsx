@@ -1,27 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../../components/basics';
 import { Page, useWindowShape } from '../../../components/layout';
 import { VideoBanner } from '../../../components/movie';
-import { SPACE } from '../../../constants/theme';
-import { useAttempts } from '../../../context/libraryQueries';
-import { findWrittenWords } from '../../../features/wording/writtenWords';
+import { useMoviePlayer } from '../../../context/moviePlayer';
+import type { LineWord } from '../../../features/attempts';
+import { isTaking } from '../../../features/practice';
 import type { Line, Movie } from '../../../types/library';
-import { useActorReading } from '../hooks/useActorReading';
-import { useOriginal } from '../hooks/useOriginal';
-import { useRecorder } from '../hooks/useRecorder';
-import { useReplay } from '../hooks/useReplay';
-import { useRevealScroll } from '../hooks/useRevealScroll';
-import { useScoring } from '../hooks/useScoring';
-import { useSteps } from '../hooks/useSteps';
-import { LineCard } from './LineCard';
-import { ListenControls } from './ListenControls';
-import { MicrophoneBanner } from './MicrophoneBanner';
-import { ProgressBar } from './ProgressBar';
-import { RecordDock } from './RecordDock';
-import { ResultPanel } from './result/ResultPanel';
-import { VerdictButtons } from '../review/VerdictButtons';
+import { usePractice, type Practice } from '../hooks/usePractice';
+import { useWordGuides } from '../hooks/useWordGuides';
+import { SyncStatus } from '../timing';
+import { Column } from './Column';
+import { Dock } from './Dock';
+import { Feedback } from './Feedback';
+import { HandsFreeWatch } from './HandsFreeWatch';
+import { LineCard } from './line/LineCard';
+import type { ShownResult } from './line/types';
+import { OpenWord } from './OpenWord';
+import { Picture } from './Picture';
+import { PracticeBar } from './PracticeBar';
+import { Prompt } from './Prompt';
+import { ResultAnnouncer } from './result/ResultAnnouncer';
+import { LineNotes, ReturnToLine } from './ScopeControls';
 
 interface DrillProps {
   movie: Movie;
@@ -30,86 +31,90 @@ interface DrillProps {
   uri: string | null;
 }
 
+function shownResult({ onShow, phase, session }: Practice): ShownResult | null {
+  if (onShow.kind !== 'score') return null;
+  const { age, attemptId, score, earlierBest, hasRecording } = onShow;
+  return {
+    score,
+    earlierBest,
+    awaiting: age !== 'old' ? null : isTaking(phase) ? 'Listening…' : 'Scoring…',
+    comparing: phase.name === 'replaying' && phase.replay.of === 'comparison',
+    onCompare: hasRecording ? () => session.compare(attemptId, score) : null,
+  };
+}
+
 /** Listen, record, see the result: one column upright, two on its side. */
 export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const { landscape } = useWindowShape();
-  // By line, so that a take which is stored late cannot appear under the next one.
-  const [shownIds, setShownIds] = useState<Record<string, string>>({});
-  const show = (attemptId: string): void => setShownIds((before) => ({ ...before, [line.id]: attemptId }));
-  const shownId: string | null = shownIds[line.id] ?? null;
+  const { player, controls, running } = useMoviePlayer(uri, movie);
+  const practice = usePractice(lines, line, uri ? movie : null, controls);
+  const { session, target, results } = practice;
+  const guides = useWordGuides(target.text);
+  const [word, setWord] = useState<LineWord | null>(null);
+  const [attemptsOpen, setAttemptsOpen] = useState(false);
 
-  const steps = useSteps(lines, line);
-  const attempts = useAttempts(line.id) ?? [];
-  const original = useOriginal(movie, line, uri);
-  const actor = useActorReading(movie, lines, line);
-  const replay = useReplay(movie, line, original, actor);
-  const scoring = useScoring(line, actor);
-  const recorder = useRecorder(line, scoring, show);
+  function openWord(tapped: LineWord): void {
+    // A finger that follows the words must not end the take that reads them.
+    if (results.awaited && !results.awaited.early && isTaking(practice.phase)) return;
+    session.stop();
+    setWord(tapped);
+  }
 
-  const working = shownId !== null && scoring.stateOf(shownId).working;
-  const revealed = recorder.live || !shownId ? null : `${shownId} ${working}`;
-  const first = useRevealScroll(landscape ? null : revealed);
-  const second = useRevealScroll(revealed);
-  const speakable = findWrittenWords(line.textEn).length > 0;
-
-  const result = (
-    <View onLayout={(landscape ? second : first).onTargetLayout} style={shared.grow}>
-      <ResultPanel
-        lineId={line.id}
-        speakable={speakable}
-        shownId={shownId}
-        scoring={scoring}
-        replay={replay}
-        onShow={show}
-        onRetry={recorder.toggle}
-      />
-    </View>
-  );
-  const prompts = (
+  const result = shownResult(practice);
+  const words = { text: target.text, lit: session.litWord, onWord: openWord };
+  const prompt = <Prompt practice={practice} line={line} />;
+  const feedback = (
     <>
-      {recorder.denied && <MicrophoneBanner />}
-      {!recorder.live && !working && <VerdictButtons line={line} attempts={attempts} />}
+      <Feedback
+        practice={practice}
+        attemptsOpen={attemptsOpen}
+        onToggleAttempts={() => setAttemptsOpen(!attemptsOpen)}
+        onWord={openWord}
+      />
+      <SyncStatus movie={movie} />
+      <VideoBanner movie={movie} />
     </>
   );
 
   // The card keeps its place in the tree through a rotation, so the video never stops.
   return (
-    <Page header={<ProgressBar movie={movie} line={line} steps={steps} adjustable={uri !== null} />}>
+    <Page header={<PracticeBar practice={practice} movie={movie} line={line} adjustable={uri !== null} />}>
       <View style={styles.columns}>
         <View style={shared.fill}>
-          <ScrollView {...first.scroller} contentContainerStyle={[shared.column, styles.content]}>
-            <LineCard line={line} original={uri ? original : null}>
-              <ListenControls
-                movie={movie}
-                original={original}
-                speakable={speakable}
-                onModelVoice={replay.modelVoice}
-              />
+          <Column practice={practice}>
+            <ReturnToLine practice={practice} />
+            <LineCard
+              {...words}
+              picture={uri && <Picture player={player} passes={result && !landscape ? 0 : practice.passes} />}
+              translation={practice.translation}
+              expectedStress={
+                target.actor?.map(({ stress }) => stress) ?? guides?.map(({ typicalStress }) => typicalStress)
+              }
+              hidden={practice.textHidden}
+              result={landscape ? null : result}
+            >
+              <LineNotes practice={practice} hasFilm={uri !== null} />
             </LineCard>
-            <VideoBanner movie={movie} />
-            {!landscape && result}
-          </ScrollView>
-          <RecordDock recorder={recorder} steps={steps} speakable={speakable}>
-            {!landscape && prompts}
-          </RecordDock>
+            {!landscape && feedback}
+          </Column>
+          {!landscape && prompt}
+          <Dock practice={practice} filmRunning={running} />
         </View>
         {landscape && (
-          <ScrollView
-            {...second.scroller}
-            style={shared.fill}
-            contentContainerStyle={[shared.column, styles.content, styles.second]}
-          >
-            {prompts}
-            {result}
-          </ScrollView>
+          <View style={shared.fill}>
+            <Column practice={practice}>
+              {result && <LineCard {...words} result={result} />}
+              {feedback}
+            </Column>
+            {prompt}
+          </View>
         )}
       </View>
+      <ResultAnnouncer attempt={results.fresh && !results.awaited ? results.shown : null} />
+      {practice.handsFreeTry !== null && <HandsFreeWatch onLeave={session.stop} />}
+      {word && <OpenWord practice={practice} word={word} guides={guides} onClose={() => setWord(null)} />}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  second: { paddingLeft: 0 },
-});
+const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row' } });

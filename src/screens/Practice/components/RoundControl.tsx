@@ -6,18 +6,29 @@ import { COLOURS, RADIUS, SPACE, TARGET } from '../../../constants/theme';
 
 interface RoundControlProps extends TappableProps {
   caption: string;
+  /** It is at work now. */
   on?: boolean;
+  /** It is a setting that is switched on. */
+  chosen?: boolean;
   icon?: IconName;
   /** Shown in place of an icon. */
   letters?: string;
 }
 
-/** A disc above its caption, filled while it is on. */
-export function RoundControl({ caption, on, icon, letters, ...tappable }: RoundControlProps): ReactElement {
+/** A disc above its caption: ringed while it is chosen, and filled while it is at work. */
+export function RoundControl({
+  caption,
+  on,
+  chosen,
+  icon,
+  letters,
+  style,
+  ...tappable
+}: RoundControlProps): ReactElement {
   const colour = on ? 'onFill' : 'blueText';
   return (
-    <Tappable {...tappable} style={styles.control}>
-      <View style={[shared.centred, styles.disc, on && styles.on]}>
+    <Tappable {...tappable} style={[styles.control, style]}>
+      <View style={[shared.centred, styles.disc, chosen && styles.chosen, on && styles.on]}>
         {icon ? (
           <Icon name={icon} colour={colour} size={20} />
         ) : (
@@ -26,7 +37,7 @@ export function RoundControl({ caption, on, icon, letters, ...tappable }: RoundC
           </Words>
         )}
       </View>
-      <Words type="caption" colour="supporting" maxFontSizeMultiplier={1.5}>
+      <Words type="caption" colour="supporting" centred maxFontSizeMultiplier={1.25}>
         {caption}
       </Words>
     </Tappable>
@@ -36,5 +47,6 @@ export function RoundControl({ caption, on, icon, letters, ...tappable }: RoundC
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: SPACE.xs, minWidth: 54, paddingHorizontal: 3 },
   disc: { backgroundColor: COLOURS.blueTint, borderRadius: RADIUS.round, height: TARGET, width: TARGET },
+  chosen: { borderColor: COLOURS.blueFill, borderWidth: 2 },
   on: { backgroundColor: COLOURS.blueFill },
 });

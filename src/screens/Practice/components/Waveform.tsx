@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { shared, Words } from '../../../components/basics';
-import { COLOURS, RADIUS, SPACE, TARGET } from '../../../constants/theme';
+import { COLOURS, SPACE, TARGET } from '../../../constants/theme';
 import { FRAME_MS, type TakeBuilder } from '../../../features/recording';
 
 const HEIGHT = TARGET;
@@ -22,7 +22,7 @@ function drawBars(levels: readonly number[], cursor: number, width: number): str
     if (x < 0) break;
     const level = Math.max(...levels.slice(bar * FRAMES_PER_BAR, (bar + 1) * FRAMES_PER_BAR));
     const loudness = Math.min(1, Math.max(0, (level - QUIET_DB) / (LOUD_DB - QUIET_DB)));
-    const height = 0.1 + loudness ** 2 * (HEIGHT - SPACE.m);
+    const height = 0.1 + loudness ** 2 * (HEIGHT - SPACE.s);
     path += `M${x.toFixed(1)} ${((HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
   }
   return path;
@@ -46,32 +46,32 @@ function useCursor(levels: readonly number[]): number {
   return cursor;
 }
 
-/** The learner's voice as it arrives, and the time left. */
+/** The learner's voice as it arrives, and the seconds left, drawn on the main button. */
 export function Waveform({ take }: { take: TakeBuilder }): ReactElement {
   const [width, setWidth] = useState(0);
   const cursor = useCursor(take.levels);
   const secondsLeft = Math.max(0, Math.ceil((take.limitMs - cursor * FRAME_MS) / 1000));
 
   return (
-    <View accessible role="img" aria-label="Live waveform" style={[shared.row, styles.inset]}>
+    <View accessible role="img" aria-label="Live waveform" style={[shared.row, shared.fill, styles.close]}>
       <View style={shared.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width="100%" height={HEIGHT}>
           <Path
             d={drawBars(take.levels, cursor, width)}
-            stroke={COLOURS.blueMark}
+            stroke={COLOURS.onFill}
             strokeWidth={3}
             strokeLinecap="round"
           />
         </Svg>
       </View>
-      <Words type="label" colour="supportingOnTint" style={styles.timeLeft}>
-        {secondsLeft} s left
+      <Words type="label" colour="onFill" allowFontScaling={false} style={styles.timeLeft}>
+        {secondsLeft} s
       </Words>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inset: { backgroundColor: COLOURS.inset, borderRadius: RADIUS.row, paddingHorizontal: SPACE.m },
+  close: { gap: SPACE.s },
   timeLeft: { fontVariant: ['tabular-nums'] },
 });

@@ -8,12 +8,15 @@ export async function waitFor(
 ): Promise<void> {
   if (signal.aborted) return;
   let cleanUp: (() => void) | undefined;
+  let onAbort = (): void => undefined;
   try {
     await new Promise<void>((resolve, reject) => {
-      signal.addEventListener('abort', () => resolve());
+      onAbort = () => resolve();
+      signal.addEventListener('abort', onAbort);
       cleanUp = watch(resolve, reject);
     });
   } finally {
+    signal.removeEventListener('abort', onAbort);
     cleanUp?.();
   }
 }

@@ -1,4 +1,4 @@
-export type SoundName = 'original' | 'voice' | 'take' | 'word' | 'comparison' | 'microphone';
+export type SoundName = 'original' | 'voice' | 'practice';
 
 /** Makes or records sound until it ends or the signal aborts, and settles only once it is silent. */
 export type Sound = (signal: AbortSignal) => Promise<void>;

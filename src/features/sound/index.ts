@@ -1,0 +1,2 @@
+export { createSoundOwner, type Sound, type SoundName, type SoundOwner } from './soundOwner';
+export { waitFor } from './waitFor';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { LineWord } from '../../../features/attempts';
+import type { Scope, Speaker } from '../../../features/practice';
+import type { WordGuide } from '../../../types/scoring';
+import type { Practice } from '../hooks/usePractice';
+import { WordSheet } from './result/WordSheet';
+
+interface OpenWordProps {
+  practice: Practice;
+  word: LineWord;
+  guides: WordGuide[] | undefined;
+  onClose: () => void;
+}
+
+/** A word's sheet, joined to the session. An extra word is in no target, so only the learner can say it. */
+export function OpenWord({ practice, word, guides, onClose }: OpenWordProps): ReactElement {
+  const { session, phase, onShow } = practice;
+  const { position, result } = word;
+  const around = position === null ? null : session.aroundWord(position);
+  const window = result?.window;
+
+  const sayingIt = (speaker: Speaker): (() => void) | null =>
+    around && (() => session.playWord(around.word, speaker));
+
+  function practise(scope: Scope): void {
+    onClose();
+    session.practise(scope);
+  }
+
+  return (
+    <WordSheet
+      word={word}
+      guide={(position !== null && guides?.[position]) || null}
+      hear={{
+        actor: around?.word.range ? sayingIt('actor') : null,
+        voice: sayingIt('voice'),
+        you:
+          window && onShow.kind === 'score' && onShow.hasRecording
+            ? () => session.playOwnWord(onShow.attemptId, window)
+            : null,
+      }}
+      playing={phase.name === 'replaying' && phase.replay.of === 'word' ? phase.replay.by : null}
+      practise={(around?.drills ?? []).map(({ text, scope }) => ({ text, onPress: () => practise(scope) }))}
+      onStop={session.stop}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon, shared, Words } from '../../../components/basics';
+import { SPACE } from '../../../constants/theme';
+import { HANDS_FREE_TRIES } from '../../../features/practice';
+import type { Line } from '../../../types/library';
+import type { Practice } from '../hooks/usePractice';
+import { useReviewRun } from '../review/useReviewRun';
+import { VerdictButtons } from '../review/VerdictButtons';
+import { MicrophoneBanner } from './MicrophoneBanner';
+
+/** Whose turn it is, in a hands-free run or a loop with a gap. */
+function TurnCue({ yours, handsFreeTry }: { yours: boolean; handsFreeTry: number | null }): ReactElement {
+  const colour = yours ? 'blueText' : 'supporting';
+  return (
+    <View style={[shared.wrappingRow, shared.centred]}>
+      <Icon name={yours ? 'chatbubble-ellipses' : 'infinite'} colour={colour} size={20} />
+      <Words type="strong" colour={colour} maxFontSizeMultiplier={1.3}>
+        {yours ? 'Your turn' : 'Hands-free'}
+        {handsFreeTry !== null && ` · try ${handsFreeTry} of ${HANDS_FREE_TRIES}`}
+      </Words>
+    </View>
+  );
+}
+
+/** What the learner must see however the columns are scrolled. */
+export function Prompt({ practice, line }: { practice: Practice; line: Line }): ReactElement | null {
+  const { phase, handsFreeTry, target, results } = practice;
+  const inReview = useReviewRun() !== null;
+  const inGap = phase.name === 'listening' && phase.inGap;
+
+  let prompt: ReactElement;
+  if (phase.name === 'denied') prompt = <MicrophoneBanner />;
+  else if (handsFreeTry !== null || inGap)
+    prompt = <TurnCue yours={inGap || phase.name === 'recording'} handsFreeTry={handsFreeTry} />;
+  else if (inReview && target.part === null && !results.awaited)
+    prompt = <VerdictButtons line={line} attempts={results.attempts} />;
+  else return null;
+
+  // It scrolls only when very large text would push the controls off the screen.
+  return (
+    <ScrollView style={styles.room} contentContainerStyle={[shared.column, styles.prompt]} bounces={false}>
+      {prompt}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 0, flexShrink: 1 },
+  prompt: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});

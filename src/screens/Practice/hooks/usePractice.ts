@@ -1,0 +1,82 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { useSettings } from '../../../context/settings';
+import {
+  createPracticeSession,
+  resultOnShow,
+  sentenceFrom,
+  type OnShow,
+  type PracticeSession,
+  type PracticeState,
+  type ResultsState,
+  type Surroundings,
+} from '../../../features/practice';
+import type { FilmControls } from '../../../services/playback';
+import type { Line, Movie } from '../../../types/library';
+import { useReviewRun } from '../review/useReviewRun';
+import { useOpenLine } from '../timing';
+import { useDevices } from './useDevices';
+import { useSteps, type Steps } from './useSteps';
+
+/** The session as it stands, for the screen's parts to draw. */
+export interface Practice extends PracticeState {
+  session: PracticeSession;
+  results: ResultsState;
+  onShow: OnShow;
+  textHidden: boolean;
+  /** Null when there is none, or the learner has turned it off. */
+  translation: string | null;
+  /** The sentence runs on into a line that is not joined yet. */
+  joinable: boolean;
+  steps: Steps;
+}
+
+/** Runs a practice session while the screen is in view, and keeps it told of the line and the settings. */
+export function usePractice(lines: Line[], line: Line, film: Movie | null, controls: FilmControls): Practice {
+  const { loop, speed, hideText, subtitleLang } = useSettings().settings;
+  const inReview = useReviewRun() !== null;
+  const surroundings: Surroundings = {
+    lines: useMemo(() => sentenceFrom(lines, line.index), [lines, line.index]),
+    actor: useOpenLine(line).words,
+    film,
+    loop,
+    speed,
+    moveOn: null,
+    devices: useDevices(controls),
+  };
+
+  const [session] = useState(() => createPracticeSession(surroundings));
+  const state = useSyncExternalStore(session.state.subscribe, session.state.current);
+  const results = useSyncExternalStore(session.results.subscribe, session.results.current);
+
+  // Next passes over joined lines. A review keeps its own order, and waits for a verdict before moving on.
+  const lastJoined = inReview ? line : (surroundings.lines[state.scope.lineCount - 1] ?? line);
+  const steps = { ...useSteps(lines, line), next: useSteps(lines, lastJoined).next };
+  useLayoutEffect(() => session.update({ ...surroundings, moveOn: inReview ? null : steps.next }));
+
+  const startMs = state.target.range?.startMs ?? null;
+  useEffect(() => controls.restAt(startMs), [controls, startMs]);
+  useEffect(() => controls.setSpeed(speed), [controls, speed]);
+  useEffect(() => controls.onOutsidePlay(() => session.listen('actor')), [controls, session]);
+  useFocusEffect(
+    useCallback(() => {
+      session.begin();
+      return session.stop;
+    }, [session]),
+  );
+
+  // A word that the learner has picked out has been seen already.
+  const hiding = hideText && !state.scope.words;
+  const onShow = resultOnShow(results, hiding);
+  return {
+    ...state,
+    session,
+    results,
+    onShow,
+    textHidden: hiding && onShow.kind !== 'score',
+    translation: subtitleLang === 'ko' ? state.target.translation : null,
+    joinable: state.scope.lineCount < surroundings.lines.length,
+    steps,
+  };
+}
