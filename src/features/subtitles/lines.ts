@@ -1,12 +1,15 @@
 import { maxBy } from 'es-toolkit';
 
 import type { TimeRange } from '../../types/scoring';
+import { mendOcr } from '../wording/ocr';
 import { chooseTracks, splitByLanguage } from './languages';
-import { attachTranslations, type Translation } from './translations';
+import { addKorean, attachTranslations, type Translation } from './translations';
 import type { Cue, TimedLine, Track } from './types';
 
 /** The most that is given to a cue whose end is not after its start. */
 const GUESSED_LENGTH_MS = 2000;
+/** Cues this close together leave their text on screen without a blink. */
+const TOUCHING_MS = 100;
 
 const byStart = (a: TimeRange, b: TimeRange): number => a.startMs - b.startMs;
 
@@ -36,6 +39,14 @@ function inOrder(cues: Cue[]): Cue[] {
   });
 }
 
+/** Adds a line, or lengthens the last one when this only keeps its text on screen. */
+function addLine(lines: TimedLine[], line: TimedLine): void {
+  const last = lines.at(-1);
+  if (last?.textEn !== line.textEn || line.startMs - last.endMs > TOUCHING_MS) return void lines.push(line);
+  last.endMs = Math.max(last.endMs, line.endMs);
+  if (line.textKo) addKorean(last, line.textKo);
+}
+
 /** The English track's cues as lines, each with the Korean shown at the same time. Empty without English. */
 export function linesOf(tracks: Track[]): TimedLine[] {
   const { english, korean } = chooseTracks(tracks);
@@ -45,7 +56,7 @@ export function linesOf(tracks: Track[]): TimedLine[] {
   for (const cue of inOrder(english?.cues ?? [])) {
     const { startMs, endMs } = cue;
     const { textEn, textKo } = splitByLanguage(cue);
-    if (textEn) lines.push({ startMs, endMs, textEn, textKo: textKo || null });
+    if (textEn) addLine(lines, { startMs, endMs, textEn: mendOcr(textEn), textKo: textKo || null });
     else translations.push({ startMs, endMs, text: textKo });
   }
   for (const { startMs, endMs, rows } of korean?.cues ?? []) {

@@ -24,6 +24,7 @@ describe('text', () => {
     ['Q&copy and &amp;lt;i&amp;gt;', 'Q&copy and &lt;i&gt;'],
     ["'); DROP TABLE lines; --", "'); DROP TABLE lines; --"],
     ['10:30 is fine --> really', '10:30 is fine --> really'],
+    ["<i>l' m</i> sure it wiII.", "I'm sure it will."],
     ['He wrote <SYNC Start=5> on it', 'He wrote on it'],
   ])('%j reads as %j', (written, shown) => {
     expect(read(timed([1, 2, written]))).toEqual([[1, 2, shown]]);
@@ -74,6 +75,16 @@ describe('times', () => {
       'A',
       'B',
       'A',
+    ]);
+  });
+
+  test('one line repeated over touching cues is listed once, with all its Korean', () => {
+    expect(read(timed([1, 2, 'A'], [2, 3, '<i>A</i>'], [3.1, 4, 'A'], [4.101, 5, 'A']))).toEqual([
+      [1, 4, 'A'],
+      [4.101, 5, 'A'],
+    ]);
+    expect(read(synced('CC', [1, 'Hi<br>안녕'], [2, 'Hi<br>안녕'], [3, 'Hi<br>친구'], [4]))).toEqual([
+      [1, 4, 'Hi', '안녕 친구'],
     ]);
   });
 
@@ -169,6 +180,14 @@ describe('refusals', () => {
     const cues = inventedCues(20_001);
     expect(parseSubtitles(write(cues.slice(1))).lines).toHaveLength(20_000);
     expect(parseSubtitles(write(cues))).toEqual({ error: 'too-large' });
+  });
+
+  test('a cue of 1,000 characters is read and a longer one is refused, with its time', () => {
+    expect(read(timed([1, 2, 'a'.repeat(1000)]))).toHaveLength(1);
+    expect(parseSubtitles(timed([1, 2, 'Hi'], [3, 4, 'word '.repeat(20_000)]))).toEqual({
+      error: 'too-large',
+      longCueAtMs: 3000,
+    });
   });
 
   test('a file over 10 MB is refused', () => {

@@ -1,4 +1,4 @@
-import { maxBy, sum } from 'es-toolkit';
+import { maxBy, meanBy, sum } from 'es-toolkit';
 
 import type { LineDraft } from '../../types/library';
 import { attachTranslations, type Translation } from './translations';
@@ -12,8 +12,10 @@ const STEP_MS = 100;
 const SLACK_STEPS = 3;
 /** With fewer cues than this, some offset always fits by chance. */
 const MIN_CUES = 50;
-/** The starts of two files of one film meet three to five times as often as chance has them. */
-const SAME_FILM_RATIO = 1.5;
+/** In standard deviations above chance. Of 228 real episodes, the right Korean gave over 10 and another's under 7. */
+const SAME_FILM_FROM = 7;
+/** A file's own times stand unless others fit this many times better. */
+const CLEARLY_BETTER = 1.5;
 
 /** A way to retime one file, and how many of its cues then start with one of the other's. */
 interface Fit {
@@ -40,13 +42,15 @@ function fitsAt(rate: number, lines: TimedLine[], translations: Translation[]): 
   }));
 }
 
-/** Translations moved onto the lines' clock, when another offset or frame rate fits clearly better than their own. */
-function inStepWith(lines: TimedLine[], translations: Translation[]): Translation[] {
+/** Translations moved onto the lines' clock, or null when no offset or frame rate makes them fit. */
+function inStepWith(lines: TimedLine[], translations: Translation[]): Translation[] | null {
   if (Math.min(lines.length, translations.length) < MIN_CUES) return translations;
   const fits = RATES.flatMap((rate) => fitsAt(rate, lines, translations));
   const asWritten = fits[MAX_OFFSET_MS / STEP_MS];
   const { rate, offsetMs, meetings } = maxBy(fits, (fit) => fit.meetings) ?? asWritten;
-  if (meetings < SAME_FILM_RATIO * asWritten.meetings) return translations;
+  const byChance = meanBy(fits, (fit) => fit.meetings);
+  if (meetings <= byChance + SAME_FILM_FROM * Math.sqrt(byChance)) return null;
+  if (meetings < CLEARLY_BETTER * asWritten.meetings) return translations;
   return translations.map(({ startMs, endMs, text }) => ({
     startMs: startMs * rate + offsetMs,
     endMs: endMs * rate + offsetMs,
@@ -56,10 +60,16 @@ function inStepWith(lines: TimedLine[], translations: Translation[]): Translatio
 
 const isTimed = (line: LineDraft): line is TimedLine => line.startMs !== null && line.endMs !== null;
 
-/** Lines with their Korean taken from a second file, which may have been timed for another copy of the film. */
-export function withTranslations<Line extends LineDraft>(lines: Line[], translations: Translation[]): Line[] {
+/**
+ * Lines with their Korean taken from a second file, which may have been timed for another copy of the film.
+ * Null when it is not this film's.
+ */
+export function withTranslations<Line extends LineDraft>(
+  lines: Line[],
+  translations: Translation[],
+): Line[] | null {
   const translated = lines.map((line): Line => ({ ...line, textKo: null }));
   const timed = (translated as LineDraft[]).filter(isTimed);
-  attachTranslations(timed, inStepWith(timed, translations));
-  return translated;
+  attachTranslations(timed, inStepWith(timed, translations) ?? []);
+  return translated.some(({ textKo }) => textKo) ? translated : null;
 }

@@ -27,6 +27,11 @@ function overlapFinder<Candidate extends TimeRange>(
   };
 }
 
+/** Adds to a line's Korean, unless it only repeats it. */
+export function addKorean(line: TimedLine, text: string): void {
+  if (line.textKo !== text) line.textKo = line.textKo ? `${line.textKo} ${text}` : text;
+}
+
 /**
  * Gives each translation to the line that it overlaps most. A line left without one borrows a translation
  * that covers at least half of it. Both lists are in order of start.
@@ -37,8 +42,7 @@ export function attachTranslations(lines: TimedLine[], translations: Translation
   const lineFor = overlapFinder(lines);
   for (const translation of translations) {
     const line = lineFor(translation);
-    if (!line || line.textKo === translation.text) continue;
-    line.textKo = line.textKo ? `${line.textKo} ${translation.text}` : translation.text;
+    if (line) addKorean(line, translation.text);
   }
 
   const translationFor = overlapFinder(translations);

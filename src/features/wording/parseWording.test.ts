@@ -26,6 +26,16 @@ const usualReading = (text) => {
 
 // A line, its usual reading, and other readings that are accepted.
 const KINDS = {
+  'labels that may be speech': [
+    ['John: Come here.', 'come here', 'john come here'],
+    ['Go. Dr. Lee: I will.', 'go i will', 'go doctor lee i will'],
+    ['Destination: Mars.', 'mars', 'destination mars'],
+  ],
+  'OCR faults': [
+    ["l'm sorry, l didn't know.", "i'm sorry i didn't know"],
+    ['lt wiII be aIright.', 'it will be alright', "it'll be all right"],
+    ["You' re late.", "you're late", 'you are late'],
+  ],
   contractions: [
     ['I’ll go', "i'll go", 'i will go'],
     ['I will go', 'i will go', "i'll go"],

@@ -1,9 +1,11 @@
 import { casualForms } from './casualForms';
 import { readInContext } from './context';
 import { contract } from './contractions';
-import { distinct, type Phrases } from './phrases';
-import { plainSpelling } from './spelling';
-import type { Reading, Wording } from './types';
+import { mendOcr } from './ocr';
+import { distinct, inSequence, type Phrases } from './phrases';
+import { plainSpelling, readSpelling } from './spelling';
+import type { Reading, Wording, WrittenWord } from './types';
+import { findDoubtfulLabels } from './unspoken';
 import { findWrittenWords } from './writtenWords';
 
 /** The ways to run two words together: "I will" as "I'll", and "he's not" as "he isn't". */
@@ -24,8 +26,21 @@ function toReadings(phrases: Phrases, from: number, to: number): Reading[] {
   return phrases.map((phrase) => ({ from, to, spoken: phrase.split(' ') }));
 }
 
-/** Finds a line's written words and every accepted way to say them. */
-export function parseWording(text: string): Wording {
+/** A label that may be speech counts only if it is said, so it is one more way to say the word after it. */
+function allowLabels(text: string, words: WrittenWord[], alone: Phrases[]): void {
+  for (const { start, end } of findDoubtfulLabels(text)) {
+    const next = words.findIndex((word) => word.start >= end);
+    if (next < 0) continue;
+    const label = findWrittenWords(text.slice(start, end)).map((word) =>
+      readSpelling(plainSpelling(word.text), true),
+    );
+    alone[next] = distinct([...alone[next], ...inSequence(...label, alone[next])]);
+  }
+}
+
+/** Finds a line's written words and every accepted way to say them. Its `text` has any OCR faults mended. */
+export function parseWording(written: string): Wording {
+  const text = mendOcr(written);
   const words = findWrittenWords(text);
   const spellings = words.map((word) => plainSpelling(word.text));
   const capitalsMatter = words.length === 1 || spellings.some((word) => /[a-z]/.test(word));
@@ -40,6 +55,7 @@ export function parseWording(text: string): Wording {
     // A rare letter with no plain twin, such as "Ʒ", still needs a reading.
     return phrases.length > 0 ? phrases : ['uh'];
   });
+  allowLabels(text, words, alone);
 
   const readings = words.flatMap((word, index) => {
     const next = words[index + 1];

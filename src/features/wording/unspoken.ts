@@ -24,14 +24,27 @@ const LABEL = labelOfUpTo(4);
 // Capitals prove nothing in a line that is all capitals, so "LISTEN TO ME:" must stay speech.
 const LABEL_AMONG_CAPITALS = labelOfUpTo(2);
 
+const TITLE = '(?:Mrs?|Ms|Dr|St|Lt|Sgt|Capt|Col|Gen|Prof|Det)\\.';
+const NAME = `(?:${TITLE}|[A-ZÀ-Þ][A-Za-zÀ-ÿ'’-]*[a-zß-ÿ])`;
+const ROLE =
+  '(?:wo)?m[ae]n|boy|girl|voice|narrator|announcer|officer|(?:on|over) (?:radio|phone|TV)|#?\\d+|&';
+/** Words that people say before a colon, and that nobody is called. */
+const ANNOUNCING =
+  'Remember|Listen|Look|Note|Warning|Attention|Question|Answer|Rule|Step|Lesson|Chapter|Number|Plan|Dear|' +
+  'One|Two|Three|First|Second|Third|Next|Finally|Now|So|And|But|Or|Then|Also|Well|Okay|Yes|No|Please';
+const MIXED_CASE_LABEL = new RegExp(
+  `^(?!(?:${ANNOUNCING})[ :])${NAME}(?: (?:${NAME}|${ROLE})){0,2}\\s*(?:${BRACKETED})?:(?!\\d|\\s*$)`,
+);
+
 /** The start of the line, or whatever may end one speaker's turn. */
-const TURN_BREAK = /^\s*|[.!?…]["”'’]?\s+|[\])♩♪♫♬>]\s*|\n\s*/g;
+const TURN_BREAK = new RegExp(`^\\s*|[.!?…](?<!\\b${TITLE})["”'’]?\\s+|[\\])♩♪♫♬>]\\s*|\\n\\s*`, 'g');
 
 /** The marks that open a turn at `position`, as in "- MAN 2: ". */
 function findTurnOpeners(text: string, position: number): Span[] {
   const rest = text.slice(position);
   const label = /[a-z]/.test(text) ? LABEL : LABEL_AMONG_CAPITALS;
-  const opener = DIALOGUE_DASH.exec(rest) ?? STARRED_CUE.exec(rest) ?? label.exec(rest);
+  const opener =
+    DIALOGUE_DASH.exec(rest) ?? STARRED_CUE.exec(rest) ?? label.exec(rest) ?? MIXED_CASE_LABEL.exec(rest);
   // "NO. JOHN:" is a shout and then a label, while "DR. NO:" is one label.
   if (!opener || /(?:^| )(?!(?:MRS?|MS|DR|ST|LT|SGT|CAPT|COL|GEN|PROF|DET)\.)[A-Z]{2,}\. /.test(opener[0]))
     return [];
@@ -40,14 +53,18 @@ function findTurnOpeners(text: string, position: number): Span[] {
   return [{ start: position, end }, ...findTurnOpeners(text, next)];
 }
 
+const findAllTurnOpeners = (text: string): Span[] =>
+  [...text.matchAll(TURN_BREAK)].flatMap((match) => findTurnOpeners(text, match.index + match[0].length));
+
+/** Labels such as "John:". They are taken as unspoken, but may be speech: "Destination: Mars." */
+export const findDoubtfulLabels = (text: string): Span[] =>
+  findAllTurnOpeners(text).filter(({ start }) => MIXED_CASE_LABEL.test(text.slice(start)));
+
 /** The stretches of a line that nobody says aloud, in order and never touching. */
 export function findUnspoken(text: string): Span[] {
-  const spans: Span[] = [];
+  const spans = findAllTurnOpeners(text);
   for (const match of text.matchAll(ANYWHERE)) {
     spans.push({ start: match.index, end: match.index + match[0].length });
-  }
-  for (const match of text.matchAll(TURN_BREAK)) {
-    spans.push(...findTurnOpeners(text, match.index + match[0].length));
   }
 
   const merged: Span[] = [];

@@ -32,6 +32,9 @@ describe('speakableText', () => {
     ['>> GUARD #2: Stop!', 'Stop!'],
     ['*sighs* I *really* do.', 'I *really* do.'],
     ['NO. JOHN: Yes.', 'NO. Yes.'],
+    ['John: Come here.', 'Come here.'],
+    ['- Dr. Lee: Why? - Old man (on radio): Because.', 'Why? Because.'],
+    ['Guard 2: Stop! Mary-Jane: No.', 'Stop! No.'],
     ['JOHN: GET DOWN!', 'GET DOWN!'],
     ['저는 Minsu 입니다', 'Minsu'],
     ['Go! [tyres screeching,', 'Go!'],
@@ -41,6 +44,11 @@ describe('speakableText', () => {
 
   it.each([
     'Remember: never run.',
+    'Rule 1: Never run.',
+    'One thing: never run.',
+    'I told Mr. Smith: never run.',
+    'Repeat:',
+    'Read John 3:16 again.',
     'LISTEN TO ME: RUN!',
     'I said NO: never.',
     'AT 3:05 WE GO',

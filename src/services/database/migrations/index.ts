@@ -1,9 +1,9 @@
-import type { Connection } from '../connection';
+import type { Connection, Sql } from '../connection';
 import { VERSION_1 } from './version1';
-import { VERSION_2 } from './version2';
+import { toVersion2 } from './version2';
 
 /** Entry n takes the database from version n to n + 1. Released entries never change. */
-const MIGRATIONS = [VERSION_1, VERSION_2];
+const MIGRATIONS = [(sql: Sql): Promise<void> => sql.execAsync(VERSION_1), toVersion2];
 
 /** Brings the database up to this release's version, wholly or not at all. */
 export function migrate(connection: Connection): Promise<void> {
@@ -15,10 +15,8 @@ export function migrate(connection: Connection): Promise<void> {
     if (version > MIGRATIONS.length) {
       throw new Error('Your library was saved by a newer version of this app. Update the app to open it.');
     }
-    if (version < MIGRATIONS.length) {
-      await sql.execAsync(
-        `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
-      );
-    }
+    if (version === MIGRATIONS.length) return;
+    for (const migration of MIGRATIONS.slice(version)) await migration(sql);
+    await sql.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

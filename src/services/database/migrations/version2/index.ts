@@ -1,7 +1,13 @@
+import type { Sql } from '../../connection';
 import { LIBRARY } from './library';
 import { RESULTS } from './results';
 import { REVIEW } from './review';
 import { TARGETS } from './targets';
+import { mendImportedLines } from './text';
 import { TIMING } from './timing';
 
-export const VERSION_2 = [RESULTS, TARGETS, TIMING, REVIEW, LIBRARY].join('\n');
+/** Takes a library from the first release's format to the second's. */
+export async function toVersion2(sql: Sql): Promise<void> {
+  await sql.execAsync([RESULTS, TARGETS, TIMING, REVIEW, LIBRARY].join('\n'));
+  await mendImportedLines(sql);
+}
