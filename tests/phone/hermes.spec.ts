@@ -121,6 +121,7 @@ test("a line loops until React Native's AbortController stops it", async () => {
       playFrom: (ms) => seen.push(ms),
       pause: () => seen.push('pause'),
       positionMs: () => 2200,
+      setSilent: () => {},
       listen: (onTick) => ((tick = onTick), () => {}),
     };
     const stop = new AbortController();

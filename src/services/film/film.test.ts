@@ -1,16 +1,19 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createMemoryFileStore } from '../../../tests/fakes/memoryFileStore';
-import { cutAudio, probeFilm } from '.';
+import { cutAudio, listSoundTracks, probeFilm } from '.';
+
+const pathOf = (name) =>
+  ['films', 'film-cases'].map((folder) => path.join(__dirname, '../../../tests/fixtures', folder, name)).find(existsSync);
 
 async function storing(...names) {
   const files = createMemoryFileStore();
   for (const name of names) {
     await files.write(
       name,
-      new Uint8Array(readFileSync(path.join(__dirname, '../../../tests/fixtures/films', name))),
+      new Uint8Array(readFileSync(pathOf(name))),
     );
   }
   return files;
@@ -26,8 +29,45 @@ test.each([
   ['hevc.mp4', 'android', { durationMs: expect.any(Number) }],
   ['english-second.mp4', 'android', { durationMs: expect.any(Number), audioTrack: 1 }],
   ['hevc.mp4', 'web', { fault: 'video-codec', codec: 'HEVC (H.265)' }],
+  ['hevc.mp4', 'ios', { durationMs: 2000 }],
+  ['hev1.mp4', 'ios', { fault: 'video-codec', codec: 'HEVC (hev1)' }],
+  ['hev1.mp4', 'android', { durationMs: 2000 }],
+  ['mp3.mp4', 'ios', { fault: 'audio-codec', codec: 'MP3' }],
+  ['mp3.mp4', 'android', { durationMs: expect.any(Number) }],
+  ['mp3.mov', 'ios', { durationMs: expect.any(Number) }],
+  ['mp3-then-aac.mp4', 'android', { durationMs: expect.any(Number), audioTrack: 1 }],
+  ['plain.m4v', 'web', { durationMs: 22_000 }],
+  ['late-clock.mp4', 'web', { durationMs: 22_000 }],
+  ['two-edits.mp4', 'web', { durationMs: 22_000 }],
+  ['languages.mov', 'ios', { durationMs: 22_000, audioTrack: 1 }],
+  ['commentary.mp4', 'web', { durationMs: 22_000, audioTrack: 1 }],
+  ['ac3-first.mp4', 'web', { durationMs: 22_011, audioTrack: 1 }],
+  ['cut-off.mp4', 'web', { fault: 'incomplete' }],
 ])('judges %s on %s', async (name, platform, probe) => {
   expect(await probeFilm(await storing(name), name, platform)).toEqual(probe);
+});
+
+test.each(['cut-off.mp4', 'plain.mp4', 'plain.mov'])('%s is incomplete wherever it is cut', async (name) => {
+  const files = await storing(name);
+  const whole = files.stored.get(name);
+  for (const share of [0.1, 0.3, 0.5, 0.7, 0.985]) {
+    await files.write(`${share}`, whole.slice(0, whole.length * share));
+    expect(await probeFilm(files, `${share}`, 'web')).toEqual({ fault: 'incomplete' });
+  }
+});
+
+test.each([
+  ['languages.mov', 'web', ['Korean', 'English'], [1], [null, null]],
+  ['commentary.mp4', 'web', ['English, Commentary', 'English'], [1], [null, null]],
+  ['ac3-first.mp4', 'web', ['English', 'English'], [1], ['This device cannot play AC-3 audio.', null]],
+  ['ac3-first.mp4', 'ios', ['English', 'English'], [1, 0], [null, null]],
+  ['untagged.mp4', 'android', ['Track 1', 'Track 2'], [0, 1], [null, null]],
+  ['untagged.mp4', 'ios', ['Track 1', 'Track 2'], [0, 1], [null, expect.stringMatching(/no language tag/)]],
+])('lists the sound tracks of %s on %s', async (name, platform, labels, candidates, obstacles) => {
+  expect(await listSoundTracks(await storing(name), name, platform)).toMatchObject({
+    tracks: labels.map((label, index) => ({ index, label, obstacle: obstacles[index] })),
+    candidates,
+  });
 });
 
 test('reads little of a large film, keeps what it read, and holds no file open', async () => {

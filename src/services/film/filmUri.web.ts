@@ -1,6 +1,6 @@
 import type { FilmUri } from './filmUri';
 
-/** A browser plays a film's first sound track and offers no choice, so it is shown only the chosen one. */
+/** A browser plays a film's first enabled sound track and offers no choice, so it is shown only the chosen one. */
 export const filmUri: FilmUri = async (files, videoPath, audioTrack) => {
   const whole = await files.playableUri(videoPath);
   if (!whole || audioTrack === null) return whole;

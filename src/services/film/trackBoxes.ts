@@ -10,7 +10,8 @@ export interface Edit {
 
 /** What a film's index says of a track that mediabunny does not pass on. */
 export interface TrackBox {
-  box: Box;
+  trak: Box;
+  tkhd: Box;
   /** QuickTime numbers its languages, where MP4 spells them. */
   quickTimeLanguage: number | null;
   /** Null unless there are several. Players follow them all, and mediabunny only the first. */
@@ -55,14 +56,15 @@ export async function readTrackBoxes(file: RangeReader): Promise<Map<number, Tra
   const mvhd = moov && (await bodyAt(moov, 'mvhd'));
   if (!mvhd) return tracks;
 
-  for (const box of (await boxesIn(file, moov)).filter(({ type }) => type === 'trak')) {
-    const tkhd = await bodyAt(box, 'tkhd');
-    const mdhd = await bodyAt(box, 'mdia', 'mdhd');
-    const elst = await bodyAt(box, 'edts', 'elst');
+  for (const trak of (await boxesIn(file, moov)).filter(({ type }) => type === 'trak')) {
+    const tkhd = await findBox(file, trak, 'tkhd');
+    const mdhd = await bodyAt(trak, 'mdia', 'mdhd');
+    const elst = await bodyAt(trak, 'edts', 'elst');
     if (!tkhd || !mdhd) continue;
     const language = mdhd.getUint16(8 + 3 * timeBytesOf(mdhd));
-    tracks.set(fieldAfterDates(tkhd), {
-      box,
+    tracks.set(fieldAfterDates(await bodyOf(file, tkhd)), {
+      trak,
+      tkhd,
       quickTimeLanguage: language < FIRST_SPELLED_LANGUAGE ? language : null,
       edits: elst ? editsOf(elst, fieldAfterDates(mvhd), fieldAfterDates(mdhd)) : null,
     });

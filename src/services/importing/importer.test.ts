@@ -79,11 +79,14 @@ test.each(
     ['video', 'film.mp4', film('no-audio.mp4'), /no sound/],
     ['video', 'film.mp4', film('junk.mp4'), /could not be read/],
     ['video', 'film.mp4', '', /could not be read/],
+    ['video', 'film.mkv', '', /could not be read. It may be empty/],
+    ['video', 'film.mkv', film('junk.mp4'), /could not be read/],
     ['video', 'film.mp4', film('plain.mp4').subarray(0, 100_000), /incomplete/],
     ['subtitles', 'film.ass', SRT, /not a supported subtitle file/],
     ['subtitles', 'film.srt', '', /is empty/],
     ['subtitles', 'film.srt', 'Not found', /could not be read as SRT/],
     ['subtitles', 'film.smi', '<SYNC Start=1>안녕하세요', /no English/],
+    ['subtitles', 'film.srt', `0:01:02,5 --> 0:01:04,0\n${'so '.repeat(30_000)}`, /at 1:02.5 is too long.*1,000 char/],
     ['subtitles', 'film.srt', new Uint8Array(11e6), /too large.*10 MB and 20,000 cues/],
   ].map(([part, name, content, message]) => ({ part, name, content, message })),
 )('refuses $part with $message and leaves nothing', async ({ part, name, content, message }) => {
@@ -155,6 +158,29 @@ test('replacing the video keeps the lines, and keeps the old film until a good o
   const { videoPath, videoFormat } = await movies.find(movie.id);
   expect(videoFormat).toBe('mov');
   expect(await contents()).toEqual({ ...before, files: [`subtitles/${movie.id}`, videoPath] });
+});
+
+test('warns on iOS that an untagged track beside a dub may not be the one that plays', async () => {
+  const { files, importer, request } = await setUp();
+  const video = files.offer('a.m4v', film('untagged-beside-dub.mp4'));
+  expect(await importer.importMovie(request({ video }))).toMatchObject({
+    movie: { videoFormat: 'mp4', audioTrack: 1 },
+    notices: [],
+  });
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  expect((await importer.importMovie(request({ video }))).notices).toEqual([expect.stringMatching(/no language tag/)]);
+});
+
+test("gives lines a second file's Korean, or says why not", async () => {
+  const { files, importer } = await setUp();
+  const { lines } = await importer.readSubtitles(files.offer('en.srt', SRT));
+  const add = (text) => importer.withKorean(lines, files.offer('ko.srt', text));
+  const cues = inventedCues(120);
+
+  const translated = await add(srtOf(cues.map((cue) => ({ ...cue, english: cue.korean }))));
+  expect(translated.map(({ textKo }) => textKo)).toEqual(cues.map(({ korean }) => korean));
+  await expect(add(SRT)).rejects.toThrow(/no Korean lines/);
+  await expect(add('2:00:00,0 --> 2:00:01,0\n안녕')).rejects.toThrow(/may be for another film/);
 });
 
 test('file names', () => {

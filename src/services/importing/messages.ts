@@ -27,9 +27,9 @@ export const subtitleMessage = ({ error, longCueAtMs }: Refusal): string =>
     : `The subtitle at ${formatFilmTime(longCueAtMs)} is too long. The limit is ` +
       `${inWords(MAX_LINE_CHARACTERS)} characters a line; the file may be damaged.`;
 
-/** What to tell the learner when no Korean cue is shown with any line. */
+/** What to tell the learner when a second file's Korean cannot be lined up with the English. */
 export const KOREAN_MISFIT_MESSAGE =
-  'These Korean subtitles do not fit the times of any line. They may be for another film.';
+  'These Korean subtitles do not fit the times of this movie’s lines. They may be for another film.';
 
 /** What to tell the learner about a film that was refused. */
 export function filmMessage(film: FilmFault): string {

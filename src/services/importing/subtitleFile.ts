@@ -55,6 +55,6 @@ export async function loadKorean<Line extends LineDraft>(
   const result = readKorean(bytes);
   if ('error' in result) throw refuse(result);
   const translated = withTranslations(lines, result.translations);
-  if (!translated.some(({ textKo }) => textKo)) throw new Error(KOREAN_MISFIT_MESSAGE);
+  if (!translated) throw new Error(KOREAN_MISFIT_MESSAGE);
   return translated;
 }
