@@ -2,8 +2,8 @@ import {
   createContext,
   use,
   useEffect,
+  useId,
   useLayoutEffect,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,9 +11,15 @@ import {
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 interface Tap {
+  control: string;
   x: number;
   y: number;
   atMs: number;
+}
+
+interface TapJudge {
+  counts(tap: Tap, repeatable: boolean): boolean;
+  controlGone(control: string): void;
 }
 
 /** Phones count about 300 ms as a double tap, and desktops up to 500. */
@@ -21,15 +27,33 @@ const DOUBLE_TAP_MS = 450;
 /** How far a thumb strays between two taps. The middle of the next control is at least 44 away. */
 const DOUBLE_TAP_REACH = 32;
 
-const ShieldedTap = createContext<Tap | null>(null);
-const RaiseShield = createContext<(tap: Tap) => void>(() => undefined);
-
 const isRecent = ({ atMs }: Tap): boolean => performance.now() - atMs < DOUBLE_TAP_MS;
 const areClose = (a: Tap, b: Tap): boolean => Math.hypot(a.x - b.x, a.y - b.y) < DOUBLE_TAP_REACH;
+
+function createTapJudge(shield: (tap: Tap) => void): TapJudge {
+  let last: Tap | undefined;
+  return {
+    counts(tap, repeatable) {
+      // On a phone, both touches can arrive before the shield is drawn.
+      if (!repeatable && last?.control === tap.control && isRecent(last) && areClose(last, tap)) return false;
+      if (!repeatable) shield(tap);
+      last = tap;
+      return true;
+    },
+    // A control that goes as it is tapped, like the last Next, leaves something else under the thumb.
+    controlGone(control) {
+      if (last?.control === control && isRecent(last)) shield(last);
+    },
+  };
+}
+
+const ShieldedTap = createContext<Tap | null>(null);
+const Judge = createContext(createTapJudge(() => undefined));
 
 /** Keeps the second half of a double tap from whatever the first half revealed. Taps elsewhere act at once. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const [tap, setTap] = useState<Tap | null>(null);
+  const [judge] = useState(() => createTapJudge(setTap));
 
   // Timed from the render, so that a screen which is slow to draw does not use the time up.
   useEffect(() => {
@@ -39,12 +63,12 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }, [tap]);
 
   return (
-    <RaiseShield value={setTap}>
+    <Judge value={judge}>
       <ShieldedTap value={tap}>
         {children}
         <TapShield />
       </ShieldedTap>
-    </RaiseShield>
+    </Judge>
   );
 }
 
@@ -59,28 +83,14 @@ export function useGuardedPress(
   onPress: ((event: GestureResponderEvent) => void) | null | undefined,
   repeatable: boolean,
 ): (event: GestureResponderEvent) => void {
-  const raiseShield = use(RaiseShield);
-  const lastTap = useRef<Tap>(null);
-
-  // A control that goes as it is tapped, like the last Next, leaves something else under the thumb.
-  useLayoutEffect(
-    () => () => {
-      if (lastTap.current && isRecent(lastTap.current)) raiseShield(lastTap.current);
-    },
-    [raiseShield],
-  );
+  const judge = use(Judge);
+  const control = useId();
+  useLayoutEffect(() => () => judge.controlGone(control), [judge, control]);
 
   return (event) => {
-    const tap = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, atMs: performance.now() };
-    const before = lastTap.current;
+    const { pageX: x, pageY: y } = event.nativeEvent;
     // A keyboard or a screen reader presses at no spot.
-    lastTap.current = tap.x ? tap : null;
-    if (lastTap.current && !repeatable) {
-      // On a phone, both touches can arrive before the shield is drawn.
-      if (before && isRecent(before) && areClose(before, tap)) return;
-      raiseShield(tap);
-    }
-    onPress?.(event);
+    if (!x || judge.counts({ control, x, y, atMs: performance.now() }, repeatable)) onPress?.(event);
   };
 }
 
