@@ -39,7 +39,7 @@ export function MoviesScreen(): ReactElement {
           <View style={[shared.column, styles.section]}>
             <PageTitle>Shadowing Coach</PageTitle>
             <ContinueCard movies={movies} />
-            <StartButtons compact />
+            <StartButtons hasMovies />
             <Words type="header" role="heading">
               Your movies
             </Words>
