@@ -1,12 +1,21 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Verdict } from '../features/review';
 import type { OutsideFile } from '../services/files/types';
+import type { Library, Revision } from '../services/library';
 import type { Services } from '../services/openServices';
-import type { Line, Movie, PlayerSettings } from '../types/library';
+import type { Line, LineDraft, Movie, PlayerSettings } from '../types/library';
 import type { TakeResult } from '../types/scoring';
 import { useServices } from './services';
+
+/** The cached reads that show a movie's lines. */
+const lineReads = (movieId: string): string[][] => [
+  ['movies'],
+  ['movie', movieId],
+  ['lines', movieId],
+  ['line'],
+  ['favourites'],
+];
 
 function createChanges({ database, library, importer }: Services, cache: QueryClient) {
   const refresh = (...keys: string[][]): Promise<unknown> =>
@@ -31,11 +40,21 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
     importMovie: (request: Parameters<typeof importer.importMovie>[0]) =>
       thenRefresh(importer.importMovie(request), ['movies']),
 
-    addTypedLines: (title: string, texts: string[]) =>
-      thenRefresh(library.addTypedLines(title, texts), ['movies']),
+    addTypedLines: (title: string, lines: LineDraft[]) =>
+      thenRefresh(library.addTypedLines(title, lines), ['movies']),
 
     replaceVideo: (movie: Movie, video: OutsideFile) =>
       thenRefresh(importer.replaceVideo(movie, video), ['movie', movie.id], ['movies']),
+
+    saveRevision: (revision: Revision, file?: Parameters<Library['saveRevision']>[1]) =>
+      thenRefresh(library.saveRevision(revision, file), ...lineReads(revision.movieId)),
+
+    /** Gives the number of lines that now have Korean. */
+    async addKorean(movieId: string, file: OutsideFile) {
+      const lines = await importer.withKorean(await database.lines.list(movieId), file);
+      await thenRefresh(database.movies.setLines(movieId, lines), ...lineReads(movieId));
+      return lines.filter(({ textKo }) => textKo !== null).length;
+    },
 
     renameMovie: (id: string, title: string) =>
       thenRefresh(database.movies.rename(id, title), ['movie', id], ['movies'], ['favourites']),
@@ -49,15 +68,6 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
 
     savePlayerSettings: (id: string, settings: PlayerSettings) =>
       thenRefresh(database.movies.savePlayerSettings(id, settings), ['playerSettings', id]),
-
-    async setStarred(line: Line, starred: boolean) {
-      await library.setStarred(line.id, starred);
-      await refreshLine(line);
-      await refresh(['movies'], ['favourites']);
-    },
-
-    markReviewed: (lineId: string, verdict: Verdict) =>
-      thenRefresh(library.markReviewed(lineId, verdict), ['movies'], ['favourites']),
 
     async saveResult(line: Line, attemptId: string, result: TakeResult) {
       await database.attempts.saveResult(attemptId, result);

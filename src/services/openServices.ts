@@ -35,7 +35,8 @@ async function wireServices(): Promise<Services> {
   await claimStorage();
   const database = await prepareDatabase(await openSql(), randomUUID);
   const files = withNotedWrites(fileStore, database);
-  const library = createLibrary(database, files, randomUUID);
+  // The library only overwrites files that a row already points to.
+  const library = createLibrary(database, fileStore, randomUUID);
   const recogniser = createRecogniserHost();
 
   // Launch waits for neither. If one fails, the next launch or take does it again.

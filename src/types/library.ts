@@ -32,6 +32,11 @@ export interface LineDraft {
   textKo: string | null;
 }
 
+/** A line of new subtitles or edited text. It has an id when it continues a stored line, and keeps its progress. */
+export interface RevisedLine extends LineDraft {
+  id?: string;
+}
+
 export interface Line extends LineDraft {
   id: string;
   movieId: string;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { COLOURS, COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '../../constants/theme';
+import { COLOURS, COLUMN_WIDTH, RADIUS, SHADOW, SPACE, TYPE } from '../../constants/theme';
 
 const column = {
   alignSelf: 'center',
@@ -17,6 +17,15 @@ export const shared = StyleSheet.create({
     borderColor: COLOURS.hairline,
     borderRadius: RADIUS.row,
     borderWidth: 1,
+  },
+  textBox: {
+    backgroundColor: COLOURS.card,
+    borderColor: COLOURS.supporting,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    color: COLOURS.text,
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
   },
   ruled: { borderTopColor: COLOURS.hairline, borderTopWidth: 1 },
   column,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLOURS, RADIUS, SPACE, TYPE } from '../../constants/theme';
-import { ErrorText, Words } from '../basics';
+import { COLOURS, SPACE, TYPE } from '../../constants/theme';
+import { ErrorText, shared, Words } from '../basics';
 
 interface FieldProps extends TextInputProps {
   label: string;
@@ -18,7 +18,7 @@ export function Field({ label, error, ...input }: FieldProps): ReactElement {
         aria-label={label}
         placeholderTextColor={COLOURS.supporting}
         {...input}
-        style={[styles.box, input.multiline && styles.tall, !!error && styles.invalid]}
+        style={[shared.textBox, styles.box, input.multiline && styles.tall, !!error && styles.invalid]}
       />
       {!!error && <ErrorText>{error}</ErrorText>}
     </View>
@@ -27,17 +27,7 @@ export function Field({ label, error, ...input }: FieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.s },
-  box: {
-    backgroundColor: COLOURS.card,
-    borderColor: COLOURS.supporting,
-    borderRadius: RADIUS.row,
-    borderWidth: 1,
-    color: COLOURS.text,
-    fontFamily: TYPE.body.fontFamily,
-    fontSize: TYPE.body.fontSize,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: 14,
-  },
+  box: { paddingHorizontal: SPACE.l, paddingVertical: 14 },
   tall: { height: 180, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
   invalid: { borderColor: COLOURS.red },
 });

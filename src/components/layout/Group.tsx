@@ -28,6 +28,6 @@ export function Group({ title, children }: GroupProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { borderRadius: RADIUS.row, paddingHorizontal: SPACE.l },
+  group: { borderRadius: RADIUS.card, paddingHorizontal: SPACE.l },
   title: { paddingVertical: SPACE.m },
 });

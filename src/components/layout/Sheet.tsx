@@ -10,12 +10,14 @@ interface SheetProps {
   title: string;
   /** Shown in place of the title, which still names the sheet for screen readers. */
   heading?: ReactNode;
+  /** Holds it open while its work is under way. */
+  busy?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel over the bottom of the screen, open for as long as it is rendered. */
-export function Sheet({ title, heading, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, heading, busy, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -25,10 +27,16 @@ export function Sheet({ title, heading, onClose, children }: SheetProps): ReactE
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => busy || onClose()}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.l }]}>
-        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Tappable
+          aria-hidden
+          tabIndex={-1}
+          disabled={busy}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={[shared.row, styles.heading]}>
             <View style={shared.fill}>
@@ -38,7 +46,7 @@ export function Sheet({ title, heading, onClose, children }: SheetProps): ReactE
                 </Words>
               )}
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" disabled={busy} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  actions: { flexDirection: 'row', minWidth: TARGET },
+  actions: { alignItems: 'center', flexDirection: 'row', minWidth: TARGET },
 });

@@ -1,87 +1,73 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../components/basics';
-import { IconButton, Segments } from '../../components/controls';
-import { LongList, Page, TopBar } from '../../components/layout';
-import { VideoBanner } from '../../components/movie';
+import { IconButton, SearchField, Segments } from '../../components/controls';
+import { Page, TopBar, useWindowShape } from '../../components/layout';
 import { SPACE } from '../../constants/theme';
-import { useLines, useMovie } from '../../context/libraryQueries';
+import { useMovie } from '../../context/libraryQueries';
 import { useSettings } from '../../context/settings';
-import type { Line, Movie } from '../../types/library';
+import { useFilmIndex, useFilmLines } from '../../context/timing';
 import type { ScreenProps } from '../navigation/routes';
-import { LineRow } from './components/LineRow';
-import { MovieMenu } from './components/MovieMenu';
+import { LineRows } from './components/LineRows';
+import { MovieMenu, type MenuStep } from './components/MovieMenu';
 
 const LANGUAGES = { en: 'EN', ko: 'KO' };
 
 /** A movie's lines, opened at the last one practised. */
-export function LineListScreen({ route }: ScreenProps<'LineList'>): ReactElement {
-  const movie = useMovie(route.params.movieId);
-  const lines = useLines(route.params.movieId);
-  const [menuOpen, setMenuOpen] = useState(false);
+export function LineListScreen({ route: { params } }: ScreenProps<'LineList'>): ReactElement {
+  const movie = useMovie(params.movieId);
+  const lines = useFilmLines(params.movieId);
+  useFilmIndex(movie);
+  const { settings, changeSettings } = useSettings();
+  const { landscape, short } = useWindowShape();
+  const [query, setQuery] = useState('');
+  const searched = useDeferredValue(query.trim());
+  const [menuStep, setMenuStep] = useState<MenuStep | null>(params.replace ?? null);
 
-  const menuButton = (
-    <IconButton icon="ellipsis-horizontal" label="Movie menu" onPress={() => setMenuOpen(true)} />
+  // Being sent here again, unlike coming back, starts the screen afresh.
+  const [shownParams, setShownParams] = useState(params);
+  if (params !== shownParams) {
+    setShownParams(params);
+    setQuery('');
+    setMenuStep(params.replace ?? null);
+  }
+
+  const toolsInBar = landscape && short;
+  const tools = (
+    <View style={[styles.tools, toolsInBar ? styles.inBar : [shared.column, styles.belowBar]]}>
+      <SearchField label="Search lines" value={query} onChange={setQuery} />
+      {movie?.hasKorean && (
+        <View style={styles.languages}>
+          <Segments
+            label="Subtitle language"
+            options={LANGUAGES}
+            value={settings.subtitleLang}
+            onChange={(subtitleLang) => changeSettings({ subtitleLang })}
+          />
+        </View>
+      )}
+    </View>
   );
+  const actions = (
+    <>
+      {toolsInBar && tools}
+      <IconButton icon="ellipsis-horizontal" label="Movie menu" onPress={() => setMenuStep('menu')} />
+    </>
+  );
+
   return (
-    <Page header={<TopBar actions={menuButton}>{movie?.title}</TopBar>}>
-      {movie && lines && <Lines movie={movie} lines={lines} />}
-      {movie && menuOpen && <MovieMenu movie={movie} onClose={() => setMenuOpen(false)} />}
+    <Page header={<TopBar actions={actions}>{movie?.title}</TopBar>}>
+      {!toolsInBar && tools}
+      {movie && lines && <LineRows movie={movie} lines={lines} query={searched} />}
+      {movie && menuStep && <MovieMenu movie={movie} step={menuStep} onStep={setMenuStep} />}
     </Page>
   );
 }
 
-function Lines({ movie, lines }: { movie: Movie; lines: Line[] }): ReactElement {
-  const { settings, changeSettings } = useSettings();
-  const { lastLineId, subtitleLang } = settings;
-  const latestIndex = useMemo(() => lines.findIndex(({ id }) => id === lastLineId), [lines, lastLineId]);
-  const [firstIndex] = useState(latestIndex);
-  const list = useRef<FlashListRef<Line>>(null);
-  const focused = useIsFocused();
-
-  // Practice may have moved on many lines while this screen was beneath it.
-  useEffect(() => {
-    if (!focused || latestIndex < 0 || latestIndex === firstIndex) return;
-    const frame = requestAnimationFrame(() => {
-      const visible = list.current?.computeVisibleIndices();
-      if (visible && latestIndex >= visible.startIndex && latestIndex <= visible.endIndex) return;
-      void list.current?.scrollToIndex({ index: latestIndex, viewPosition: 0.5 });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [focused, latestIndex, firstIndex]);
-
-  const renderRow = useCallback(
-    ({ item }: { item: Line }) => (
-      <LineRow line={item} korean={subtitleLang === 'ko'} latest={item.id === lastLineId} />
-    ),
-    [subtitleLang, lastLineId],
-  );
-
-  return (
-    <>
-      <View style={[shared.column, styles.top]}>
-        <VideoBanner movie={movie} />
-        {movie.hasKorean && (
-          <Segments
-            label="Subtitle language"
-            options={LANGUAGES}
-            value={subtitleLang}
-            onChange={(language) => changeSettings({ subtitleLang: language })}
-          />
-        )}
-      </View>
-      <LongList
-        ref={list}
-        data={lines}
-        keyExtractor={(line) => line.id}
-        renderItem={renderRow}
-        initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ top: { gap: SPACE.s, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({
+  tools: { alignItems: 'center', flexDirection: 'row', gap: SPACE.s },
+  inBar: { marginRight: SPACE.xs, width: 360 },
+  belowBar: { paddingTop: SPACE.s },
+  languages: { width: 104 },
+});

@@ -1,56 +1,73 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Field } from '../../components/controls';
-import { Page, TopBar } from '../../components/layout';
+import { Page, Sheet, TopBar } from '../../components/layout';
+import { LostLines } from '../../components/movie';
 import { useLibraryChanges } from '../../context/libraryChanges';
-import { useToast } from '../../context/toast';
-import { splitTypedLines, titleProblem, typedLinesProblem } from '../../features/entry';
-import type { ScreenProps } from '../navigation/routes';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useLines, useMovie } from '../../context/libraryQueries';
+import { useServices } from '../../context/services';
+import { formatTypedLines } from '../../features/entry';
+import type { Revision } from '../../services/library';
+import type { LineDraft } from '../../types/library';
+import { useStack, type ScreenProps } from '../navigation/routes';
+import { LinesForm } from './LinesForm';
 
-/** Makes a movie from typed lines, to practise with the model voice. */
-export function ManualEntryScreen({ navigation }: ScreenProps<'ManualEntry'>): ReactElement {
+/** Makes a movie from typed lines, to practise with the model voice, or edits such a movie. */
+export function ManualEntryScreen({ route }: ScreenProps<'ManualEntry'>): ReactElement {
+  return route.params ? <EditLines movieId={route.params.movieId} /> : <EnterLines />;
+}
+
+function EnterLines(): ReactElement {
+  const navigation = useStack();
   const changes = useLibraryChanges();
-  const toast = useToast();
-  const [title, setTitle] = useState('');
-  const [text, setText] = useState('');
-  const [tried, setTried] = useState(false);
-  const leaveGuard = useLeaveGuard((title + text).trim() !== '');
 
-  const save = useMutation({
-    mutationFn: () => changes.addTypedLines(title.trim(), splitTypedLines(text)),
-    onSuccess: (movie) => navigation.replace('LineList', { movieId: movie.id }),
-    onError: toast.fail,
-  });
-
-  function submit(): void {
-    setTried(true);
-    if (!titleProblem(title) && !typedLinesProblem(text)) save.mutate();
+  async function add(title: string, lines: LineDraft[]): Promise<void> {
+    const movie = await changes.addTypedLines(title, lines);
+    navigation.replace('LineList', { movieId: movie.id });
   }
 
+  return <LinesForm heading="Enter Lines" saved={{ title: '', text: '' }} onSave={add} />;
+}
+
+function EditLines({ movieId }: { movieId: string }): ReactElement {
+  const navigation = useStack();
+  const changes = useLibraryChanges();
+  const { library } = useServices();
+  const movie = useMovie(movieId);
+  const lines = useLines(movieId);
+  const [unconfirmed, setUnconfirmed] = useState<{ title: string; revision: Revision } | null>(null);
+  const keepEditing = (): void => setUnconfirmed(null);
+
+  async function save(title: string, revision: Revision): Promise<void> {
+    await changes.saveRevision(revision);
+    await changes.renameMovie(movieId, title);
+    setUnconfirmed(null);
+    navigation.popTo('LineList', { movieId });
+  }
+
+  async function saveOrAsk(title: string, drafts: LineDraft[]): Promise<void> {
+    const revision = await library.draftRevision(movieId, drafts);
+    if (revision.lost.length > 0) setUnconfirmed({ title, revision });
+    else await save(title, revision);
+  }
+
+  if (!movie || !lines) return <Page header={<TopBar>{null}</TopBar>} />;
   return (
-    <Page
-      scrolls
-      header={<TopBar>Enter Lines</TopBar>}
-      footer={<Button label="Save" busy={save.isPending} onPress={submit} />}
-    >
-      <Field
-        label="Title"
-        placeholder="Job interview"
-        value={title}
-        onChangeText={setTitle}
-        error={tried ? titleProblem(title) : null}
+    <>
+      <LinesForm
+        heading="Edit Lines"
+        saved={{ title: movie.title, text: formatTypedLines(lines) }}
+        onSave={saveOrAsk}
       />
-      <Field
-        label="Lines"
-        placeholder={'One English line on each row.\nThanks for having me.'}
-        multiline
-        value={text}
-        onChangeText={setText}
-        error={tried ? typedLinesProblem(text) : null}
-      />
-      {leaveGuard}
-    </Page>
+      {unconfirmed && (
+        <Sheet title="Remove practised lines?" onClose={keepEditing}>
+          <LostLines
+            lines={unconfirmed.revision.lost}
+            action="Remove"
+            onCancel={keepEditing}
+            onConfirm={() => save(unconfirmed.title, unconfirmed.revision)}
+          />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -9,9 +9,10 @@ export type TabRoutes = { Home: undefined; Favourites: undefined; Settings: unde
 export type StackRoutes = {
   Tabs: undefined;
   Import: undefined;
-  ManualEntry: undefined;
-  /** Opens with `lineId` in view, or else the last line practised. `replace` asks for a new file at once. */
-  LineList: { movieId: string; lineId?: string; replace?: 'video' | 'subtitles' };
+  /** With a movie, edits its typed lines. */
+  ManualEntry: { movieId: string } | undefined;
+  /** Opens at the last line practised. `replace` asks for a new file at once. */
+  LineList: { movieId: string; replace?: 'video' | 'subtitles' };
   /** A `review` puts Practice in review mode, stepping through its lines. */
   Practice: LineAddress & { review?: ReviewRun };
   ReviewSummary: { review: ReviewRun };

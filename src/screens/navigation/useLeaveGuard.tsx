@@ -9,9 +9,9 @@ export function useLeaveGuard(unsaved: boolean): ReactNode {
   const navigation = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  // A form is replaced by its result once it is saved.
+  // A saved form leaves by naming the screen to go to.
   usePreventRemove(unsaved, ({ data: { action } }) =>
-    action.type === 'REPLACE' ? navigation.dispatch(action) : setLeaving(action),
+    ['REPLACE', 'POP_TO'].includes(action.type) ? navigation.dispatch(action) : setLeaving(action),
   );
 
   if (!leaving) return null;

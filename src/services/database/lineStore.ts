@@ -2,6 +2,8 @@ import type { Line } from '../../types/library';
 import type { Connection } from './connection';
 
 export interface LineStore {
+  /** The ids of a movie's lines that have a star or an attempt. */
+  withProgress(movieId: string): Promise<string[]>;
   list(movieId: string): Promise<Line[]>;
   find(id: string): Promise<Line | null>;
 }
@@ -20,6 +22,14 @@ export function createLineStore(connection: Connection): LineStore {
     );
 
   return {
+    withProgress: (movieId) =>
+      connection.json(
+        `SELECT json_group_array(id) AS json FROM lines WHERE movieId = ? AND (
+           EXISTS (SELECT 1 FROM reviews WHERE lineId = lines.id) OR
+           EXISTS (SELECT 1 FROM attempts WHERE lineId = lines.id))`,
+        movieId,
+      ),
+
     list: (movieId) => linesWhere('movieId', movieId),
     find: async (id) => (await linesWhere('id', id))[0] ?? null,
   };

@@ -1,9 +1,19 @@
-import type { Day, LineDraft, Movie, MovieSummary, PlayerSettings } from '../../types/library';
-import type { Connection } from './connection';
+import type {
+  Day,
+  LineDraft,
+  Movie,
+  MovieSummary,
+  PlayerSettings,
+  RevisedLine,
+  SubtitleFormat,
+} from '../../types/library';
+import type { Connection, Sql } from './connection';
 
 export interface MovieStore {
   /** Stores a movie and all its lines, or nothing. */
   add(movie: Movie, lines: LineDraft[]): Promise<void>;
+  /** Makes these the movie's lines, and drops the others. `newFormat` says that they come from another file. */
+  setLines(id: string, lines: RevisedLine[], newFormat?: SubtitleFormat): Promise<void>;
   find(id: string): Promise<Movie | null>;
   findSample(): Promise<Movie | null>;
   /** Newest first. */
@@ -42,6 +52,22 @@ export function createMovieStore(connection: Connection, newId: () => string): M
     return row && withFlags(row);
   };
 
+  // A film's line ids share a prefix, so they sit together in the index however large it grows.
+  const putLines = (sql: Sql, movieId: string, lines: RevisedLine[]): Promise<unknown> =>
+    sql.runAsync(
+      `INSERT INTO lines (id, movieId, position, startMs, endMs, textEn, textKo)
+       SELECT ifnull(value ->> 4, printf('%s%06x', ?, key)), ?, key,
+         value ->> 0, value ->> 1, value ->> 2, value ->> 3
+       FROM json_each(?) WHERE true
+       ON CONFLICT (id) DO UPDATE SET (position, startMs, endMs, textEn, textKo) =
+         (excluded.position, excluded.startMs, excluded.endMs, excluded.textEn, excluded.textKo)`,
+      [
+        newId().slice(0, -6),
+        movieId,
+        JSON.stringify(lines.map((line) => [line.startMs, line.endMs, line.textEn, line.textKo, line.id])),
+      ],
+    );
+
   return {
     add: (movie, lines) =>
       connection.transaction(async (sql) => {
@@ -62,17 +88,28 @@ export function createMovieStore(connection: Connection, newId: () => string): M
             lines.length,
           ],
         );
-        // A film's line ids share a prefix, so they sit together in the index however large it grows.
+        await putLines(sql, movie.id, lines);
+      }),
+
+    setLines: (id, lines, newFormat) =>
+      connection.transaction(async (sql) => {
         await sql.runAsync(
-          `INSERT INTO lines (id, movieId, position, startMs, endMs, textEn, textKo)
-           SELECT printf('%s%06x', ?, key), ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3
-           FROM json_each(?)`,
-          [
-            newId().slice(0, -6),
-            movie.id,
-            JSON.stringify(lines.map((line) => [line.startMs, line.endMs, line.textEn, line.textKo])),
-          ],
+          'DELETE FROM lines WHERE movieId = ? AND id NOT IN (SELECT value FROM json_each(?))',
+          [id, JSON.stringify(lines.flatMap((line) => line.id ?? []))],
         );
+        // Positions are unique, so the lines that stay must first step out of each other's way.
+        await sql.runAsync('UPDATE lines SET position = -1 - position WHERE movieId = ?', [id]);
+        await putLines(sql, id, lines);
+        await sql.runAsync('UPDATE movies SET lineCount = ?, hasKorean = ? WHERE id = ?', [
+          lines.length,
+          Number(lines.some(({ textKo }) => textKo !== null)),
+          id,
+        ]);
+        if (newFormat)
+          await sql.runAsync('UPDATE movies SET subtitleFormat = ?, subtitleOffsetMs = 0 WHERE id = ?', [
+            newFormat,
+            id,
+          ]);
       }),
 
     find: (id) => findWhere('id = ?', id),

@@ -1,17 +1,26 @@
+import { reviseLines } from '../../features/entry';
 import { describeFailure } from '../../features/format';
-import { firstReview, nextReview, today, type Verdict } from '../../features/review';
-import type { Movie, Review } from '../../types/library';
+import type { Line, LineDraft, Movie, RevisedLine, SubtitleFormat } from '../../types/library';
 import type { Database } from '../database';
 import { FOLDERS, subtitlePath, type FileStore } from '../files/types';
 
 export { withNotedWrites } from './notedFiles';
 
+/** New lines for a movie, yet to be saved. */
+export interface Revision {
+  movieId: string;
+  lines: RevisedLine[];
+  /** The lines with a star or an attempt that saving would drop. */
+  lost: Line[];
+}
+
 export interface Library {
-  /** Makes a movie with no video, one line for each text. */
-  addTypedLines(title: string, texts: string[]): Promise<Movie>;
-  setStarred(lineId: string, starred: boolean): Promise<void>;
-  /** Null when the line is no longer starred. */
-  markReviewed(lineId: string, verdict: Verdict): Promise<Review | null>;
+  /** Makes a movie with no video. */
+  addTypedLines(title: string, lines: LineDraft[]): Promise<Movie>;
+  /** Works out what would become of a movie's lines if these took their place. Stores nothing. */
+  draftRevision(movieId: string, lines: LineDraft[]): Promise<Revision>;
+  /** `file` is the subtitle file that the lines came from, unless they were typed. */
+  saveRevision(revision: Revision, file?: { format: SubtitleFormat; bytes: Uint8Array }): Promise<void>;
   deleteMovie(id: string): Promise<void>;
   deleteRecordings(): Promise<void>;
   /** Removes the files that an interrupted import, take or delete left loose. Call it before any of those. */
@@ -29,8 +38,12 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
     await database.looseFiles.forget(paths);
   }
 
+  /** Includes any that an earlier try failed to remove. */
+  const removeLooseRecordings = async (): Promise<void> =>
+    removeAll((await database.looseFiles.list()).filter((path) => path.startsWith(FOLDERS.takes)));
+
   return {
-    async addTypedLines(title, texts) {
+    async addTypedLines(title, lines) {
       const movie: Movie = {
         id: newId(),
         title,
@@ -41,25 +54,26 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
         subtitleFormat: 'manual',
         subtitleOffsetMs: 0,
         isSample: false,
-        hasKorean: false,
+        hasKorean: lines.some(({ textKo }) => textKo !== null),
         createdAt: new Date().toISOString(),
       };
-      await database.movies.add(
-        movie,
-        texts.map((textEn) => ({ startMs: null, endMs: null, textEn, textKo: null })),
-      );
+      await database.movies.add(movie, lines);
       return movie;
     },
 
-    setStarred: (lineId, starred) =>
-      starred ? database.reviews.save(firstReview(lineId, today())) : database.reviews.remove(lineId),
+    async draftRevision(movieId, drafts) {
+      const before = await database.lines.list(movieId);
+      const lines = reviseLines(before, drafts);
+      const atRisk = new Set<string | undefined>(await database.lines.withProgress(movieId));
+      for (const { id } of lines) atRisk.delete(id);
+      return { movieId, lines, lost: before.filter(({ id }) => atRisk.has(id)) };
+    },
 
-    async markReviewed(lineId, verdict) {
-      const review = await database.reviews.find(lineId);
-      if (!review) return null;
-      const next = nextReview(review, verdict, today());
-      await database.reviews.save(next);
-      return next;
+    async saveRevision({ movieId, lines }, file) {
+      if (file) await files.write(subtitlePath(movieId), file.bytes);
+      await database.movies.setLines(movieId, lines, file?.format);
+      // A dropped line's recording that resists is left to the next sweep.
+      await removeLooseRecordings().catch(() => undefined);
     },
 
     async deleteMovie(id) {
@@ -70,9 +84,7 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
 
     async deleteRecordings() {
       await database.attempts.forgetAudio();
-      // Those that an earlier try failed to remove are still listed.
-      const recordings = (await database.looseFiles.list()).filter((path) => path.startsWith(FOLDERS.takes));
-      await removeAll(recordings).catch((cause: unknown) => {
+      await removeLooseRecordings().catch((cause: unknown) => {
         throw new Error(`Some recordings could not be deleted (${describeFailure(cause)}). Try again.`, {
           cause,
         });

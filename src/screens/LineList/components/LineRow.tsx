@@ -11,6 +11,8 @@ import { useStack } from '../../navigation/routes';
 interface LineRowProps {
   line: Line;
   korean: boolean;
+  /** Adds the other language beneath, where a search may have matched. */
+  bothLanguages: boolean;
   /** This is the last line practised. */
   latest: boolean;
 }
@@ -22,7 +24,12 @@ function describePlace({ index, startMs, endMs }: Line): string {
 }
 
 /** One line: number, times, text, best score and star. Tapping it opens Practice. */
-export const LineRow = memo(function LineRow({ line, korean, latest }: LineRowProps): ReactElement {
+export const LineRow = memo(function LineRow({
+  line,
+  korean,
+  bothLanguages,
+  latest,
+}: LineRowProps): ReactElement {
   const navigation = useStack();
   return (
     <View style={shared.listItem}>
@@ -39,6 +46,11 @@ export const LineRow = memo(function LineRow({ line, korean, latest }: LineRowPr
               <Words type="strong">{line.textKo}</Words>
             ) : (
               <LineText text={line.textEn} type="strong" />
+            )}
+            {bothLanguages && !!line.textKo && (
+              <Words type="supporting" colour="supporting">
+                {korean ? line.textEn : line.textKo}
+              </Words>
             )}
           </View>
           {line.bestScore !== null && (

@@ -1,57 +1,94 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '../../../components/basics';
 import { MenuRow } from '../../../components/controls';
 import { Confirmation, Sheet } from '../../../components/layout';
+import { SoundTrackChoice } from '../../../components/movie';
 import { useLibraryChanges } from '../../../context/libraryChanges';
 import { useVideoUri } from '../../../context/libraryQueries';
 import type { Movie } from '../../../types/library';
 import { useStack } from '../../navigation/routes';
+import { useIsTakingFile } from './FileChoice';
+import { AddKorean, ReplaceSubtitles, ReplaceVideo } from './fileSteps';
 import { RenameForm } from './RenameForm';
+
+const TITLES = {
+  rename: 'Rename',
+  track: 'Sound track',
+  korean: 'Add Korean subtitles',
+  subtitles: 'Replace subtitles',
+  video: 'Replace video',
+  delete: 'Delete this movie?',
+};
+
+/** What the menu's sheet is showing. */
+export type MenuStep = 'menu' | keyof typeof TITLES;
 
 interface MovieMenuProps {
   movie: Movie;
-  onClose: () => void;
+  step: MenuStep;
+  /** Null closes the menu. */
+  onStep: (step: MenuStep | null) => void;
 }
 
-/** Rename, delete or play a movie. One sheet serves every step, since iOS cannot swap two at once. */
-export function MovieMenu({ movie, onClose }: MovieMenuProps): ReactElement {
+/** Everything that can be done to a movie. One sheet serves every step, since iOS cannot swap two at once. */
+export function MovieMenu({ movie, step, onStep }: MovieMenuProps): ReactElement {
   const navigation = useStack();
   const changes = useLibraryChanges();
   const playable = !!useVideoUri(movie);
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const takingFile = useIsTakingFile();
+  const close = (): void => onStep(null);
 
-  function openPlayer(): void {
-    onClose();
-    navigation.navigate('Player', { movieId: movie.id });
+  function open(screen: 'Player' | 'ManualEntry'): void {
+    close();
+    navigation.navigate(screen, { movieId: movie.id });
   }
 
   async function deleteMovie(): Promise<void> {
     await changes.deleteMovie(movie.id);
-    onClose();
+    close();
     navigation.goBack();
   }
 
+  const rowFor = (next: keyof typeof TITLES, icon: IconName): ReactElement => (
+    <MenuRow icon={icon} label={TITLES[next]} onPress={() => onStep(next)} />
+  );
   return (
-    <Sheet
-      title={{ menu: movie.title, rename: 'Rename', delete: 'Delete this movie?' }[step]}
-      onClose={onClose}
-    >
+    <Sheet title={step === 'menu' ? movie.title : TITLES[step]} busy={takingFile} onClose={close}>
       {step === 'menu' && (
         <View>
           {playable && (
-            <MenuRow icon="phone-landscape-outline" label="Open Landscape Player" onPress={openPlayer} />
+            <MenuRow
+              icon="phone-landscape-outline"
+              label="Open Landscape Player"
+              onPress={() => open('Player')}
+            />
           )}
-          <MenuRow icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
-          <MenuRow icon="trash-outline" label="Delete movie" danger onPress={() => setStep('delete')} />
+          {rowFor('rename', 'text-outline')}
+          {movie.subtitleFormat === 'manual' ? (
+            <MenuRow icon="create-outline" label="Edit lines" onPress={() => open('ManualEntry')} />
+          ) : (
+            <>
+              {movie.audioTrack !== null && rowFor('track', 'volume-medium-outline')}
+              {rowFor('korean', 'language-outline')}
+              {rowFor('subtitles', 'document-text-outline')}
+              {rowFor('video', 'film-outline')}
+            </>
+          )}
+          <MenuRow icon="trash-outline" label="Delete movie" danger onPress={() => onStep('delete')} />
         </View>
       )}
-      {step === 'rename' && <RenameForm movie={movie} onDone={onClose} />}
+      {step === 'rename' && <RenameForm movie={movie} onDone={close} />}
+      {step === 'track' && <SoundTrackChoice movie={movie} onDone={close} />}
+      {step === 'korean' && <AddKorean movie={movie} onDone={close} />}
+      {step === 'subtitles' && <ReplaceSubtitles movie={movie} onDone={close} />}
+      {step === 'video' && <ReplaceVideo movie={movie} onDone={close} />}
       {step === 'delete' && (
         <Confirmation
           consequence={`The app's copy of “${movie.title}” will be removed, with its stars, scores and recordings.`}
           action="Delete"
-          onCancel={onClose}
+          onCancel={close}
           onConfirm={deleteMovie}
         />
       )}
