@@ -37,7 +37,7 @@ const config: ExpoConfig = {
     './plugins/withNoBackup',
     './plugins/withNoSparePermissions',
     './plugins/withPauseOnUnplug',
-    './plugins/withSteadyActivity',
+    './plugins/withStopOnSwipeAway',
     // An app built with Xcode 27 is stopped at launch unless it uses scenes. From SDK 58 the template does.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-asset',

@@ -17,12 +17,13 @@ const run = (program, args, cwd) =>
 
 export const expo = (args, cwd = ROOT) => run('expo/bin/cli', args, cwd);
 
+export const autolinking = (command, platform) =>
+  JSON.parse(run('expo/bin/autolinking', [command, '--platform', platform, '--json'], ROOT));
+
 /** What Gradle or CocoaPods would link: Expo modules, and other React Native libraries. */
 export function autolinkedPackages(platform) {
-  const ask = (command, name) =>
-    JSON.parse(run('expo/bin/autolinking', [command, '--platform', name, '--json'], ROOT));
-  const { modules } = ask('resolve', platform === 'ios' ? 'apple' : platform);
-  const { dependencies } = ask('react-native-config', platform);
+  const { modules } = autolinking('resolve', platform === 'ios' ? 'apple' : platform);
+  const { dependencies } = autolinking('react-native-config', platform);
   return [
     ...modules.map(({ packageName }) => packageName),
     ...Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]),

@@ -1,5 +1,10 @@
-import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { Linking, Platform } from 'react-native';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { restorePlaybackSession } from '../sound';
 import { MicrophoneDenied, type Microphone } from './types';
@@ -32,7 +37,11 @@ export const microphone: Microphone = {
       await close();
       throw new Error('The microphone could not be opened. Another app may be using it.', { cause });
     }
-    return close;
+    return async () => {
+      await close();
+      // A stream that stops invites other apps' music back, unless the session is taken again at once.
+      if (Platform.OS === 'ios' && AppState.currentState === 'active') await setIsAudioActiveAsync(true);
+    };
   },
   openSettings: () => Linking.openSettings(),
 };
