@@ -26,6 +26,10 @@ export function createMemoryFileStore({ capacity = Infinity } = {}) {
       await store.write(path, take(outside, file.uri));
       if (file.isOwnCopy) outside.delete(file.uri);
     },
+    async giveBack(file, path) {
+      if (file.isOwnCopy) outside.set(file.uri, take(stored, path));
+      stored.delete(path);
+    },
     readOutside: async (file) => take(outside, file.uri),
     async open(path) {
       const bytes = take(stored, path);

@@ -8,9 +8,12 @@ import { MKV_NOTICE } from '../../components/movie';
 import { pickSubtitleFile, pickVideoFile, pickVideoFromLibrary } from '../../services/pickers';
 import { useImportForm } from './useImportForm';
 
+const BUSY_LABELS = { picking: 'Getting the file…', importing: 'Importing…' };
+
 /** Brings in a film that the learner owns, with its subtitles. */
 export function ImportScreen(): ReactElement {
   const form = useImportForm();
+  const busy = form.busyWith !== null;
   return (
     <Page
       scrolls
@@ -18,7 +21,11 @@ export function ImportScreen(): ReactElement {
       footer={
         <>
           {!!form.problem && <Banner tone="error" title={form.problem} />}
-          <Button label={form.busy ? 'Importing…' : 'Import'} busy={form.busy} onPress={form.submit} />
+          <Button
+            label={form.busyWith ? BUSY_LABELS[form.busyWith] : 'Import'}
+            busy={busy}
+            onPress={form.submit}
+          />
         </>
       }
     >
@@ -27,13 +34,13 @@ export function ImportScreen(): ReactElement {
           icon="film-outline"
           label="Choose video"
           detail={form.video?.name ?? 'MP4, MOV or MKV'}
-          disabled={form.busy}
+          disabled={busy}
           onPress={() => form.chooseVideo(pickVideoFile)}
         />
         <MenuRow
           icon="images-outline"
           label="Choose from photo library"
-          disabled={form.busy}
+          disabled={busy}
           onPress={() => form.chooseVideo(pickVideoFromLibrary)}
         />
       </Group>
@@ -49,7 +56,7 @@ export function ImportScreen(): ReactElement {
           icon="document-text-outline"
           label="Choose subtitles"
           detail={form.subtitles?.name ?? 'SRT, VTT or SMI'}
-          disabled={form.busy}
+          disabled={busy}
           onPress={() => form.chooseSubtitles(pickSubtitleFile)}
         />
       </Group>
@@ -57,7 +64,7 @@ export function ImportScreen(): ReactElement {
         label="Title"
         value={form.title}
         onChangeText={form.setTitle}
-        editable={!form.busy}
+        editable={!busy}
         error={form.titleError}
       />
       <Words type="supporting" colour="supporting">

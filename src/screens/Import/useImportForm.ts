@@ -18,7 +18,8 @@ interface ImportForm {
   title: string;
   titleError: string | null;
   problem: string | null;
-  busy: boolean;
+  /** A phone's picker copies the whole film before it answers. */
+  busyWith: 'picking' | 'importing' | null;
   chooseVideo(pick: Picker): void;
   chooseSubtitles(pick: Picker): void;
   setTitle(title: string): void;
@@ -45,6 +46,8 @@ export function useImportForm(): ImportForm {
     },
   });
 
+  const picking = useMutation({ mutationFn: (pick: Picker) => pick() });
+
   usePreventRemove(isPending, ({ data: { action } }) =>
     action.type === 'REPLACE'
       ? navigation.dispatch(action)
@@ -53,7 +56,7 @@ export function useImportForm(): ImportForm {
 
   const chooser =
     (check: (name: string) => string | null, keep: (file: OutsideFile) => void) => (pick: Picker) =>
-      void pick().then((file) => {
+      void picking.mutateAsync(pick).then((file) => {
         if (!file) return;
         const refusal = check(file.name);
         setProblem(refusal);
@@ -66,7 +69,7 @@ export function useImportForm(): ImportForm {
     title,
     titleError: typedTitle === null ? null : titleProblem(title),
     problem,
-    busy: isPending,
+    busyWith: isPending ? 'importing' : picking.isPending ? 'picking' : null,
     chooseVideo: chooser(checkVideoName, setVideo),
     chooseSubtitles: chooser(checkSubtitleName, setSubtitles),
     setTitle,

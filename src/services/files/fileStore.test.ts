@@ -18,6 +18,10 @@ jest.mock('expo-file-system', () => ({
     async copy({ uri }) {
       mockSizes.set(uri, this.size);
     }
+    async move(target) {
+      await this.copy(target);
+      this.delete();
+    }
     delete() {
       mockSizes.delete(this.uri);
     }
@@ -32,6 +36,15 @@ test("a film is copied in, and the learner's own file stays", async () => {
   mockSizes.set(FILM.uri, FILM.size);
   await fileStore.bringIn(FILM, 'videos/a.mp4');
   expect(Object.fromEntries(mockSizes)).toEqual({ [FILM.uri]: 5000, 'file:///documents/videos/a.mp4': 5000 });
+});
+
+test("a picker's copy is moved in, and moved back when it is given back", async () => {
+  const copy = { ...FILM, uri: 'file:///cache/1.mp4', isOwnCopy: true };
+  mockSizes.set(copy.uri, copy.size);
+  await fileStore.bringIn(copy, 'videos/a.mp4');
+  expect([...mockSizes.keys()]).toEqual(['file:///documents/videos/a.mp4']);
+  await fileStore.giveBack(copy, 'videos/a.mp4');
+  expect([...mockSizes.keys()]).toEqual([copy.uri]);
 });
 
 test('a film that comes through a pipe is refused, and leaves no empty copy', async () => {

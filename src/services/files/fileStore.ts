@@ -50,6 +50,9 @@ export const fileStore: FileStore = {
       ? create(path, 0, (file) => new File(outside.uri).move(file))
       : create(path, outside.size, (file) => copyIn(outside, file)),
 
+  giveBack: async ({ uri, isOwnCopy }, path) =>
+    isOwnCopy ? fileAt(path).move(new File(uri)) : removeIfPresent(fileAt(path)),
+
   readOutside: async ({ uri }) => new File(uri).bytes(),
 
   // File.slice() would read the whole file.

@@ -68,6 +68,7 @@ export const fileStore: FileStore = {
   write: (path, bytes) => create(path, new Response(bytes as Uint8Array<ArrayBuffer>)),
   read: async (path) => bytesOf(await fileAt(path)),
   bringIn: async (file, path) => create(path, await openOutside(file)),
+  giveBack: (_, path) => remove(path),
   readOutside: async (file) => bytesOf(await openOutside(file)),
   remove,
 

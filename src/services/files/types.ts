@@ -27,6 +27,8 @@ export interface FileStore {
   read(path: string): Promise<Uint8Array>;
   /** Brings a file in without holding it in memory. */
   bringIn(file: OutsideFile, path: string): Promise<void>;
+  /** Undoes `bringIn`, so that the same file can be tried again. */
+  giveBack(file: OutsideFile, path: string): Promise<void>;
   readOutside(file: OutsideFile): Promise<Uint8Array>;
   open(path: string): Promise<RangeReader>;
   /** An address that a player can load, or null when the file is gone. Only a browser takes overlays. */

@@ -86,7 +86,12 @@ test.each(
     ['subtitles', 'film.srt', '', /is empty/],
     ['subtitles', 'film.srt', 'Not found', /could not be read as SRT/],
     ['subtitles', 'film.smi', '<SYNC Start=1>안녕하세요', /no English/],
-    ['subtitles', 'film.srt', `0:01:02,5 --> 0:01:04,0\n${'so '.repeat(30_000)}`, /at 1:02.5 is too long.*1,000 char/],
+    [
+      'subtitles',
+      'film.srt',
+      `0:01:02,5 --> 0:01:04,0\n${'so '.repeat(30_000)}`,
+      /at 1:02.5 is too long.*1,000 char/,
+    ],
     ['subtitles', 'film.srt', new Uint8Array(11e6), /too large.*10 MB and 20,000 cues/],
   ].map(([part, name, content, message]) => ({ part, name, content, message })),
 )('refuses $part with $message and leaves nothing', async ({ part, name, content, message }) => {
@@ -123,13 +128,23 @@ test.each([
   expect(await contents()).toEqual(NOTHING);
 });
 
-test('a film that would be moved is still there for a retry with better subtitles', async () => {
-  const { files, importer, request } = await setUp();
+test('a film that is moved in is still there for a retry, whatever failed', async () => {
+  const { files, importer, movies, request, contents } = await setUp();
   const video = { ...request().video, isOwnCopy: true };
-  await expect(
-    importer.importMovie(request({ video, subtitles: files.offer('a.srt', '') })),
-  ).rejects.toThrow();
+  await expect(importer.importMovie(request({ video, subtitles: files.offer('a.srt', '') }))).rejects.toThrow(
+    /empty/,
+  );
+  jest.spyOn(movies, 'add').mockRejectedValueOnce(new Error('database is locked'));
+  await expect(importer.importMovie(request({ video }))).rejects.toThrow(/could not be saved/);
+  expect(await contents()).toEqual(NOTHING);
   await expect(importer.importMovie(request({ video }))).resolves.toHaveProperty('movie.videoFormat', 'mp4');
+});
+
+test('a refused film that was moved in is refused for the same reason again', async () => {
+  const { files, importer, request } = await setUp();
+  const video = { ...files.offer('a.mp4', film('protected.mp4')), isOwnCopy: true };
+  await expect(importer.importMovie(request({ video }))).rejects.toThrow(/copy-protected/);
+  await expect(importer.importMovie(request({ video }))).rejects.toThrow(/copy-protected/);
 });
 
 test('loads the bundled sample once, however often it is asked', async () => {
@@ -168,7 +183,9 @@ test('warns on iOS that an untagged track beside a dub may not be the one that p
     notices: [],
   });
   jest.replaceProperty(Platform, 'OS', 'ios');
-  expect((await importer.importMovie(request({ video }))).notices).toEqual([expect.stringMatching(/no language tag/)]);
+  expect((await importer.importMovie(request({ video }))).notices).toEqual([
+    expect.stringMatching(/no language tag/),
+  ]);
 });
 
 test("gives lines a second file's Korean, or says why not", async () => {

@@ -48,15 +48,12 @@ const DATABASE_FULL = /disk is full/;
 export function createImporter({ files, movies, newId = randomUUID }: ImporterParts): Importer {
   let sampleUnderWay: Promise<Movie> | null = null;
 
-  // A file that cannot be removed now is swept at the next launch.
-  const discard = (paths: string[]): Promise<unknown> =>
-    Promise.allSettled(paths.map((path) => files.remove(path)));
-
-  async function saveOrDiscard(paths: string[], save: () => Promise<void>): Promise<void> {
+  async function saveOrUndo(save: () => Promise<void>, undo: () => Promise<void>[]): Promise<void> {
     try {
       await save();
     } catch (cause) {
-      await discard(paths);
+      // A file that cannot be removed now is swept at the next launch.
+      await Promise.allSettled(undo());
       const isFull = cause instanceof StorageFullError || DATABASE_FULL.test(String(cause));
       throw isFull ? new StorageFullError() : new Error(unsavedMessage(cause), { cause });
     }
@@ -76,10 +73,13 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
       hasKorean: lines.some(({ textKo }) => textKo !== null),
       createdAt: new Date().toISOString(),
     };
-    await saveOrDiscard([stored.videoPath, subtitlePath(movie.id)], async () => {
-      await files.write(subtitlePath(movie.id), bytes);
-      await movies.add(movie, lines);
-    });
+    await saveOrUndo(
+      async () => {
+        await files.write(subtitlePath(movie.id), bytes);
+        await movies.add(movie, lines);
+      },
+      () => [files.giveBack(video, stored.videoPath), files.remove(subtitlePath(movie.id))],
+    );
     return { movie, notices: [...notices, ...filmNotices] };
   }
 
@@ -96,13 +96,16 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
 
     async replaceVideo({ id }, video) {
       const { stored, notices } = await storeVideo(files, video, newId());
-      await saveOrDiscard([stored.videoPath], async () => {
-        // Read again, since the movie may have changed or gone while the film was being copied.
-        const current = await movies.find(id);
-        if (!current) throw new Error('it has been deleted');
-        await movies.attachVideo(id, stored);
-        if (current.videoPath) await discard([current.videoPath]);
-      });
+      await saveOrUndo(
+        async () => {
+          // Read again, since the movie may have changed or gone while the film was being copied.
+          const current = await movies.find(id);
+          if (!current) throw new Error('it has been deleted');
+          await movies.attachVideo(id, stored);
+          if (current.videoPath) await files.remove(current.videoPath).catch(() => undefined);
+        },
+        () => [files.giveBack(video, stored.videoPath)],
+      );
       return { notices };
     },
 

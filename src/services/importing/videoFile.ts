@@ -29,7 +29,11 @@ async function probeMkv(files: FileStore, videoPath: string): Promise<Partial<Pl
 }
 
 /** Copies a picked film into app storage if it can be played, or rejects with a message and leaves nothing. */
-export async function storeVideo(files: FileStore, video: OutsideFile, id: string): Promise<{ stored: StoredVideo; notices: string[] }> {
+export async function storeVideo(
+  files: FileStore,
+  video: OutsideFile,
+  id: string,
+): Promise<{ stored: StoredVideo; notices: string[] }> {
   const videoFormat = videoFormatOf(video.name);
   if (!videoFormat) throw new Error(unsupportedVideo(video.name));
 
@@ -42,12 +46,14 @@ export async function storeVideo(files: FileStore, video: OutsideFile, id: strin
   });
 
   try {
-    const film = await (videoFormat === 'mkv' ? probeMkv(files, videoPath) : probeFilm(files, videoPath, Platform.OS));
+    const film = await (videoFormat === 'mkv'
+      ? probeMkv(files, videoPath)
+      : probeFilm(files, videoPath, Platform.OS));
     if ('fault' in film) throw new Error(filmMessage(film));
     const { durationMs = null, audioTrack = null, warning } = film;
     return { stored: { videoPath, videoFormat, durationMs, audioTrack }, notices: warning ? [warning] : [] };
   } catch (error) {
-    await files.remove(videoPath);
+    await files.giveBack(video, videoPath);
     throw error;
   }
 }
