@@ -22,6 +22,8 @@ export interface Delivery {
 /** How one word was said. */
 export interface WordProsody {
   pitch: PitchContour;
+  /** It has no pitch because the voice sank into creak. */
+  creaky: boolean;
   lengthMs: number;
   /** Against the loudest moment of its line. */
   loudnessDb: number;

@@ -16,5 +16,5 @@ export function measureActor(
     voice,
     windows.map((window) => window ?? SWALLOWED),
   );
-  return measureProsody(voice, windows).map((prosody, at) => ({ stress: pattern[at] ?? 0, prosody }));
+  return measureProsody(samples, windows).map((prosody, at) => ({ stress: pattern[at] ?? 0, prosody }));
 }

@@ -1,83 +1,52 @@
-// Boersma's method: each frame offers the peaks of its autocorrelation, and the smoothest path through them
-// is the pitch. pitchy's own detector picks one peak a frame, and so loses creaky and fast-gliding endings.
-import { median } from 'd3-array';
-import { maxBy } from 'es-toolkit';
-import { Autocorrelator } from 'pitchy';
+import { max, median, quantile } from 'd3-array';
+import { maxBy, partition, sumBy } from 'es-toolkit';
 
-import { SAMPLE_RATE } from '../../constants/audio';
-import { filter, STEP_MS } from './frames';
+import { createCandidateFinder, type PitchCandidate } from './pitchCandidates';
+import { butterworth, trackLevels } from './signal';
 
-/** Pitch lies in the low harmonics, so a third of the samples serve, in a third of the time. */
-const DECIMATION = 3;
-const RATE = SAMPLE_RATE / DECIMATION;
-const LOW_HARMONICS_HZ = 800;
-const LOWEST_HZ = 65;
-const HIGHEST_HZ = 650;
-/** Three periods of a deep voice. */
-const FRAME = Math.round(0.04 * RATE);
-const HANN = Float32Array.from({ length: FRAME }, (_, at) => Math.sin((Math.PI * (at + 0.5)) / FRAME) ** 2);
+/** Above this, the ringing of a vowel can pass for its pitch. */
+const LOW_BAND_HZ = 500;
+/** How far below its loudest a voice still carries the melody. */
+const VOICE_RANGE_DB = 30;
+/** Nearer to the background than this, a frame's pitch may be the music's. */
+const OVER_BACKGROUND_DB = 10;
+/** With less of the voice than this in the clear, only scraps of the melody would be left. */
+const LEAST_CLEAR_RANGE_DB = 8;
+/** Less than this around the words is only their own edges. */
+const LEAST_FRAMES_AROUND = 30;
 
-// All of these are on the scale of a correlation.
-const VOICING_THRESHOLD = 0.5;
-/** For each octave: a wave also repeats at twice its period, so the higher of two equal peaks must win. */
-const LOW_PITCH_COST = 0.02;
+// These three are on the scale of a candidate's strength.
+const UNVOICED: PitchCandidate = { pitch: NaN, strength: 0.5 };
 const OCTAVE_JUMP_COST = 0.6;
 const VOICING_CHANGE_COST = 0.2;
 
-/** In semitones a frame. */
+/** In semitones a frame. A faster change begins a new run. */
 const FASTEST_GLIDE = 3.5;
-const SHORTEST_RUN = 4;
-/** In semitones. Creak halves the pitch, and speech seldom goes this far under its middle. */
-const CREAK_DEPTH = 8;
+const SHORTEST_RUN_FRAMES = 4;
+/** In semitones from the middle. Creak, which halves the pitch, lies lower, and a vowel's ringing higher. */
+const VOICE_RANGE = { lowest: -8, highest: 23 };
+/** In semitones. A run that starts further than this from the last must be the longer, louder and clearer. */
+const USUAL_LEAP = 4;
+const WEIGHT_PER_SEMITONE = 0.04;
 
-/** One reading of a frame. The pitch is NaN for "unvoiced". */
-interface Candidate {
+/** What the voice does in one frame. */
+export interface PitchFrame {
+  /** In semitones from the speaker's middle. NaN where it cannot be known. */
   pitch: number;
-  strength: number;
+  /** It is as loud as a vowel and clear of the background, so with no pitch it is creak. */
+  isVowel: boolean;
 }
 
-/** The best run of readings that ends in this pitch. */
-interface Path {
-  pitch: number;
+/** The best series of candidates that ends in this one. */
+interface Path extends PitchCandidate {
   score: number;
   before: Path | null;
 }
 
-const UNVOICED: Candidate = { pitch: NaN, strength: VOICING_THRESHOLD };
-
-function findPeaks(correlation: Float32Array): Candidate[] {
-  const peaks: Candidate[] = [];
-  for (let lag = Math.floor(RATE / HIGHEST_HZ); lag <= RATE / LOWEST_HZ; lag++) {
-    const left = correlation[lag - 1];
-    const top = correlation[lag];
-    const right = correlation[lag + 1];
-    if (!(top > VOICING_THRESHOLD / 2 && top > left && top >= right)) continue;
-    // The top of the parabola through the three points.
-    const offset = (right - left) / (2 * (2 * top - left - right));
-    const height = Math.min(1, top + ((right - left) * offset) / 4);
-    const hertz = RATE / (lag + offset);
-    peaks.push({
-      pitch: 12 * Math.log2(hertz),
-      strength: height - LOW_PITCH_COST * Math.log2(HIGHEST_HZ / hertz),
-    });
-  }
-  return peaks;
-}
-
-function findCandidates(samples: Float32Array, isVoice: boolean[]): Candidate[][] {
-  const band = filter(filter(samples, 'high', 90), 'low', LOW_HARMONICS_HZ);
-  const autocorrelator = Autocorrelator.forFloat32Array(FRAME);
-  const taper = autocorrelator.autocorrelate(HANN);
-  const [input, correlation] = [new Float32Array(FRAME), new Float32Array(FRAME)];
-  return isVoice.map((isHeard, frame) => {
-    if (!isHeard) return [UNVOICED];
-    const start = Math.round((frame * STEP_MS * SAMPLE_RATE) / 1000 - (FRAME * DECIMATION) / 2);
-    for (let at = 0; at < FRAME; at++) input[at] = HANN[at] * (band[start + at * DECIMATION] ?? 0);
-    autocorrelator.autocorrelate(input, correlation);
-    const scale = taper[0] / correlation[0];
-    for (let lag = 0; lag < FRAME / 2; lag++) correlation[lag] *= scale / taper[lag];
-    return [UNVOICED, ...findPeaks(correlation)];
-  });
+/** A frame's pitch, and how far its clarity and loudness vouch for it. */
+interface Reading {
+  pitch: number;
+  weight: number;
 }
 
 function stepCost(from: number, to: number): number {
@@ -85,37 +54,77 @@ function stepCost(from: number, to: number): number {
   return Number.isNaN(from) ? 0 : (OCTAVE_JUMP_COST * Math.abs(to - from)) / 12;
 }
 
-function smoothestPath(frames: Candidate[][]): number[] {
-  let paths: Path[] = [{ pitch: NaN, score: 0, before: null }];
+/** Chooses one candidate for each frame, by the Viterbi algorithm. */
+function smoothestPath(frames: PitchCandidate[][]): PitchCandidate[] {
+  let paths: Path[] = [{ ...UNVOICED, score: 0, before: null }];
   for (const candidates of frames) {
-    paths = candidates.map(({ pitch, strength }) => {
+    paths = [UNVOICED, ...candidates].map(({ pitch, strength }) => {
       const scoreAfter = (path: Path): number => path.score + strength - stepCost(path.pitch, pitch);
       const before = maxBy(paths, scoreAfter)!;
-      return { pitch, score: scoreAfter(before), before };
+      return { pitch, strength, score: scoreAfter(before), before };
     });
   }
-  const pitches: number[] = [];
-  for (let path = maxBy(paths, ({ score }) => score)!; path.before; path = path.before)
-    pitches.push(path.pitch);
-  return pitches.reverse();
+  const chosen: PitchCandidate[] = [];
+  for (let path = maxBy(paths, ({ score }) => score)!; path.before; path = path.before) chosen.push(path);
+  return chosen.reverse();
 }
 
-/** Blanks each unbroken run of pitch that is too brief to be heard as a note, or so low that it is creak. */
-function dropStrayRuns(pitches: number[]): number[] {
-  const middle = median(pitches) ?? 0;
-  const runs: number[][] = [];
-  pitches.forEach((pitch, frame) => {
-    if (Math.abs(pitch - pitches[frame - 1]) <= FASTEST_GLIDE) runs[runs.length - 1].push(pitch);
-    else runs.push([pitch]);
+function splitIntoRuns(readings: Reading[]): Reading[][] {
+  const runs: Reading[][] = [];
+  readings.forEach((reading, frame) => {
+    if (Math.abs(reading.pitch - readings[frame - 1]?.pitch) <= FASTEST_GLIDE) runs.at(-1)!.push(reading);
+    else runs.push([reading]);
   });
-  return runs.flatMap((run) =>
-    run.length < SHORTEST_RUN || Math.max(...run) < middle - CREAK_DEPTH ? run.fill(NaN) : run,
-  );
+  return runs;
 }
 
-/** The pitch of each frame that holds the voice, in semitones from the speaker's middle. NaN where there is none. */
-export function trackPitch(samples: Float32Array, isVoice: boolean[]): number[] {
-  const pitches = dropStrayRuns(smoothestPath(findCandidates(samples, isVoice)));
-  const middle = median(pitches) ?? 0;
-  return pitches.map((pitch) => pitch - middle);
+/** Blanks the runs that are no part of the melody: creak, octave jumps and the buzz of a consonant. */
+function dropStrayRuns(readings: Reading[]): number[] {
+  const middle = median(readings, ({ pitch }) => pitch) ?? 0;
+  let lastPitch = middle;
+  return splitIntoRuns(readings).flatMap((run) => {
+    const pitches = run.map(({ pitch }) => pitch);
+    const leap = Math.abs(pitches[0] - lastPitch);
+    const isMelody =
+      run.length >= SHORTEST_RUN_FRAMES &&
+      max(pitches)! >= middle + VOICE_RANGE.lowest &&
+      median(pitches)! <= middle + VOICE_RANGE.highest &&
+      (leap <= USUAL_LEAP || sumBy(run, ({ weight }) => weight) >= WEIGHT_PER_SEMITONE * Math.min(leap, 12));
+    if (!isMelody) return pitches.fill(NaN);
+    lastPitch = pitches.at(-1)!;
+    return pitches;
+  });
+}
+
+/** The level of the music or noise: what is left in the consonants, or around the words if that is less. */
+function backgroundLevel(levels: number[], spoken: Set<number>): number {
+  const [within, around] = partition(levels, (_, frame) => spoken.has(frame));
+  return around.length < LEAST_FRAMES_AROUND
+    ? quantile(levels, 0.05)!
+    : Math.min(quantile(within, 0.2)!, median(around)!);
+}
+
+/** Follows the voice through the spoken frames of a recording. */
+export function trackPitch(samples: Float32Array, spoken: Set<number>): PitchFrame[] {
+  const lowBand = butterworth(samples, 'low', LOW_BAND_HZ);
+  const levels = trackLevels(lowBand);
+  const loudest = max(spoken, (frame) => levels[frame])!;
+  const quietest = Math.max(loudest - VOICE_RANGE_DB, backgroundLevel(levels, spoken) + OVER_BACKGROUND_DB);
+  const isClear = (frame: number): boolean =>
+    loudest - quietest >= LEAST_CLEAR_RANGE_DB && spoken.has(frame) && levels[frame] > quietest;
+
+  const candidatesAt = createCandidateFinder(lowBand);
+  const path = smoothestPath(levels.map((_, frame) => (isClear(frame) ? candidatesAt(frame) : [])));
+  const loudness = levels.map((level) => 1 + (level - loudest) / VOICE_RANGE_DB);
+  const pitches = dropStrayRuns(
+    path.map(({ pitch, strength }, frame) => ({
+      pitch,
+      weight: (strength - UNVOICED.strength) * loudness[frame] ** 2,
+    })),
+  );
+  const middle = median(pitches)!;
+  return pitches.map((pitch, frame) => ({
+    pitch: pitch - middle,
+    isVowel: isClear(frame) && loudness[frame] > 0.5,
+  }));
 }

@@ -11,6 +11,8 @@ export interface DeliveredWord {
   actor?: WordProsody;
 }
 
+export type Speaker = 'user' | 'actor';
+
 /** A word that both speakers said, and its place in the line. */
 export type SharedWord = Required<DeliveredWord> & { at: number };
 
