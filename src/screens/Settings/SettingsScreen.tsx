@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/controls';
 import { Group, Page, PageTitle } from '../../components/layout';
 import { DeleteRecordings } from './components/DeleteRecordings';
+import { Licences } from './components/Licences';
 import { ReminderGroup } from './components/ReminderGroup';
 import { VoiceGroup } from './components/VoiceGroup';
 
@@ -19,6 +20,9 @@ export function SettingsScreen(): ReactElement {
           label="Everything stays on this device"
           detail="There is no account, no advertising and no data collection. Your voice is scored here, and your films and recordings are never uploaded."
         />
+      </Group>
+      <Group title="About">
+        <Licences />
       </Group>
       <DeleteRecordings />
     </Page>
