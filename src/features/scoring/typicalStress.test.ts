@@ -25,3 +25,25 @@ it.each([
 ])('finds the content words of %s', (text, strong) => {
   expect(strongWords(text)).toBe(strong);
 });
+
+it.each([
+  ['The last train leaves in five minutes.', 'last train leaves five minutes'],
+  ["She's waiting on the platform.", 'waiting platform'],
+  ['He comes by train.', 'comes train'],
+  ['I ran into her, and we went through the park.', 'ran went park'],
+  ['He ran up the stairs.', 'ran stairs'],
+  ['Be home by now, or in about an hour.', 'home now hour'],
+  ['It was crushed like an egg.', 'crushed egg'],
+  ['The test I took on Monday.', 'test took Monday'],
+  ['What are you waiting for?', 'waiting'],
+  ['Which city do you live in?', 'city live'],
+  ['Come in and sit down.', 'Come in sit down'],
+  ['Come on in.', 'Come on in'],
+  ['Put it on now.', 'Put on now'],
+  ['Turn on the light.', 'Turn on light'],
+  ["Don't give up on me.", "Don't give up"],
+  ["What's going on here?", 'going on here'],
+  ["It's in the past.", 'past'],
+])('tells prepositions from adverbs and particles in %s', (text, strong) => {
+  expect(strongWords(text)).toBe(strong);
+});

@@ -1,5 +1,6 @@
 import type { Stress } from '../../types/scoring';
 import type { Wording } from '../wording/types';
+import { canBePreposition, isPreposition } from './prepositions';
 import { tagWords, type TaggedWord } from './tagging';
 
 const FUNCTION_TAGS = [
@@ -16,13 +17,12 @@ const NEGATIVE = /^(?:no|not|never|cannot|none|nothing|nobody|neither)$|n't$/;
 const DO_OR_HAVE = /^(?:do|does|did|have|has|had)$/;
 const SUBJECT = /^(?:i|you|he|she|we|they)$/;
 const ARTICLE = /^(?:a|an|the|my|your|our|their)$/;
-const PARTICLE = /^(?:out|up|off|down)$/;
 const INDEFINITE_PRONOUN = /^(?:some|any|every)(?:one|body|thing)$/;
 const CASUAL_MODAL = /^(?:could|should|would|must)'?a$/;
 
 /** Function words that the tagger sometimes files among nouns, verbs or adjectives. */
 const ALWAYS_WEAK = new Set(
-  `be am is are was were been being a an the to of as than & his her its mine yours hers ours theirs
+  `be am is are was were been being a an the as than & his her its mine yours hers ours theirs
   let's gonna gotta outta 'em 'cause ya y'all`.split(/\s+/),
 );
 
@@ -47,9 +47,16 @@ function isContentWord(tagged: TaggedWord, previous?: TaggedWord, next?: TaggedW
   if (DO_OR_HAVE.test(word)) return isMainVerb(tagged, previous, next);
   // The tagger takes all of "as long as" for a preposition, "a can" for a modal and "in-law" for its first part.
   if (previous?.word === 'as' && next?.word === 'as') return true;
-  if (hasTag(tagged, 'Modal') && ARTICLE.test(previous?.word ?? '')) return true;
+  const followsArticle = ARTICLE.test(previous?.word ?? '');
+  if (hasTag(tagged, 'Modal') && followsArticle) return true;
   if (word.includes('-') && !hasTag(tagged, 'Pronoun')) return true;
-  if (PARTICLE.test(word) && (!next || hasTag(next, 'Preposition'))) return true;
+  if (canBePreposition(word)) return followsArticle || !isPreposition(tagged, previous, next);
+  if (
+    word === 'like' &&
+    hasTag(previous, 'PastTense', 'Gerund', 'Adjective') &&
+    !DO_OR_HAVE.test(previous!.word)
+  )
+    return false;
   return !hasTag(tagged, ...FUNCTION_TAGS);
 }
 
