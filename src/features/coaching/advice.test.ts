@@ -60,6 +60,7 @@ test.each([
   ['spin', 'S P>B IH1 N', /puff|ㅍ/],
   ['bed', 'B EH1 D>', /-ed/],
   ['need', 'N IY1 D>', /-ed/],
+  ['more', 'M AO1>AA R', /어/],
   ['about', 'AH0>AA B AW1 T', /아/],
 ])('the tip for %s said as %s teaches no rule that does not hold there', (spelling, notation, rule) => {
   expect(remedyFor(spelling, notation)).not.toMatch(rule);

@@ -80,6 +80,14 @@ function tipForVoicing({ phones }: Pronunciation, at: number, heard: Phone): str
   return aspirate ? `Let out a strong puff of air before your voice starts, as for ${aspirate}.` : undefined;
 }
 
+/** Two vowels that the dictionary writes as another, whose tips would be wrong for them. */
+function tipForVowelVariant({ phones }: Pronunciation, at: number): string | undefined {
+  if (phones[at] === 'AH0') return 'Relax your whole mouth and keep it light: a quick, weak 어.';
+  if (withoutStress(phones[at]) === 'AO' && phones[at + 1] === 'R')
+    return 'Round your lips for a loose 오, then pull your tongue back into the r.';
+  return undefined;
+}
+
 function howToSay({ phones }: Pronunciation, at: number): string {
   const phone = withoutStress(phones[at]);
   if (endsSyllable(phones, at)) return HOW_TO_END[phone] ?? HOW_TO_SAY[phone];
@@ -100,7 +108,8 @@ export function mouthTip(word: Pronunciation, sound: WrongSound): string {
   const { at } = sound;
   if (sound.kind === 'added')
     return isVowel(sound.heard) ? tipForAddedVowel(word, at) : tipForAddedConsonant(word, at, sound.heard);
-  if (word.phones[at] === 'AH0') return 'Relax your whole mouth and keep it light: a quick, weak 어.';
+  const forVariant = tipForVowelVariant(word, at);
+  if (forVariant) return forVariant;
   if (sound.kind === 'swapped') {
     const contrast = CONTRASTS[`${sound.expected} ${sound.heard}`];
     return contrast ?? tipForVoicing(word, at, sound.heard) ?? howToSay(word, at);
