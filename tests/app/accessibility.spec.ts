@@ -44,9 +44,17 @@ test('no screen has a serious accessibility fault or a control under 44 points',
 
   await app.openLine("I'll be back.");
   await app.tap(/^Star line/);
+  await check(app.button(/^back, (strong|weak)/));
+  await app.tap('Practice menu');
+  await check(app.button(/All lines/));
+  await app.tap('Close');
   await app.say(speech('be-back.rms'));
+  await app.unfoldAttempts();
+  await check(app.result);
   await app.tap(/^back, correct/);
   await check(app.button('Actor: back'));
+  await expect(app.text('/bæk/')).toBeVisible();
+  await app.tap('Close');
   await expect(
     app.page.locator('[aria-live]', { hasText: "Score 67 percent. I'll, missing." }),
   ).toBeAttached();
@@ -62,7 +70,7 @@ test('no screen has a serious accessibility fault or a control under 44 points',
   await check(app.button('Preview Daniel'));
 });
 
-test('the line, Record and the score are all in view at 390x844, and the video survives rotation', async ({
+test('the line, Retry and the score are all in view at 390x844, and the video survives shrinking and rotation', async ({
   app,
 }) => {
   await app.tap('Load Sample Movie');
@@ -70,7 +78,7 @@ test('the line, Record and the score are all in view at 390x844, and the video s
   const video = await app.page.locator('video').elementHandle();
   await app.say(speech('i-will-be-back.slt'));
   const score = app.result.getByText('100%', { exact: true });
-  for (const part of [app.page.locator('video'), app.button('Record'), score, app.button(/^back, correct/)]) {
+  for (const part of [app.page.locator('video'), app.button('Retry'), score, app.button(/^back, correct/)]) {
     await expect(part).toBeInViewport({ ratio: 0.99 });
   }
 
@@ -79,7 +87,7 @@ test('the line, Record and the score are all in view at 390x844, and the video s
     [320, 568],
   ]) {
     await app.page.setViewportSize({ width, height });
-    await expect(app.button('Record')).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Retry')).toBeInViewport({ ratio: 1 });
     await expect(score).toBeInViewport({ ratio: 1 });
     await expect(app.result.getByText('You', { exact: true })).toBeInViewport({ ratio: 1 });
   }

@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 
 import type { Attempt, AttemptDetail, UnscoredReason } from '../../types/library';
-import type { Stress, StressResult, WordResult } from '../../types/scoring';
+import type { Stress, StressResult } from '../../types/scoring';
 import { adviseOnDelivery } from '../coaching';
 import { matchStress } from '../scoring/stressMatch';
 
@@ -17,22 +17,6 @@ export function bestBefore(attempt: Pick<Attempt, 'id'>, attempts: Attempt[]): n
   const earlier = attempts.slice(attempts.findIndex(({ id }) => id === attempt.id) + 1);
   const scores = earlier.flatMap(({ overall }) => overall ?? []);
   return scores.length > 0 ? Math.max(...scores) : null;
-}
-
-/** How a score stands against the best before it. */
-export function describeChange(overall: number, earlierBest: number | null): string {
-  if (earlierBest === null) return 'First score';
-  if (overall > earlierBest) return `New best, +${overall - earlierBest}`;
-  return overall === earlierBest ? 'Equals your best' : `${earlierBest - overall} below your best`;
-}
-
-/** One sentence on what became of a word. */
-export function describeWord({ expected, heard, status, finding }: WordResult): string {
-  if (status === 'missing') return `“${expected}” was not heard.`;
-  if (status === 'extra') return `“${heard}” is not in the line.`;
-  if (!finding) return `Heard “${heard}”, clearly.`;
-  if (finding.kind === 'worded') return finding.hint;
-  return finding.kind === 'other-words' ? `${expected} sounded like ${heard}` : `${expected} was unclear`;
 }
 
 /** A word's dots in words: "strong" before a take, and "expected strong, yours weak" after one. */

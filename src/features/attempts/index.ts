@@ -1,10 +1,7 @@
-export { wordColumns, type WordColumn } from './columns';
 export {
   bestBefore,
-  describeChange,
   describeDots,
   describeStressMatch,
-  describeWord,
   summariseAttempt,
   UNSCORED_TITLES,
 } from './descriptions';
@@ -12,4 +9,3 @@ export { listFixes, praiseFor, type Fix } from './fixes';
 export { linePieces, scoredPieces, splitTurns, type LinePiece } from './linePieces';
 export type { LineWord } from './lineWords';
 export { melodyPath, pitchRange, type PitchRange } from './melody';
-export { stressAdvice } from './stressAdvice';
