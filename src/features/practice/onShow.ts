@@ -1,4 +1,3 @@
-import type { AttemptDetail, UnscoredReason } from '../../types/library';
 import type { Score } from '../../types/scoring';
 import { bestBefore } from '../attempts';
 import type { ResultsState } from './results';
@@ -6,7 +5,7 @@ import type { ResultsState } from './results';
 /** What stands where a result goes. */
 export type OnShow =
   | { kind: 'nothing' }
-  | { kind: 'unscored'; attempt: AttemptDetail; reason: UnscoredReason }
+  | { kind: 'unscored' }
   | {
       kind: 'score';
       /** An early score's take is still running. An old one is about to give way to a new take's. */
@@ -33,7 +32,5 @@ export function resultOnShow({ attempts, shown, fresh, awaited }: ResultsState, 
     const hasRecording = shown.audioPath !== null;
     return { ...scored(shown.id, shown.score), age: awaited ? 'old' : 'saved', hasRecording };
   }
-  return shown.unscoredReason && !awaited
-    ? { kind: 'unscored', attempt: shown, reason: shown.unscoredReason }
-    : { kind: 'nothing' };
+  return { kind: awaited ? 'nothing' : 'unscored' };
 }

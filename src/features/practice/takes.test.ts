@@ -124,13 +124,13 @@ test('a failed engine leaves the take and its cause, to be scored later; silence
   devices.score = () => Promise.reject(new Error('It broke.'));
   record();
   await wait(3100);
-  expect(onShow().reason).toBe('no-speech');
+  expect(results().shown.unscoredReason).toBe('no-speech');
   record(saying(3));
   await wait(5000);
-  expect([onShow().reason, results().cause]).toEqual(['unavailable', 'It broke.']);
+  expect([results().shown.unscoredReason, results().cause]).toEqual(['unavailable', 'It broke.']);
 
   devices.score = score;
-  session.scoreAgain(onShow().attempt.id);
+  session.scoreAgain(results().shown.id);
   await wait(300);
   expect(onShow().score.overall).toBe(100);
 });

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { waitFor } from '../sound';
 import { offlineEnglishVoices, type ModelVoice } from './voices';
@@ -44,7 +45,8 @@ export async function speak(
       let timer = setTimeout(onError, ANSWER_MS);
       Speech.speak(text, {
         voice: voice.id,
-        language: voice.language,
+        // Android takes this as a bare language, and for one that it does not know uses the phone's own.
+        language: Platform.OS === 'android' ? 'en' : voice.language,
         rate,
         volume: silent ? 0 : 1,
         onBoundary: ({ charIndex }: { charIndex: number }) => void (over || onWord?.(charIndex)),

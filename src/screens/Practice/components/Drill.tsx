@@ -23,6 +23,7 @@ import { PracticeBar } from './PracticeBar';
 import { Prompt } from './Prompt';
 import { ResultAnnouncer } from './result/ResultAnnouncer';
 import { LineNotes, ReturnToLine } from './ScopeControls';
+import { TakeNotice } from './TakeNotice';
 
 interface DrillProps {
   movie: Movie;
@@ -83,6 +84,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
         <View style={shared.fill}>
           <Column practice={practice}>
             <ReturnToLine practice={practice} />
+            {!landscape && <TakeNotice practice={practice} />}
             <LineCard
               {...words}
               picture={uri && <Picture player={player} passes={result && !landscape ? 0 : practice.passes} />}
@@ -103,6 +105,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
         {landscape && (
           <View style={shared.fill}>
             <Column practice={practice}>
+              <TakeNotice practice={practice} />
               {result && <LineCard {...words} result={result} />}
               {feedback}
             </Column>

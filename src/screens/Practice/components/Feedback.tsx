@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../../components/feedback';
+import { Words } from '../../../components/basics';
+import { useWindowShape } from '../../../components/layout';
 import type { LineWord } from '../../../features/attempts';
-import { cutShortBy, isTaking } from '../../../features/practice';
+import { isTaking } from '../../../features/practice';
 import type { Practice } from '../hooks/usePractice';
 import { LineHint } from './line/LineHint';
 import { AttemptsFold } from './result/AttemptsFold';
 import { FixList } from './result/FixList';
 import { ScoringNote } from './result/ScoringNote';
-import { UnscoredNote } from './result/UnscoredNote';
 
 interface FeedbackProps {
   practice: Practice;
@@ -17,38 +18,26 @@ interface FeedbackProps {
   onWord: (word: LineWord) => void;
 }
 
-const CUT_SHORT = {
-  pause: {
-    title: 'A pause ended the take early',
-    detail: 'Recording stops after 3 seconds of silence, so the rest of the line was not heard.',
-  },
-  limit: {
-    title: 'Time ran out before you finished',
-    detail: 'Start a little sooner, or tap a word and practise its phrase first.',
-  },
-};
-
-/** What stands under the line: what to fix, or why there is no score, and then the attempts. */
+/** What stands under the line: what to do or to fix, and then the attempts. */
 export function Feedback({ practice, attemptsOpen, onToggleAttempts, onWord }: FeedbackProps): ReactElement {
   const { session, phase, target, onShow, textHidden } = practice;
-  const { attempts, shown, awaited, cause, scoringIds } = practice.results;
-  const cutShort = shown && !awaited && onShow.kind !== 'nothing' && cutShortBy(shown, target.text);
+  const { attempts, shown, awaited, scoringIds } = practice.results;
+  const { landscape } = useWindowShape();
 
   return (
     <>
-      {cutShort && <Banner tone="note" {...CUT_SHORT[cutShort]} />}
-      {onShow.kind === 'nothing' && !awaited && <LineHint speakable={target.speakable} hidden={textHidden} />}
-      {onShow.kind === 'nothing' && awaited && !isTaking(phase) && <ScoringNote />}
-      {onShow.kind === 'score' && <FixList text={target.text} score={onShow.score} onWord={onWord} />}
-      {onShow.kind === 'unscored' && (
-        <UnscoredNote
-          reason={onShow.reason}
-          transcript={onShow.attempt.transcript}
-          kept={onShow.attempt.audioPath !== null}
-          cause={cause}
-          onScoreAgain={() => session.scoreAgain(onShow.attempt.id)}
-        />
+      {onShow.kind === 'nothing' && (
+        <View style={landscape && styles.middle}>
+          {!awaited && <LineHint speakable={target.speakable} hidden={textHidden} />}
+          {phase.name === 'recording' && (
+            <Words colour="supporting" centred>
+              Listening…
+            </Words>
+          )}
+          {awaited && !isTaking(phase) && <ScoringNote />}
+        </View>
       )}
+      {onShow.kind === 'score' && <FixList text={target.text} score={onShow.score} onWord={onWord} />}
       {!isTaking(phase) && (
         <AttemptsFold
           attempts={attempts}
@@ -65,3 +54,5 @@ export function Feedback({ practice, attemptsOpen, onToggleAttempts, onWord }: F
     </>
   );
 }
+
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center' } });

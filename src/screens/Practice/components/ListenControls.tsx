@@ -81,7 +81,8 @@ export function ListenControls({ practice, filmRunning }: ListenControlsProps): 
         chosen={handsFree}
         on={handsFreeTry !== null}
         onPress={() => choose({ handsFree: !handsFree })}
-        {...slot}
+        repeatable
+        style={[styles.slot, styles.wide]}
       />
     </View>
   );
@@ -90,6 +91,7 @@ export function ListenControls({ practice, filmRunning }: ListenControlsProps): 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row' },
   slot: { flex: 1, paddingHorizontal: 0 },
+  wide: { minWidth: 72 },
 });
 
 /** Equal widths, so that a changed caption moves nothing. */

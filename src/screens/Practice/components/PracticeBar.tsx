@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { shared, Words, type IconName } from '../../../components/basics';
+import { Icon, shared, Tappable, Words, type IconName } from '../../../components/basics';
 import { IconButton, MenuRow } from '../../../components/controls';
 import { Sheet, TopBar } from '../../../components/layout';
 import { StarButton } from '../../../components/movie';
-import { COLOURS, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../context/settings';
 import type { Line, Movie } from '../../../types/library';
 import { useStack } from '../../navigation/routes';
@@ -30,14 +30,11 @@ interface SwitchRowProps {
 
 function SwitchRow({ on, onChange, ...row }: SwitchRowProps): ReactElement {
   return (
-    <MenuRow {...row}>
-      <Switch
-        accessibilityLabel={row.label}
-        value={on}
-        trackColor={{ true: COLOURS.blueFill }}
-        onValueChange={onChange}
-      />
-    </MenuRow>
+    <Tappable role="switch" aria-label={row.label} aria-checked={on} repeatable onPress={() => onChange(!on)}>
+      <MenuRow {...row}>
+        <Icon name={on ? 'checkbox' : 'square-outline'} colour={on ? 'blueFill' : 'supporting'} size={24} />
+      </MenuRow>
+    </Tappable>
   );
 }
 

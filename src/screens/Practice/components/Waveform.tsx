@@ -10,7 +10,7 @@ const HEIGHT = TARGET;
 const BAR_PITCH = 5;
 const FRAMES_PER_BAR = 2;
 const QUIET_DB = -60;
-const LOUD_DB = -15;
+const LOUD_DB = -8;
 /** A phone delivers 100 ms of sound at a time; the picture trails by at most this, to scroll evenly. */
 const MAX_LAG_FRAMES = 6;
 
@@ -22,7 +22,7 @@ function drawBars(levels: readonly number[], cursor: number, width: number): str
     if (x < 0) break;
     const level = Math.max(...levels.slice(bar * FRAMES_PER_BAR, (bar + 1) * FRAMES_PER_BAR));
     const loudness = Math.min(1, Math.max(0, (level - QUIET_DB) / (LOUD_DB - QUIET_DB)));
-    const height = 0.1 + loudness ** 2 * (HEIGHT - SPACE.s);
+    const height = 0.1 + loudness ** 2 * (HEIGHT - SPACE.m);
     path += `M${x.toFixed(1)} ${((HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
   }
   return path;
