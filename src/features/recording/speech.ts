@@ -1,4 +1,4 @@
-import { quantileSorted } from 'd3-array';
+import { quantile } from 'd3-array';
 
 import type { TimeRange } from '../../types/scoring';
 
@@ -51,7 +51,7 @@ export function detectSpeech(levels: readonly number[]): DetectedSpeech | null {
     Math.min(...levels.slice(frame, frame + SUSTAIN_FRAMES)),
   );
   if (awake < 0 || sustained.length < SUSTAIN_FRAMES) return null;
-  const roomDb = quantileSorted(Float32Array.from(levels.slice(awake)).sort(), 0.1) ?? 0;
+  const roomDb = quantile(levels.slice(awake), 0.1) ?? 0;
   // Not the very loudest, or a knock would turn the learner into background.
   const voiceDb = sustained.slice().sort()[sustained.length - SUSTAIN_FRAMES];
   if (voiceDb < Math.max(QUIETEST_SPEECH_DB, roomDb + ABOVE_ROOM_DB)) return null;
