@@ -16,15 +16,15 @@ test('a named sound and the most audible tip come first', () => {
   expect(fixesFor({ faults: { 0: UNCLEAR, 2: TRAIN, 4: MISSING }, extras: { 0: ['um'] }, tips })).toEqual([
     'train: The r sounded like l',
     'Too much stress: Say “leaves” more lightly, as the actor does',
-    'in: It was not heard',
-    'The: It was unclear',
-    'um: It is not in the line',
+    'in: Not heard',
+    'The: Sounded unclear',
+    'um: Not in the line',
   ]);
 });
 
 test('a run of missing words is one thing to fix, and the first', () => {
   expect(fixesFor({ faults: { 2: TRAIN, 5: MISSING, 6: MISSING } })).toEqual([
-    'five minutes: They were not heard',
+    'five minutes: Not heard',
     'train: The r sounded like l',
   ]);
 });
@@ -56,6 +56,10 @@ test.each([
   [{ source: 'typical', faults: { 2: TRAIN } }, null],
 ])('praise claims only what was measured (%#)', (take, praise) => {
   expect(praiseFor(scoreOf(LINE, take))).toBe(praise);
+});
+
+test('one word is praised as one', () => {
+  expect(praiseFor(scoreOf('train'))).toBe('That was clear, and close to the actor');
 });
 
 test('an attempt whose delivery was never measured is not called close to the actor', () => {

@@ -55,11 +55,10 @@ function rate(fault: ScoredWord[], index: number): { fix: Fix; worth: number; ha
   const kind = status === 'missing' || status === 'extra' ? status : (finding?.kind ?? 'unclear');
   const sound = finding?.kind === 'sounds' ? finding.sounds[0] : null;
   const size = status === 'mispronounced' ? 1 : fault.length;
-  const several = status === 'missing' ? 'They were not heard' : 'They are not in the line';
   return {
     fix: {
       title: markLetters(fault.map(({ text }) => text).join(' '), word.result),
-      detail: size > 1 ? several : word.advice[0].heard,
+      detail: word.advice[0].heard,
       word,
     },
     worth: WORTH[kind] * size + (word.stress?.expected ? BONUS.strongWord : 0),
@@ -100,6 +99,7 @@ export function praiseFor({ words, stress, delivery }: Score): string | null {
   const clear = words.every(({ status }) => status === 'correct');
   const whole = words.every(({ status }) => status !== 'missing');
   const close = whole && stress.source === 'actor' && delivery?.tips.length === 0;
-  if (clear) return close ? 'Every word was clear, and close to the actor' : 'Every word was clear';
+  const subject = words.length > 1 ? 'Every word' : 'That';
+  if (clear) return `${subject} was clear${close ? ', and close to the actor' : ''}`;
   return close ? 'Your delivery was close to the actor' : null;
 }

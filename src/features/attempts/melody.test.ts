@@ -15,3 +15,8 @@ test('with no pitch there is nothing to draw', () => {
 test('a rise and fall is drawn as an arch from edge to edge', () => {
   expect(melodyPath([-4, 4, -4], { low: -4, high: 4 }, 40, 20)).toBe('M0 20L10 10Q20 0 30 10L40 20');
 });
+
+test('ripple is not drawn', () => {
+  const pathOf = (contour) => melodyPath(contour, { low: -4, high: 4 }, 40, 20);
+  expect(pathOf([1, -1, 1, -1, 2, 0, 3, 1, 4, 2])).toBe(pathOf([0, 0, 1, 2, 3]));
+});

@@ -23,8 +23,8 @@ test.each([
 
 test('another word is named only when it was clearly said', () => {
   const word = { status: 'mispronounced', expected: 'fresh', heard: 'praising' };
-  expect(hintFor({ ...word, finding: { kind: 'other-words' } })).toBe('It sounded like “praising”');
-  expect(hintFor({ ...word, finding: { kind: 'unclear' } })).toBe('It was unclear');
+  expect(hintFor({ ...word, finding: { kind: 'other-words' } })).toBe('Sounded like “praising”');
+  expect(hintFor({ ...word, finding: { kind: 'unclear' } })).toBe('Sounded unclear');
 });
 
 test('a hint that was stored as a sentence is shown as it was', () => {

@@ -15,8 +15,8 @@ export interface Advice {
 /** What went wrong with a word, surest first. A correct word has nothing. */
 export function adviseOnWord({ status, heard, finding }: WordResult): Advice[] {
   if (status === 'correct') return [];
-  if (status === 'missing') return [{ heard: 'It was not heard', remedy: null }];
-  if (status === 'extra') return [{ heard: 'It is not in the line', remedy: null }];
+  if (status === 'missing') return [{ heard: 'Not heard', remedy: null }];
+  if (status === 'extra') return [{ heard: 'Not in the line', remedy: null }];
   switch (finding?.kind) {
     case 'sounds':
       return finding.sounds.map((sound) => ({
@@ -24,11 +24,11 @@ export function adviseOnWord({ status, heard, finding }: WordResult): Advice[] {
         remedy: mouthTip(finding.word, sound),
       }));
     case 'other-words':
-      return [{ heard: `It sounded like “${heard}”`, remedy: null }];
+      return [{ heard: `Sounded like “${heard}”`, remedy: null }];
     case 'worded':
       return [{ heard: finding.hint, remedy: null }];
     default:
-      return [{ heard: 'It was unclear', remedy: 'Listen to it once more, then say it slowly by itself.' }];
+      return [{ heard: 'Sounded unclear', remedy: 'Listen to it once more, then say it slowly by itself.' }];
   }
 }
 

@@ -62,7 +62,7 @@ export function LineCard({ translation, picture, result, children, ...line }: Li
             {translation}
           </Words>
         )}
-        {result && <StressKey stress={result.score.stress} />}
+        {result && <StressKey score={result.score} />}
         {children}
       </View>
     </View>

@@ -40,7 +40,7 @@ export const Melody = memo(function Melody({
 });
 
 const styles = StyleSheet.create({
-  room: { alignSelf: 'stretch', height: HEIGHT },
+  room: { alignSelf: 'stretch', height: HEIGHT, marginHorizontal: 2 },
   // Out of the flow, or the drawing would hold its word at the width that it once had.
   drawing: { position: 'absolute' },
 });

@@ -24,12 +24,15 @@ interface WordColumnProps {
 }
 
 /** Colour is never alone: mispronounced has an underline, missing a dashed edge, and extra a strike. */
-const LOOKS: Record<WordStatus | 'unsaid', { colour: Colour; line?: TextStyle['textDecorationLine'] }> = {
+const LOOKS: Record<WordStatus | 'unsaid', { colour: Colour; letters?: TextStyle }> = {
   unsaid: { colour: 'text' },
   correct: { colour: 'greenText' },
-  mispronounced: { colour: 'amberText', line: 'underline' },
+  mispronounced: { colour: 'amberText', letters: { textDecorationLine: 'underline' } },
   missing: { colour: 'red' },
-  extra: { colour: 'supporting', line: 'line-through' },
+  extra: {
+    colour: 'supporting',
+    letters: { fontFamily: TYPE.body.fontFamily, textDecorationLine: 'line-through' },
+  },
 };
 
 /** A word's target reaches this far over its neighbours, so that "a" is easy to hit and the line still reads as text. */
@@ -52,7 +55,7 @@ export function WordColumn({
 }: WordColumnProps): ReactElement {
   const { text, position, result, stress } = word;
   const isLit = useSyncExternalStore(lit.subscribe, () => position !== null && lit.current() === position);
-  const { colour, line } = LOOKS[result?.status ?? 'unsaid'];
+  const { colour, letters } = LOOKS[result?.status ?? 'unsaid'];
   const dots = expected !== undefined && describeDots(expected, stress?.user);
 
   return (
@@ -69,7 +72,7 @@ export function WordColumn({
           ) : (
             <>
               {before}
-              <Text style={{ textDecorationLine: line }}>
+              <Text style={letters}>
                 <Marked runs={word.letters} />
               </Text>
               {after}

@@ -39,7 +39,7 @@ export function layoutFor(conditions: Conditions): CardLayout {
     return {
       type,
       card: { alignItems: long ? 'flex-start' : 'center', flexDirection: 'row' },
-      top: { paddingLeft: SPACE.m, paddingVertical: SPACE.m, width: long ? '20%' : '38%' },
+      top: { paddingLeft: SPACE.m, paddingVertical: SPACE.m, width: long ? '20%' : '42%' },
       picture: { borderRadius: RADIUS.thumbnail },
       body: { flex: 1, paddingVertical: SPACE.s },
     };

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../../../components/basics';
-import { describeStressMatch } from '../../../../features/attempts';
-import type { StressResult } from '../../../../types/scoring';
+import { describeStressMatch, pitchRange } from '../../../../features/attempts';
+import type { Score } from '../../../../types/scoring';
 import { StressDot } from '../line/StressDot';
 
-/** Names the two rows of dots, and says how they give the stress match. */
-export function StressKey({ stress }: { stress: StressResult }): ReactElement {
+/** Says whose the curves and dots are, and how the dots give the stress match. */
+export function StressKey({ score: { stress, delivery } }: { score: Score }): ReactElement {
   const names = { expected: stress.source === 'actor' ? 'Actor' : 'Typical', user: 'You' };
   const match = describeStressMatch(stress);
   return (
     <View>
       <View style={[shared.wrappingRow, shared.centred, styles.rows]}>
         <Words type="caption" colour="supporting">
-          Estimated stress
+          {pitchRange(delivery) ? 'Pitch, estimated stress' : 'Estimated stress'}
         </Words>
         {(['expected', 'user'] as const).map((row) => (
           <View key={row} style={styles.row}>
