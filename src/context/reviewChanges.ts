@@ -7,34 +7,40 @@ import type { Line } from '../types/library';
 import { useServices } from './services';
 
 function createChanges({ reviews }: Database, cache: QueryClient) {
-  async function thenRefresh<Result>(change: Promise<Result>): Promise<Result> {
-    const result = await change;
-    await Promise.all([['movies'], ['favourites']].map((queryKey) => cache.invalidateQueries({ queryKey })));
-    return result;
-  }
+  const refresh = (): Promise<unknown> =>
+    Promise.all([['movies'], ['favourites']].map((queryKey) => cache.invalidateQueries({ queryKey })));
 
-  async function thenShowStar<Result>(
-    change: Promise<Result>,
-    { id, movieId }: Line,
-    starred: boolean,
-  ): Promise<Result> {
-    await change;
+  function showStar({ id, movieId }: Line, starred: boolean): void {
     // One row changed, and reading a film's thousands again would be felt.
     cache.setQueryData<Line[]>(['lines', movieId], (lines) =>
       lines?.map((line) => (line.id === id ? { ...line, starred } : line)),
     );
-    return thenRefresh(change);
+    void refresh();
   }
 
   return {
-    star: (line: Line) => thenShowStar(reviews.star(line.id), line, true),
-    unstar: (line: Line) => thenShowStar(reviews.unstar(line.id), line, false),
-    restore: (line: Line, review: ReviewRecord) => thenShowStar(reviews.save(review), line, true),
-    mark: (lineId: string, verdict: Verdict) => thenRefresh(reviews.mark(lineId, verdict)),
+    /** Gives the review that unstarring deleted. Quick taps resolve in their order. */
+    async toggleStar(line: Line) {
+      const removed = await reviews.toggleStar(line.id);
+      showStar(line, removed === null);
+      return removed;
+    },
+
+    async restore(line: Line, review: ReviewRecord) {
+      await reviews.save(review);
+      showStar(line, true);
+    },
+
+    /** Resolves once the favourites hold the new schedule. */
+    async mark(lineId: string, verdict: Verdict) {
+      const review = await reviews.mark(lineId, verdict);
+      await refresh();
+      return review;
+    },
   };
 }
 
-/** Changes to stars and their reviews. Each resolves once the screens that show it have it. */
+/** Changes to stars and their reviews. */
 export function useReviewChanges(): ReturnType<typeof createChanges> {
   const { database } = useServices();
   const cache = useQueryClient();

@@ -19,7 +19,8 @@ interface Toast {
   say(text: string, action?: ToastAction): void;
   /** Made to be passed to `catch`. */
   fail(failure: unknown): void;
-  close(): void;
+  /** Closes the toast or, given a text, only one that says it. */
+  close(text?: string): void;
 }
 
 const SHORTEST_MS = 3000;
@@ -46,7 +47,7 @@ export function ToastProvider({ children, view: View }: ToastProviderProps): Rea
     () => ({
       say: (text, action) => setMessage({ text, failed: false, action }),
       fail: (failure) => setMessage({ text: describeFailure(failure), failed: true }),
-      close: () => setMessage(null),
+      close: (text) => setMessage((shown) => (text && text !== shown?.text ? shown : null)),
     }),
     [],
   );

@@ -27,7 +27,7 @@ test('a review comes back to a skipped line and ends on a summary, and no slip l
   await expect(app.button('Got it')).toBeHidden();
   await app.say(speech('see-you-tomorrow.slt'));
   await app.tap('Again');
-  await app.tap('I got it');
+  await app.tap('Change to Got it');
   await expect(app.text('Stage 1. Due in 2 days, Mar 6.')).toBeVisible();
 
   await app.page.setViewportSize({ width: 844, height: 390 });

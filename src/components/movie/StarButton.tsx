@@ -9,18 +9,14 @@ import { IconButton } from '../controls';
 export function StarButton({ line }: { line: Line }): ReactElement {
   const changes = useReviewChanges();
   const toast = useToast();
+  const notice = `Line ${line.index + 1} unstarred.`;
 
-  async function star(): Promise<void> {
+  async function toggle(): Promise<void> {
+    const review = await changes.toggleStar(line);
     // An Undo that is still showing would have nothing left to undo.
-    toast.close();
-    await changes.star(line);
-  }
-
-  async function unstar(): Promise<void> {
-    const review = await changes.unstar(line);
-    if (!review) return;
+    if (!review) return toast.close(notice);
     const undo = (): void => void changes.restore(line, review).catch(toast.fail);
-    toast.say(`Line ${line.index + 1} unstarred.`, { label: 'Undo', onPress: undo });
+    toast.say(notice, { label: 'Undo', onPress: undo });
   }
 
   return (
@@ -29,7 +25,7 @@ export function StarButton({ line }: { line: Line }): ReactElement {
       icon={line.starred ? 'star' : 'star-outline'}
       colour={line.starred ? 'amberMark' : 'supporting'}
       label={`${line.starred ? 'Unstar' : 'Star'} line ${line.index + 1}`}
-      onPress={() => void (line.starred ? unstar() : star()).catch(toast.fail)}
+      onPress={() => void toggle().catch(toast.fail)}
     />
   );
 }

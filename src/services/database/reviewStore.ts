@@ -3,12 +3,11 @@ import type { Favourite } from '../../types/library';
 import type { Connection, Sql } from './connection';
 
 export interface ReviewStore {
-  find(lineId: string): Promise<ReviewRecord | null>;
-  remove(lineId: string): Promise<void>;
-  /** Starts a line's reviews, or takes them up where they were if it was unstarred a moment ago. */
-  star(lineId: string): Promise<void>;
-  /** Deletes a line's review, and gives it for `save` to bring back. Null when it had none. */
-  unstar(lineId: string): Promise<ReviewRecord | null>;
+  /**
+   * Unstarring deletes the line's review, and gives it for `save` to bring back. Starring gives null, and
+   * starts a review, or takes it up where it was if the line was unstarred a moment ago.
+   */
+  toggleStar(lineId: string): Promise<ReviewRecord | null>;
   /** Does nothing for a line that has a review already, or has been deleted. */
   save(review: ReviewRecord): Promise<void>;
   /** Gives the new schedule, or null when the line is no longer starred. */
@@ -39,22 +38,19 @@ async function remove(sql: Sql, lineId: string): Promise<ReviewRecord | null> {
 export function createReviewStore(connection: Connection): ReviewStore {
   const unstarred = new Map<string, { review: ReviewRecord; atMs: number }>();
 
+  function reviewToStart(lineId: string): ReviewRecord {
+    const last = unstarred.get(lineId);
+    return last && Date.now() - last.atMs < SLIP_MS ? last.review : firstReview(lineId, today());
+  }
+
   return {
-    find: (lineId) => connection.first('SELECT * FROM reviews WHERE lineId = ?', lineId),
-    remove: (lineId) => connection.run('DELETE FROM reviews WHERE lineId = ?', lineId),
     save: (review) => connection.transaction((sql) => insert(sql, review)),
 
-    star: (lineId) =>
-      connection.transaction((sql) => {
-        const last = unstarred.get(lineId);
-        const slipped = last && Date.now() - last.atMs < SLIP_MS;
-        return insert(sql, slipped ? last.review : firstReview(lineId, today()));
-      }),
-
-    unstar: (lineId) =>
+    toggleStar: (lineId) =>
       connection.transaction(async (sql) => {
         const review = await remove(sql, lineId);
         if (review) unstarred.set(lineId, { review, atMs: Date.now() });
+        else await insert(sql, reviewToStart(lineId));
         return review;
       }),
 

@@ -27,7 +27,7 @@ export function VerdictButtons({ line, attempts }: VerdictButtonsProps): ReactEl
     const review = await changes.mark(line.id, verdict);
     // The summary says all this, and can change any verdict.
     if (!review || place?.isLast) return toast.close();
-    const correction = { label: 'I got it', onPress: () => void mark('got-it').catch(toast.fail) };
+    const correction = { label: 'Change to Got it', onPress: () => void mark('got-it').catch(toast.fail) };
     toast.say(
       `Stage ${review.stage}. ${describeDue(review.nextDue, today())}.`,
       verdict === 'again' ? correction : undefined,

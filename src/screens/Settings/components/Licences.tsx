@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../../components/basics';
+import { shared, Words } from '../../../components/basics';
 import { MenuRow } from '../../../components/controls';
 import { Sheet } from '../../../components/layout';
 import { useServices } from '../../../context/services';
@@ -31,18 +31,20 @@ export function Licences(): ReactElement {
       />
       {notices.data && (
         <Sheet title="Licences" onClose={notices.reset}>
-          {notices.data.map(({ kind, text, details }, index) => (
-            <View key={index}>
-              <Words {...LOOKS[kind]} selectable>
-                {text}
-              </Words>
-              {!!details && (
-                <Words type="supporting" colour="supporting" selectable>
-                  {details}
+          <View tabIndex={0} style={shared.stack}>
+            {notices.data.map(({ kind, text, details }, index) => (
+              <View key={index}>
+                <Words {...LOOKS[kind]} selectable>
+                  {text}
                 </Words>
-              )}
-            </View>
-          ))}
+                {!!details && (
+                  <Words type="supporting" colour="supporting" selectable>
+                    {details}
+                  </Words>
+                )}
+              </View>
+            ))}
+          </View>
         </Sheet>
       )}
     </>
