@@ -1,4 +1,4 @@
-import { maxBy, omit, orderBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { clamp, maxBy, omit, orderBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Anchor, Section } from '../../types/timing';
 import { lengthOf, overlapMs } from '../looping/ranges';
@@ -11,6 +11,10 @@ const LEAST_EVIDENCE = 8;
 const LEAST_LEAD = 2;
 /** Most faults are small, and a film has few lines this near that could agree by chance. */
 const NEAR = { withinMs: 30_000, evidence: 3 };
+
+/** The evidence that a shift gains by being this close to what was expected. None is left at half an hour. */
+const nearness = (errorMs: number): number =>
+  clamp(NEAR.evidence - Math.log2(errorMs / NEAR.withinMs) / 2, 0, NEAR.evidence);
 
 const isSameSpeech = (a: Anchor, b: Anchor): boolean =>
   overlapMs(a.speech, b.speech) > Math.min(lengthOf(a.speech), lengthOf(b.speech)) / 2;
@@ -26,8 +30,11 @@ function findConsensus(matches: Match[], errorOf: (match: Match) => number): Mat
       const members = strongestOfEachLine(
         matches.filter((_, other) => Math.abs(shifts[other] - shifts[at]) <= AGREEMENT_MS),
       );
-      const nearness = members.every((match) => errorOf(match) <= NEAR.withinMs) ? NEAR.evidence : 0;
-      return { seed, members, evidence: nearness + sumBy(members, ({ evidence }) => evidence) };
+      return {
+        seed,
+        members,
+        evidence: nearness(Math.max(...members.map(errorOf))) + sumBy(members, ({ evidence }) => evidence),
+      };
     });
   });
   const best = maxBy(

@@ -22,12 +22,10 @@ const FASTEST_DRIFT = 0.3;
 /** How many of a section's latest anchors the next one is held against. */
 const RECENT_ANCHORS = 5;
 
-/** Well-timed files differ by this much in style. */
-const STYLE_MS = 300;
-/** The shift beyond style, summed over the anchors, that proves a fault: two lines 1.3 s out, or ten 0.5 s out. */
+/** How far out a well-timed file may be as a matter of style. Subtitlers err on the early side. */
+const STYLE_MS = { early: 300, late: 150 };
+/** The shift beyond style, summed over the anchors, that proves a fault: two lines 1.3 s early, or ten 0.5 s. */
 const PROOF_MS = 2000;
-/** The edges of an anchor's speech may be estimates. */
-const HELD_TOLERANCE_MS = 100;
 const LONGEST_LEAD_MS = 400;
 
 /** How much later an anchor's cue belongs. A third of a cue's spare time usually comes before the speech. */
@@ -98,11 +96,15 @@ export function fitSections(anchors: Anchor[], cues: Cue[]): FittedSection[] {
   });
 }
 
+/** How much of a shift is more than style. */
+export const beyondStyleMs = (shiftMs: number): number =>
+  Math.max(0, shiftMs - STYLE_MS.early, -shiftMs - STYLE_MS.late);
+
 /** Each line that its own loop fails speaks for a correction, and each that it holds speaks against. */
 function isOutOfStep(section: FittedSection): boolean {
   const proofMs = sumBy(section.anchors, ({ cue, speech }) => {
-    const excessMs = Math.max(0, Math.abs(shiftAt([section], cue.startMs)) - STYLE_MS);
-    return loopHolds(cue, speech, HELD_TOLERANCE_MS) ? -excessMs : excessMs;
+    const excessMs = beyondStyleMs(shiftAt([section], cue.startMs));
+    return loopHolds(cue, speech, 0) ? -excessMs : excessMs;
   });
   return proofMs >= PROOF_MS;
 }

@@ -1,8 +1,9 @@
 import { maxBy, range, zip } from 'es-toolkit';
 
+import type { TimeRange } from '../../types/scoring';
 import type { Cue, Timing } from '../../types/timing';
-import { AGREEMENT_MS, type FittedSection, shiftOf } from './correction';
-import { roughWordCount } from './filmTimes';
+import { AGREEMENT_MS, beyondStyleMs, type FittedSection, shiftOf } from './correction';
+import { correctRange, roughWordCount } from './filmTimes';
 
 /** Before the first anchor and after the last, a drift that has not shown yet stays small for this long. */
 const TRUSTED_BEYOND_MS = 12_000;
@@ -22,6 +23,22 @@ export function isPinned(sections: FittedSection[], cues: Cue[], index: number):
   });
 }
 
+/** Where a line may be: where the fit puts it and then, beside a jump, on the jump's other side. */
+export function likelyPlaces(sections: FittedSection[], cues: Cue[], index: number): TimeRange[] {
+  const before = sections.findLast(({ anchors }) => anchors[0].index <= index);
+  const after = sections.find(({ anchors }) => anchors[anchors.length - 1].index >= index);
+  const sides = before && after && before !== after ? [before, after] : [];
+  return [sections, ...sides.map((side) => [{ ...side, fromMs: 0 }])].map((fit) =>
+    correctRange(fit, cues[index]),
+  );
+}
+
+/** Whether a gap inside a section needs no check. A drift that rests on its two ends alone may be a jump. */
+function isBridged({ anchors, drift }: FittedSection, gapMs: number): boolean {
+  const spanMs = anchors[anchors.length - 1].cue.startMs - anchors[0].cue.startMs;
+  return gapMs <= LONGEST_UNCHECKED_MS && (drift === 0 || gapMs <= spanMs / 2);
+}
+
 /**
  * The next line around which to listen, so that a faulty file is corrected from end to end: the one farthest
  * from all that is known, in a gap that may hold drift or a jump. Null when no such gap is left.
@@ -29,14 +46,14 @@ export function isPinned(sections: FittedSection[], cues: Cue[], index: number):
 export function nextLineToSurvey(timing: Timing, sections: FittedSection[], cues: Cue[]): number | null {
   const isLoneAnchorOut =
     sections.length === 0 && timing.anchors.some((it) => Math.abs(shiftOf(it)) > AGREEMENT_MS);
-  const isFitOut = sections.some(({ shiftMs, drift }) => drift !== 0 || Math.abs(shiftMs) > AGREEMENT_MS / 2);
+  const isFitOut = sections.some(({ shiftMs, drift }) => drift !== 0 || beyondStyleMs(shiftMs) > 0);
   if (!isLoneAnchorOut && !isFitOut) return null;
 
   const anchored = sections.flatMap((section) => section.anchors.map(({ index }) => ({ index, section })));
   const candidates = zip([null, ...anchored], [...anchored, null]).flatMap(([before, after]) => {
-    const isBridged = before && after && before.section === after.section;
-    if (isBridged && cues[after.index].startMs - cues[before.index].startMs <= LONGEST_UNCHECKED_MS)
-      return [];
+    if (before && after?.section === before.section) {
+      if (isBridged(before.section, cues[after.index].startMs - cues[before.index].startMs)) return [];
+    }
 
     const [from, to] = [(before?.index ?? -1) + 1, after?.index ?? cues.length];
     const searched = timing.searched.filter((index) => index >= from && index < to);

@@ -2,14 +2,13 @@ import { clamp } from 'es-toolkit';
 
 import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
 import { LINE_MARGIN_MS, loopHolds } from '../looping/ranges';
+import { beyondStyleMs } from './correction';
 
 /** A voice fades for about this long after the recogniser has lost it. */
 const FADE_MS = 50;
 const UNPLACED_WORD_MS = 250;
 /** How far a word's edge may be misjudged. A well-timed file gets the benefit of it, and a faulty one does not. */
 const DOUBT_MS = 80;
-/** A file whose lines are this far out on the whole is likely to clip the next one too. */
-const SUSPECT_SHIFT_MS = 200;
 const LONGEST_RUN_ON_MS = 2000;
 /** The room that a mended line keeps beside its speech. It is least where a neighbour is close. */
 const ROOM_MS = { least: 70, most: 250 };
@@ -39,7 +38,7 @@ export function mendEdges(
 ): TimeRange {
   const speech = wholeSpeech(words);
   const isHeld =
-    Math.abs(shiftMs) > SUSPECT_SHIFT_MS
+    beyondStyleMs(shiftMs) > 0
       ? loopHolds(cue, speech, -DOUBT_MS)
       : loopHolds(cue, placedSpeech(words), DOUBT_MS);
   const runOnMs = Math.max(speech.startMs - cue.startMs, cue.endMs - speech.endMs);

@@ -5,9 +5,12 @@ import type { Cue, Dictation } from '../../types/timing';
 import { lengthOf, overlapMs, padRange } from '../looping/ranges';
 import type { FittedSection } from './correction';
 import { correctRange, roughWordCount } from './filmTimes';
+import type { Match } from './matching';
 
 /** A window of the film, and what was heard in it. */
-export interface HeardWindow extends TimeRange, Dictation {}
+export interface HeardWindow extends TimeRange, Dictation {
+  matches: Match[];
+}
 
 /** Long enough for two or three lines, and short enough that the engine is soon free again. */
 const WINDOW_MS = 8000;

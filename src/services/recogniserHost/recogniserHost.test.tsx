@@ -90,6 +90,31 @@ beforeEach(() => {
   render(<RecogniserView host={host} />);
 });
 
+describe('a take that is coming', () => {
+  test('keeps background work waiting until every reservation is released', async () => {
+    const [first, second] = [host.reserve(), host.reserve()];
+    const free = track(host.whenFree().then(() => 'free'));
+    first();
+    first();
+    await wait();
+    expect(free).toEqual({});
+
+    second();
+    await wait();
+    expect(free).toEqual({ value: 'free' });
+  });
+
+  test('goes before the open line’s actor, who goes before dictation', async () => {
+    score();
+    study();
+    track(host.dictate({ bytes: new Uint8Array(3), startMs: 0 }));
+    await startPage();
+    await answer(NO_SPEECH);
+    await answer(null);
+    expect(requests().map(({ type }) => type)).toEqual(['start', 'scoreTake', 'studyActor', 'dictate']);
+  });
+});
+
 describe('calls', () => {
   test('nothing is loaded until the host is used', async () => {
     await wait(RELEASE_DELAY_MS);

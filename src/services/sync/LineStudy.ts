@@ -1,11 +1,11 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 
 import { linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
-import { correctRange, isPinned, type Match, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
+import { isPinned, likelyPlaces, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
 import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
 import type { Cue } from '../../types/timing';
 import type { ActorReading, ReadingSource } from '../database/actorReadingStore';
-import type { Search } from './Search';
+import { searchAround } from './search';
 import type { TimedFilm } from './TimedFilm';
 
 /** Room for a subtitle that is a little early or late, and for its neighbours' words. */
@@ -36,14 +36,14 @@ export class LineStudy {
 
   /** Looks at the line's present times, unless a stored reading has. */
   static async begin(film: TimedFilm, index: number): Promise<LineStudy> {
-    const { job, movie, lines, cues } = film;
+    const { job, movie, script, cues } = film;
     const source = {
       engineVersion: job.recogniser.version,
       audioTrack: movie.audioTrack,
       text: cues[index].text,
     };
     const study = new LineStudy(film, index, source);
-    const stored = await job.database.actorReadings.find(lines[index].id, source);
+    const stored = await job.database.actorReadings.find(script.lines[index].id, source);
     if (stored && distanceMs(stored.times, film.timesOf(index)) < SAME_PLACE_MS) {
       study.looks.push(stored);
       return Object.assign(study, { words: stored.words, isSettled: stored.isSettled });
@@ -59,9 +59,8 @@ export class LineStudy {
   }
 
   /** Searches the film for the line, and keeps the outcome for good. */
-  async settle(search: Search): Promise<void> {
-    const lookAgain = (): Promise<boolean> => this.lookAgain(search.matches());
-    if (!(await lookAgain())) await search.around(this.index, lookAgain);
+  async settle(): Promise<void> {
+    if (!(await this.lookAgain())) await searchAround(this.film, this.index, () => this.lookAgain());
     await this.keep(true);
   }
 
@@ -71,28 +70,31 @@ export class LineStudy {
   }
 
   /** Looks wherever a search now suggests: at dictation that matches the line, or where the fit puts it. */
-  private async lookAgain(matches: Match[]): Promise<boolean> {
+  private async lookAgain(): Promise<boolean> {
     const { film, index } = this;
     if (this.source.audioTrack !== film.movie.audioTrack) {
       this.source = { ...this.source, audioTrack: film.movie.audioTrack };
       this.looks.length = 0;
     }
 
-    const expected = correctRange(film.sections, film.cues[index]);
-    const nearby = matches.filter(
-      (match) => match.index === index && distanceMs(match.speech, expected) < NEARBY_MS,
-    );
+    const [expected, ...others] = likelyPlaces(film.sections, film.cues, index);
+    const nearby = film.heard
+      .flatMap(({ matches }) => matches)
+      .filter((match) => match.index === index && distanceMs(match.speech, expected) < NEARBY_MS);
     const own =
       film.timing.anchors.find((anchor) => anchor.index === index) ??
       minBy(nearby, ({ speech }) => distanceMs(speech, expected));
-    this.words = (own && (await this.look(own.speech))) ?? (await this.look(expected));
+    for (const times of compact([own?.speech, expected, ...others])) {
+      this.words = await this.look(times);
+      if (this.words) break;
+    }
     return this.isFound;
   }
 
   /** Stores the reading, with the edges and the anchor that follow from it. */
   private async keep(isSettled: boolean): Promise<void> {
     const { film, index, words } = this;
-    const { id } = film.lines[index];
+    const { id } = film.script.lines[index];
     if (words && film.isMovable(index)) {
       const { startMs, endMs } = film.cues[index];
       const anchor = { index, cue: { startMs, endMs }, speech: wholeSpeech(words) };

@@ -3,17 +3,18 @@ import { AbortError } from 'es-toolkit';
 import {
   addAnchors,
   correctionOf,
-  cueOf,
   filmTimes,
   fitSections,
   type FittedSection,
+  type HeardWindow,
   isAutomatic,
 } from '../../features/timing';
-import type { Line, Movie } from '../../types/library';
+import type { Movie } from '../../types/library';
 import type { TimeRange } from '../../types/scoring';
 import type { Anchor, Cue, Timing } from '../../types/timing';
 import type { TimingChange } from '../database/timingStore';
 import type { AudioCut } from '../recogniserHost/types';
+import { Script } from './Script';
 import type { PlayableMovie, SyncNeeds } from './types';
 
 /** One piece of work on a film. With a `signal` it is background work, which gives way to takes. */
@@ -25,53 +26,58 @@ export interface Job extends SyncNeeds {
 const isPlayable = (movie: Movie | null): movie is PlayableMovie =>
   !!movie?.videoPath && movie.durationMs !== null && movie.videoFormat !== 'mkv';
 
-/** A movie's lines and all that is known of their timing, for the length of one job. Changes are stored at once. */
+/** A film and all that is known of its timing, for the length of one job. Changes are stored at once. */
 export class TimedFilm {
-  /** As parsed. */
-  readonly cues: Cue[];
   /** The best guess, for choosing where to listen. Only `timing.correction` is sure enough to move lines. */
   sections: FittedSection[];
 
   private constructor(
     readonly job: Job,
     public movie: PlayableMovie,
-    readonly lines: Line[],
+    readonly script: Script,
     public timing: Timing,
   ) {
-    this.cues = lines.map(cueOf);
-    this.sections = fitSections(timing.anchors, this.cues);
+    this.sections = fitSections(timing.anchors, script.cues);
   }
 
-  /** Null for a movie with nothing to listen to. */
-  static async load(job: Job, movieId: string): Promise<TimedFilm | null> {
+  /** Null for a movie with nothing to listen to. The last job's script is used again if it still holds. */
+  static async load(job: Job, movieId: string, last: Script | undefined): Promise<TimedFilm | null> {
     const { movies, lines, timings } = job.database;
     const movie = await movies.find(movieId);
     if (!isPlayable(movie)) return null;
 
-    const film = new TimedFilm(job, movie, await lines.list(movieId), await timings.find(movieId));
+    const timing = await timings.find(movieId);
     const engineVersion = job.recogniser.version;
-    if (film.timing.engineVersion !== engineVersion) {
-      await film.change(() => ({ engineVersion, misfit: null, searched: [] }));
-    }
+    // Replacing a file forgets the timing, and its version with it.
+    const isCurrent = timing.engineVersion === engineVersion;
+    const script =
+      isCurrent && last?.movieId === movieId ? last : new Script(movieId, await lines.list(movieId));
+    const film = new TimedFilm(job, movie, script, timing);
+    if (!isCurrent) await film.change(() => ({ engineVersion, misfit: null, searched: [] }));
     return film;
+  }
+
+  get cues(): Cue[] {
+    return this.script.cues;
+  }
+
+  /** What has been heard on the chosen sound track. */
+  get heard(): HeardWindow[] {
+    return this.script.heardOn(this.movie.audioTrack);
   }
 
   get isAutomatic(): boolean {
     return isAutomatic(this.movie, this.timing);
   }
 
-  indexOf(lineId: string): number {
-    return this.lines.findIndex(({ id }) => id === lineId);
-  }
-
   /** Whether listening may move this line. */
   isMovable(index: number): boolean {
-    return this.isAutomatic && !(this.lines[index].id in this.timing.nudged);
+    return this.isAutomatic && !(this.script.lines[index].id in this.timing.nudged);
   }
 
   /** The times that a line loops on now. */
   timesOf(index: number): TimeRange {
-    return filmTimes(this.lines[index], this.movie.subtitleOffsetMs, this.timing);
+    return filmTimes(this.script.lines[index], this.movie.subtitleOffsetMs, this.timing);
   }
 
   /** Cuts some of the film for the engine, which is free for it when this resolves. */

@@ -1,7 +1,8 @@
 import { nextLineToSurvey } from '../../features/timing';
 import { findWrittenWords } from '../../features/wording/writtenWords';
 import { LineStudy } from './LineStudy';
-import { type HeardByTrack, Search } from './Search';
+import type { Script } from './Script';
+import { searchAround } from './search';
 import { TimedFilm } from './TimedFilm';
 import type { Sync, SyncNeeds } from './types';
 
@@ -13,16 +14,14 @@ export function createSync(needs: SyncNeeds): Sync {
   const firstLooks = new Map<string, ReturnType<Sync['actorOf']>>();
   /** The signal of the open line's search, while there is one. */
   let searching: AbortSignal | null = null;
-  let lastHeard: { videoPath: string; byTrack: HeardByTrack } | null = null;
+  let lastScript: Script | undefined;
 
   const onChange = (): void => listeners.forEach((listener) => listener());
-  const load = (movieId: string, signal: AbortSignal | null): Promise<TimedFilm | null> =>
-    TimedFilm.load({ ...needs, signal, onChange }, movieId);
 
-  function searchOf(film: TimedFilm): Search {
-    const { videoPath } = film.movie;
-    if (lastHeard?.videoPath !== videoPath) lastHeard = { videoPath, byTrack: new Map() };
-    return new Search(film, lastHeard.byTrack);
+  async function load(movieId: string, signal: AbortSignal | null): Promise<TimedFilm | null> {
+    const film = await TimedFilm.load({ ...needs, signal, onChange }, movieId, lastScript);
+    lastScript = film?.script;
+    return film;
   }
 
   async function showSearch(signal: AbortSignal, search: () => Promise<void>): Promise<void> {
@@ -40,7 +39,7 @@ export function createSync(needs: SyncNeeds): Sync {
     const look =
       firstLooks.get(id) ??
       load(movieId, null)
-        .then(async (film) => film && (await LineStudy.begin(film, film.indexOf(id))).words)
+        .then(async (film) => film && (await LineStudy.begin(film, film.script.indexOf(id))).words)
         .catch(() => null)
         .finally(() => firstLooks.delete(id));
     firstLooks.set(id, look);
@@ -56,31 +55,29 @@ export function createSync(needs: SyncNeeds): Sync {
       onWords(words);
 
       const film = await load(line.movieId, signal);
-      const study = film && (await LineStudy.begin(film, film.indexOf(line.id)));
+      const study = film && (await LineStudy.begin(film, film.script.indexOf(line.id)));
       if (!film || !study?.needsSearch) return;
-      await showSearch(signal, () => study.settle(searchOf(film)));
+      await showSearch(signal, () => study.settle());
       onWords(study.words);
     },
 
     async prepareNext({ id, movieId }, signal) {
       const film = await load(movieId, signal);
-      const next = film?.lines
-        .slice(film.indexOf(id) + 1)
+      const next = film?.script.lines
+        .slice(film.script.indexOf(id) + 1)
         .find(({ textEn }) => findWrittenWords(textEn).length > 0);
       if (!film || !next) return;
       const study = await LineStudy.begin(film, next.index);
-      if (study.needsSearch) await study.settle(searchOf(film));
+      if (study.needsSearch) await study.settle();
     },
 
     async survey(movieId, signal) {
       const film = await load(movieId, signal);
-      let search: Search | undefined;
       while (film?.isAutomatic) {
         const index = nextLineToSurvey(film.timing, film.sections, film.cues);
         if (index === null) return;
         const known = film.timing.anchors.length;
-        search ??= searchOf(film);
-        await search.around(index, async () => film.timing.anchors.length > known);
+        await searchAround(film, index, async () => film.timing.anchors.length > known);
       }
     },
 
