@@ -1,5 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { withFilmTimes } from '../features/timing';
 import type { TimingChange } from '../services/database/timingStore';
@@ -36,12 +36,21 @@ export function useTimingChange(movieId: string): (change: TimingChange) => Prom
   };
 }
 
-/** Reads a film's index ahead of Practice. That holds up the JavaScript thread, which a loop needs for ending on time. */
-export function useFilmIndex(movie: Movie | null | undefined): void {
+/**
+ * Reads a film's index, and gives true once that is over, well or not. It holds up the JavaScript thread,
+ * which also ends each pass of a loop, so it must come before the loop starts.
+ */
+export function useFilmIndex(movie: Movie | null | undefined): boolean {
   const { files } = useServices();
   const videoPath = movie?.durationMs ? movie.videoPath : null;
-  const audioTrack = movie?.audioTrack;
-  useEffect(() => {
-    if (videoPath) cutAudio(files, videoPath, { startMs: 0, endMs: 1 }, audioTrack).catch(() => undefined);
-  }, [files, videoPath, audioTrack]);
+  const { isPending } = useQuery({
+    queryKey: ['filmIndex', videoPath],
+    queryFn: videoPath
+      ? () => cutAudio(files, videoPath, { startMs: 0, endMs: 1 }, movie?.audioTrack)
+      : skipToken,
+    // Only the last film's index is kept.
+    gcTime: 0,
+    throwOnError: false,
+  });
+  return !videoPath || !isPending;
 }

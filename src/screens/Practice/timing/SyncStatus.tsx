@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { shared, Words } from '../../../components/basics';
 import { Button } from '../../../components/controls';
 import { Banner } from '../../../components/feedback';
 import { COLOURS } from '../../../constants/theme';
+import { useCorrectionNotice } from '../../../context/listening';
 import { useServices } from '../../../context/services';
-import { useTiming, useTimingChange } from '../../../context/timing';
-import { useToast } from '../../../context/toast';
-import { describeCorrection } from '../../../features/timing';
+import { useTiming } from '../../../context/timing';
 import type { Movie } from '../../../types/library';
 import type { Misfit } from '../../../types/timing';
 import { useStack } from '../../navigation/routes';
@@ -30,25 +29,6 @@ const MISFITS: Record<Misfit, { title: string; detail: string; replace: ('subtit
     replace: ['video'],
   },
 };
-
-/** Says once that the subtitles have been corrected, with a way back. */
-function useCorrectionNotice(movieId: string): void {
-  const toast = useToast();
-  const timing = useTiming(movieId);
-  const change = useTimingChange(movieId);
-  const fault =
-    timing?.correction.length && !timing.isAnnounced ? describeCorrection(timing.correction) : null;
-
-  const announce = useEffectEvent(() => {
-    const undo = (): void => void change(() => ({ isUndone: true })).catch(toast.fail);
-    toast.say(`${fault} Fixed.`, { label: 'Undo', onPress: undo });
-    change(() => ({ isAnnounced: true })).catch(toast.fail);
-  });
-  const isDue = fault !== null;
-  useEffect(() => {
-    if (isDue) announce();
-  }, [isDue]);
-}
 
 /** What listening to the film is doing, or has found wrong. Draws nothing when all is well. */
 export function SyncStatus({ movie }: { movie: Movie }): ReactElement | null {

@@ -1,3 +1,3 @@
+export { useOpenLine } from '../../../context/listening';
 export { SyncStatus } from './SyncStatus';
 export { TimingSheet } from './TimingSheet';
-export { useOpenLine } from './useOpenLine';

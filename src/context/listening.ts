@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useMovie, useVideoUri } from '../../../context/libraryQueries';
-import { useServices } from '../../../context/services';
-import { useTiming } from '../../../context/timing';
-import type { Line } from '../../../types/library';
-import type { ActorWord } from '../../../types/scoring';
+import { describeCorrection } from '../features/timing';
+import type { Line } from '../types/library';
+import type { ActorWord } from '../types/scoring';
+import { useMovie, useVideoUri } from './libraryQueries';
+import { useServices } from './services';
+import { useTiming, useTimingChange } from './timing';
+import { useToast } from './toast';
 
 /** Lines that are only skipped past are not worth the engine's time. */
 const LINGER_MS = 400;
@@ -53,4 +55,23 @@ export function useOpenLine({ id, movieId, textEn }: Line): { words: ActorWord[]
   }, [sync, id, movieId, isPlayable, choices]);
 
   return { words: reading?.id === id ? reading.words : null };
+}
+
+/** Says once that the subtitles have been corrected, with a way back. */
+export function useCorrectionNotice(movieId: string): void {
+  const toast = useToast();
+  const timing = useTiming(movieId);
+  const change = useTimingChange(movieId);
+  const fault =
+    timing?.correction.length && !timing.isAnnounced ? describeCorrection(timing.correction) : null;
+
+  const announce = useEffectEvent(() => {
+    const undo = (): void => void change(() => ({ isUndone: true })).catch(toast.fail);
+    toast.say(`${fault} Fixed.`, { label: 'Undo', onPress: undo });
+    change(() => ({ isAnnounced: true })).catch(toast.fail);
+  });
+  const isDue = fault !== null;
+  useEffect(() => {
+    if (isDue) announce();
+  }, [isDue]);
 }
