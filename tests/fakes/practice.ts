@@ -174,9 +174,9 @@ export async function openPractice(texts, { typed = false, ...settings } = {}) {
     lines,
     change,
     openLine: (index) => change(placeAt(index)),
-    state: session.state.current,
-    results: session.results.current,
-    onShow: (hideText = false) => resultOnShow(session.results.current(), hideText),
+    state: session.view.current,
+    results: () => session.view.current().results,
+    onShow: (hideText = false) => resultOnShow(session.view.current().results, hideText),
     /** The scores stored with a line, or a part of it, oldest first. */
     scores: async (index, part) =>
       (await database.attempts.list(lines[index].id, part)).map(({ overall }) => overall).reverse(),

@@ -73,9 +73,13 @@ export function learnerAt(page, device) {
       await expect(button(RECORD)).toBeVisible({ timeout: 35_000 });
     },
 
-    /** From now on, whenever the microphone opens, says the file for the line on screen. */
+    /** From now on, whenever the microphone opens, says the file for the line on screen. Gives each one's count. */
     async sayEachLine(wavs) {
-      await page.exposeFunction('onMicrophone', (position) => device.willHear(wavs[position - 1]));
+      const counts = wavs.map(() => 0);
+      await page.exposeFunction('onMicrophone', (position) => {
+        counts[position - 1]++;
+        device.willHear(wavs[position - 1]);
+      });
       await page.evaluate(() => {
         const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
         navigator.mediaDevices.getUserMedia = async (constraints) => {
@@ -84,6 +88,7 @@ export function learnerAt(page, device) {
           return open(constraints);
         };
       });
+      return counts;
     },
 
     unfoldAttempts: () => tap(/^\d+ attempts?/),

@@ -13,6 +13,13 @@ export function reachesEnd(score: Score): boolean {
   return words.at(-1)?.status === 'correct' || words.every(({ status }) => status !== 'missing');
 }
 
+function isOpeningOf(text: string, transcript: string): boolean {
+  const [line, said] = [text, transcript].map((words) =>
+    findWrittenWords(words).map((word) => word.text.toLowerCase()),
+  );
+  return said[0] === line[0] && 2 * said.length <= line.length;
+}
+
 /** Which rule, if any, ended a take before its line was finished. */
 export function cutShortBy(attempt: AttemptDetail, text: string): 'pause' | 'limit' | null {
   const { ending, score, unscoredReason, transcript } = attempt;
@@ -20,7 +27,6 @@ export function cutShortBy(attempt: AttemptDetail, text: string): 'pause' | 'lim
   // The first few words of a line can be too few to be known as that line.
   const unfinished = score
     ? writtenResults(score).at(-1)?.status === 'missing'
-    : unscoredReason === 'different-line' &&
-      2 * findWrittenWords(transcript).length <= findWrittenWords(text).length;
+    : unscoredReason === 'different-line' && isOpeningOf(text, transcript);
   return unfinished ? ending : null;
 }

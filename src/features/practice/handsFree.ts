@@ -10,7 +10,7 @@ export const HANDS_FREE_TRIES = 3;
 
 const PASS_MARK = 90;
 const MOST_SILENT_TAKES = 2;
-/** A good result needs a glance; any other has words to read. */
+/** A good result needs a glance; any other has words to read. Earphones reconnect meanwhile. */
 const SHOWN_MS = { passed: 1200, missed: 2500 };
 /** Longer than any seek. */
 const OVERDUE_MS = 3000;

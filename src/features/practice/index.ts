@@ -1,10 +1,10 @@
 export { cutShortBy } from './completeness';
+export type { PracticeSession, PracticeView } from './sessionTypes';
 export { HANDS_FREE_TRIES } from './handsFree';
 export { resultOnShow, type OnShow } from './onShow';
 export { sentenceFrom } from './phrases';
-export type { ResultsState } from './results';
-export { createPracticeSession, type PracticeSession } from './session';
+export { createPracticeSession } from './session';
 export { isTaking } from './takes';
-export { WHOLE_LINE, type Scope, type Target } from './target';
+export { WHOLE_LINE, type Scope } from './target';
 export { LOOP_MODES, SPEEDS } from './types';
-export type { Devices, LoopMode, Phase, PracticeState, Speaker, Surroundings, TakeSlot } from './types';
+export type { Devices, LoopMode, Speaker, Surroundings, TakeSlot } from './types';

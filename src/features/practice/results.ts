@@ -7,6 +7,8 @@ import type { Devices } from './types';
 
 /** The open target's attempts, and which of them is on show. */
 export interface ResultsState {
+  /** They have yet to be read from storage. */
+  loading: boolean;
   /** Newest first. */
   attempts: Attempt[];
   /** The one that the learner chose, or else the newest that is not being scored. */
@@ -21,7 +23,7 @@ export interface ResultsState {
 }
 
 export interface Results extends Watched<ResultsState> {
-  open(target: Target): void;
+  open(target: Target): Promise<void>;
   choose(attemptId: string): void;
   /** Awaits this attempt's result, until `settle` or `drop`. */
   expect(attemptId: string): void;
@@ -32,6 +34,7 @@ export interface Results extends Watched<ResultsState> {
 }
 
 const NONE: ResultsState = {
+  loading: false,
   attempts: [],
   shown: null,
   fresh: false,
@@ -62,6 +65,7 @@ export function createResults(devices: () => Devices): Results {
 
     const awaited = store.current().awaited ?? { attemptId: wantedIds[0], early: null };
     store.set({
+      loading: false,
       attempts,
       shown,
       fresh: !!shown && (shown.id === chosenId || madeHere.has(shown.id)),
@@ -70,7 +74,12 @@ export function createResults(devices: () => Devices): Results {
       scoringIds: [...pending],
     });
   }
-  const refresh = (): Promise<void> => read().catch(devices().fail);
+
+  const refresh = (): Promise<void> =>
+    read().catch((failure: unknown) => {
+      store.set({ ...store.current(), loading: false });
+      devices().fail(failure);
+    });
 
   return {
     current: store.current,
@@ -79,8 +88,8 @@ export function createResults(devices: () => Devices): Results {
     open(target) {
       openTarget = target;
       chosenId = undefined;
-      store.set(NONE);
-      void refresh();
+      store.set({ ...NONE, loading: true });
+      return refresh();
     },
 
     choose(attemptId) {

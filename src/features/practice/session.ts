@@ -1,48 +1,17 @@
 import { isEqual } from 'es-toolkit';
 
-import type { ActorWord, Score, TimeRange } from '../../types/scoring';
+import type { ActorWord, TimeRange } from '../../types/scoring';
 import { padRange } from '../looping';
-import { waitFor } from '../sound';
+import { waitFor, type Sound } from '../sound';
+import type { PracticeSession, PracticeView } from './sessionTypes';
 import { practiseHandsFree } from './handsFree';
 import { playLoop, playOnce, speakerFor, spokenRange } from './listening';
-import { createResults, type ResultsState } from './results';
-import { createStore, type Watched } from './store';
-import { isTaking, makeTake, referenceFor } from './takes';
+import { createResults } from './results';
+import { createStore } from './store';
+import { isTaking, makeTake, scoreStoredTake } from './takes';
 import { aroundWord, targetOf, WHOLE_LINE, WORD_MARGIN_MS } from './target';
-import type { AroundWord, Passage, Scope, Target } from './target';
+import type { Passage, Scope } from './target';
 import type { Devices, Phase, PracticeState, Replay, Speaker, Surroundings, Turn } from './types';
-
-/** One visit to Practice. Screens draw its state and send it these events. */
-export interface PracticeSession {
-  state: Watched<PracticeState>;
-  results: Watched<ResultsState>;
-  /** The written word that is being said. It changes too often to be part of `state`. */
-  litWord: Watched<number | null>;
-  /** One written word of the target, and the other things around it that can be practised. */
-  aroundWord(position: number): AroundWord;
-
-  /** Opens the first line. */
-  begin(): void;
-  /** Follows the screen: to another line, or to new times, settings or devices for this one. */
-  update(surroundings: Surroundings): void;
-  practise(scope: Scope): void;
-
-  listen(speaker: Speaker): void;
-  /** Starts one take or a hands-free run, or ends whichever is running. */
-  toggleRecording(handsFree: boolean): void;
-  startHandsFree(): void;
-  /** Ends a take or a hands-free run, as any control does. A loop goes on. */
-  interrupt(): void;
-  stop(): void;
-
-  showAttempt(attemptId: string): void;
-  scoreAgain(attemptId: string): void;
-  playTake(attemptId: string): void;
-  /** Plays the target, and then the take. */
-  compare(attemptId: string, score: Score): void;
-  playWord(word: Target, speaker: Speaker): void;
-  playOwnWord(attemptId: string, window: TimeRange): void;
-}
 
 /** A tap this soon after Record or Stop is the second half of a double tap. */
 const DOUBLE_TAP_MS = 400;
@@ -78,18 +47,24 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
   });
   const change = (part: Partial<PracticeState>): void => state.set({ ...state.current(), ...part });
 
+  const currentView = (): PracticeView => ({ ...state.current(), results: results.current() });
+  const view = createStore(currentView());
+  for (const source of [state, results])
+    source.subscribe(() => results.current().loading || view.set(currentView()));
+
   function run(phase: Phase, activity: (turn: Turn) => Promise<unknown>, handsFree = false): void {
     const thisActivity = ++activitiesBegun;
-    const sound = (signal: AbortSignal): Promise<unknown> =>
-      activity({
+    const sound: Sound = async (signal) => {
+      await activity({
         signal,
         surroundings: () => surroundings,
         state: state.current,
         report: (part) => void (signal.aborted || change(part)),
         light: (position) => void (signal.aborted || litWord.set(position)),
       });
+    };
     void devices()
-      .sound.play('practice', async (signal) => void (await sound(signal)))
+      .sound.play('practice', sound)
       .catch(devices().fail)
       .then(() => thisActivity === activitiesBegun && rest());
     litWord.set(null);
@@ -141,11 +116,21 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
     if (moveOn) await waitFor(turn.signal, () => void moveOn());
   }
 
+  const scoreAgain = (attemptId: string): void =>
+    scoreStoredTake(attemptId, state.current(), surroundings, results);
+
+  /** Closing the app can leave a take stored without its score. */
+  function scoreIfLeftUnscored(): void {
+    const { shown, fresh, awaited } = results.current();
+    if (shown?.unscoredReason === 'unavailable' && shown.audioPath && !fresh && !awaited)
+      scoreAgain(shown.id);
+  }
+
   /** A target starts to play as it opens. A voice that has failed is not tried again unasked. */
   function open(scope: Scope): void {
     const target = targetOf(passage(), scope);
+    void results.open(target).then(scoreIfLeftUnscored);
     change({ scope, target, passes: 0 });
-    results.open(target);
     const audible = speakerFor(target, wantedSpeaker) === 'actor' || (target.speakable && !voiceHasFailed);
     if (state.current().handsFreeTry !== null) startHandsFree();
     else if (audible) listen(wantedSpeaker);
@@ -173,14 +158,14 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
   }
 
   return {
-    state,
-    results,
+    view,
     litWord,
     aroundWord: (position) => aroundWord(passage(), state.current().scope, position),
     listen,
     startHandsFree,
     interrupt,
     stop,
+    scoreAgain,
 
     begin: () => open(WHOLE_LINE),
 
@@ -210,17 +195,6 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
     showAttempt(attemptId) {
       interrupt();
       results.choose(attemptId);
-    },
-
-    scoreAgain(attemptId) {
-      const { target, scope } = state.current();
-      const inputs = Promise.all([devices().samplesOf(attemptId), referenceFor(surroundings, scope)]);
-      results.expect(attemptId);
-      void results.settle(
-        target,
-        attemptId,
-        inputs.then(([samples, reference]) => devices().score(samples, reference)),
-      );
     },
 
     playTake: (attemptId) =>

@@ -27,7 +27,7 @@ test('the result shows within a second of the last word, and the take ends 3 s a
   expect(onShow()).toMatchObject({ age: 'early', score: { overall: 100 } });
 
   const ages = new Set();
-  session.results.subscribe(() => ages.add(onShow().age));
+  session.view.subscribe(() => ages.add(onShow().age));
   await wait(2500);
   expect(state().phase.name).toBe('result');
   ages.delete('early');
@@ -147,15 +147,27 @@ test.each([
   expect(cutShortBy(results().shown, LONG_LINE)).toBe(reason);
 });
 
-test('a take goes to its own line, whose last result shows on coming back', async () => {
-  const { record, openLine, onShow, scores } = await openPractice([LINE, 'Good night.']);
+test.each([
+  ['The last.', 'pause'],
+  ['Hello there.', null],
+  ['', null],
+])('an unscored take heard as %j is put down to: %s', (transcript, reason) => {
+  const attempt = { ending: 'pause', score: null, unscoredReason: 'different-line', transcript };
+  expect(cutShortBy(attempt, LONG_LINE)).toBe(reason);
+});
+
+test('a take goes to its own line, whose last result is there as it reopens', async () => {
+  const { record, openLine, onShow, scores, session } = await openPractice([LINE, 'Good night.']);
   record(saying(2));
   await wait(1300);
   openLine(1);
   await wait(1000);
   expect([onShow().kind, await scores(0), await scores(1)]).toEqual(['nothing', [67], []]);
+  const kinds = new Set();
+  session.view.subscribe(() => kinds.add(onShow().kind));
   openLine(0);
   await wait(0);
+  expect([...kinds]).toEqual(['score']);
   expect(onShow()).toMatchObject({ age: 'saved', score: { overall: 67 }, earlierBest: null });
 });
 

@@ -5,19 +5,33 @@ import { waitFor } from '../sound';
 import { reachesEnd } from './completeness';
 import type { Results } from './results';
 import { targetOf, type Scope } from './target';
-import type { Phase, Surroundings, Turn } from './types';
+import type { Phase, PracticeState, Surroundings, Turn } from './types';
 
 /** Whether the microphone is open, or about to be. */
 export const isTaking = ({ name }: Phase): boolean => name === 'opening' || name === 'recording';
 
 /** What a take of this scope is held against. The actor's reading may come while the learner speaks. */
-export async function referenceFor(
-  { lines, film, speed, devices }: Surroundings,
-  scope: Scope,
-): Promise<Reference> {
+async function referenceFor({ lines, film, speed, devices }: Surroundings, scope: Scope): Promise<Reference> {
   const readings = await Promise.all(lines.slice(0, scope.lineCount).map(devices.actorOf));
   const { text, actor } = targetOf({ lines, readings, film }, scope);
   return { text, actor, playbackRate: speed };
+}
+
+/** Scores a take of the open target that was stored without a result. */
+export function scoreStoredTake(
+  attemptId: string,
+  { target, scope }: PracticeState,
+  surroundings: Surroundings,
+  results: Results,
+): void {
+  const { samplesOf, score } = surroundings.devices;
+  const inputs = Promise.all([samplesOf(attemptId), referenceFor(surroundings, scope)]);
+  results.expect(attemptId);
+  void results.settle(
+    target,
+    attemptId,
+    inputs.then(([samples, reference]) => score(samples, reference)),
+  );
 }
 
 /**

@@ -78,7 +78,8 @@ export function targetOf({ lines: all, readings, film }: Passage, { lineCount, w
   }
 
   const part = textOfRun(text, words);
-  const window = spanOf(actor?.[words.from].window, actor?.[words.to - 1].window);
+  const said = actor && actor.slice(words.from, words.to);
+  const window = spanOf(said?.at(0)?.window, said?.at(-1)?.window);
   return {
     line,
     part,
@@ -86,7 +87,8 @@ export function targetOf({ lines: all, readings, film }: Passage, { lineCount, w
     translation: null,
     speakable: true,
     range: film && window && padRange(window, WORD_MARGIN_MS, film.durationMs),
-    actor: actor && actor.slice(words.from, words.to),
+    // A word that is said alone is strong, whatever it was in its line.
+    actor: said?.length === 1 ? [{ ...said[0], stress: 1 }] : said,
     takeLimitMs: takeLimitMs({ startMs: null, endMs: null, textEn: part }),
   };
 }

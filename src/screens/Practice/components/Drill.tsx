@@ -17,7 +17,7 @@ import { Feedback } from './Feedback';
 import { HandsFreeWatch } from './HandsFreeWatch';
 import { LineCard } from './line/LineCard';
 import type { ShownResult } from './line/types';
-import { OpenWord } from './OpenWord';
+import { OpenWord, type TappedWord } from './OpenWord';
 import { Picture } from './Picture';
 import { PracticeBar } from './PracticeBar';
 import { Prompt } from './Prompt';
@@ -49,16 +49,16 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const { landscape } = useWindowShape();
   const { player, controls, running } = useMoviePlayer(uri, movie);
   const practice = usePractice(lines, line, uri ? movie : null, controls);
-  const { session, target, results } = practice;
+  const { session, target, results, onShow } = practice;
   const guides = useWordGuides(target.text);
-  const [word, setWord] = useState<LineWord | null>(null);
+  const [tapped, setTapped] = useState<TappedWord | null>(null);
   const [attemptsOpen, setAttemptsOpen] = useState(false);
 
-  function openWord(tapped: LineWord): void {
+  function openWord(word: LineWord): void {
     // A finger that follows the words must not end the take that reads them.
     if (results.awaited && !results.awaited.early && isTaking(practice.phase)) return;
     session.stop();
-    setWord(tapped);
+    setTapped({ word, attemptId: onShow.kind === 'score' && onShow.hasRecording ? onShow.attemptId : null });
   }
 
   const result = shownResult(practice);
@@ -115,7 +115,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
       </View>
       <ResultAnnouncer attempt={results.fresh && !results.awaited ? results.shown : null} />
       {practice.handsFreeTry !== null && <HandsFreeWatch onLeave={session.stop} />}
-      {word && <OpenWord practice={practice} word={word} guides={guides} onClose={() => setWord(null)} />}
+      {tapped && <OpenWord {...tapped} practice={practice} guides={guides} onClose={() => setTapped(null)} />}
     </Page>
   );
 }

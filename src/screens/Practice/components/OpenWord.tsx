@@ -6,16 +6,21 @@ import type { WordGuide } from '../../../types/scoring';
 import type { Practice } from '../hooks/usePractice';
 import { WordSheet } from './result/WordSheet';
 
-interface OpenWordProps {
-  practice: Practice;
+export interface TappedWord {
   word: LineWord;
+  /** The take that its result came from, if that can be played. */
+  attemptId: string | null;
+}
+
+interface OpenWordProps extends TappedWord {
+  practice: Practice;
   guides: WordGuide[] | undefined;
   onClose: () => void;
 }
 
 /** A word's sheet, joined to the session. An extra word is in no target, so only the learner can say it. */
-export function OpenWord({ practice, word, guides, onClose }: OpenWordProps): ReactElement {
-  const { session, phase, onShow } = practice;
+export function OpenWord({ practice, word, attemptId, guides, onClose }: OpenWordProps): ReactElement {
+  const { session, phase } = practice;
   const { position, result } = word;
   const around = position === null ? null : session.aroundWord(position);
   const window = result?.window;
@@ -35,10 +40,7 @@ export function OpenWord({ practice, word, guides, onClose }: OpenWordProps): Re
       hear={{
         actor: around?.word.range ? sayingIt('actor') : null,
         voice: sayingIt('voice'),
-        you:
-          window && onShow.kind === 'score' && onShow.hasRecording
-            ? () => session.playOwnWord(onShow.attemptId, window)
-            : null,
+        you: window && attemptId ? () => session.playOwnWord(attemptId, window) : null,
       }}
       playing={phase.name === 'replaying' && phase.replay.of === 'word' ? phase.replay.by : null}
       practise={(around?.drills ?? []).map(({ text, scope }) => ({ text, onPress: () => practise(scope) }))}

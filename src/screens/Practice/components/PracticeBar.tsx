@@ -51,6 +51,12 @@ export function PracticeBar({ practice, movie, line, adjustable }: PracticeBarPr
     setSheet('menu');
   }
 
+  /** Like every control, the star ends a take or a hands-free run. The touch still goes on to it. */
+  function onStarTouched(): boolean {
+    practice.session.interrupt();
+    return false;
+  }
+
   function openAllLines(): void {
     close();
     navigation.popTo('LineList', { movieId: movie.id });
@@ -58,7 +64,9 @@ export function PracticeBar({ practice, movie, line, adjustable }: PracticeBarPr
 
   const actions = (
     <>
-      <StarButton line={line} />
+      <View onStartShouldSetResponderCapture={onStarTouched}>
+        <StarButton line={line} />
+      </View>
       <IconButton icon="ellipsis-horizontal" label="Practice menu" onPress={openMenu} />
     </>
   );

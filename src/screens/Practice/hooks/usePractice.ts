@@ -8,8 +8,7 @@ import {
   sentenceFrom,
   type OnShow,
   type PracticeSession,
-  type PracticeState,
-  type ResultsState,
+  type PracticeView,
   type Surroundings,
 } from '../../../features/practice';
 import type { FilmControls } from '../../../services/playback';
@@ -20,9 +19,8 @@ import { useDevices } from './useDevices';
 import { useSteps, type Steps } from './useSteps';
 
 /** The session as it stands, for the screen's parts to draw. */
-export interface Practice extends PracticeState {
+export interface Practice extends PracticeView {
   session: PracticeSession;
-  results: ResultsState;
   onShow: OnShow;
   textHidden: boolean;
   /** Null when there is none, or the learner has turned it off. */
@@ -47,15 +45,14 @@ export function usePractice(lines: Line[], line: Line, film: Movie | null, contr
   };
 
   const [session] = useState(() => createPracticeSession(surroundings));
-  const state = useSyncExternalStore(session.state.subscribe, session.state.current);
-  const results = useSyncExternalStore(session.results.subscribe, session.results.current);
+  const view = useSyncExternalStore(session.view.subscribe, session.view.current);
 
   // Next passes over joined lines. A review keeps its own order, and waits for a verdict before moving on.
-  const lastJoined = inReview ? line : (surroundings.lines[state.scope.lineCount - 1] ?? line);
+  const lastJoined = inReview ? line : (surroundings.lines[view.scope.lineCount - 1] ?? line);
   const steps = { ...useSteps(lines, line), next: useSteps(lines, lastJoined).next };
   useLayoutEffect(() => session.update({ ...surroundings, moveOn: inReview ? null : steps.next }));
 
-  const startMs = state.target.range?.startMs ?? null;
+  const startMs = view.target.range?.startMs ?? null;
   useEffect(() => controls.restAt(startMs), [controls, startMs]);
   useEffect(() => controls.setSpeed(speed), [controls, speed]);
   useEffect(() => controls.onOutsidePlay(() => session.listen('actor')), [controls, session]);
@@ -67,16 +64,15 @@ export function usePractice(lines: Line[], line: Line, film: Movie | null, contr
   );
 
   // A word that the learner has picked out has been seen already.
-  const hiding = hideText && !state.scope.words;
-  const onShow = resultOnShow(results, hiding);
+  const hiding = hideText && !view.scope.words;
+  const onShow = resultOnShow(view.results, hiding);
   return {
-    ...state,
+    ...view,
     session,
-    results,
     onShow,
     textHidden: hiding && onShow.kind !== 'score',
-    translation: subtitleLang === 'ko' ? state.target.translation : null,
-    joinable: state.scope.lineCount < surroundings.lines.length,
+    translation: subtitleLang === 'ko' ? view.target.translation : null,
+    joinable: view.scope.lineCount < surroundings.lines.length,
     steps,
   };
 }
