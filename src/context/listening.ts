@@ -15,9 +15,9 @@ const LINGER_MS = 400;
 
 /**
  * Puts a line in step and studies its actor while the learner is still listening, then prepares what follows.
- * The words are null until they are known, and where the film does not say the line.
+ * The words are undefined until they are known, and null where the film does not say the line.
  */
-export function useOpenLine({ id, movieId, textEn }: Line): { words: ActorWord[] | null } {
+export function useOpenLine({ id, movieId, textEn }: Line): { words: ActorWord[] | null | undefined } {
   const { sync } = useServices();
   const cache = useQueryClient();
   const movie = useMovie(movieId);
@@ -54,7 +54,7 @@ export function useOpenLine({ id, movieId, textEn }: Line): { words: ActorWord[]
     return () => leaving.abort();
   }, [sync, id, movieId, isPlayable, choices]);
 
-  return { words: reading?.id === id ? reading.words : null };
+  return { words: reading?.id === id ? reading.words : undefined };
 }
 
 /** Says once that the subtitles have been corrected, with a way back. */

@@ -1,7 +1,7 @@
 import type { Attempt, AttemptDetail } from '../../types/library';
 import type { Score, TakeResult } from '../../types/scoring';
 import { describeFailure } from '../format';
-import { createStore, type Watched } from './store';
+import { createStore, type Watched } from '../store';
 import type { Target } from './target';
 import type { Devices } from './types';
 

@@ -7,7 +7,7 @@ import type { PracticeSession, PracticeView } from './sessionTypes';
 import { practiseHandsFree } from './handsFree';
 import { playLoop, playOnce, speakerFor, spokenRange } from './listening';
 import { createResults } from './results';
-import { createStore } from './store';
+import { createStore } from '../store';
 import { isTaking, makeTake, scoreStoredTake } from './takes';
 import { aroundWord, targetOf, WHOLE_LINE, WORD_MARGIN_MS } from './target';
 import type { Passage, Scope } from './target';

@@ -1,3 +1,5 @@
+import { createStore } from '../store';
+
 export type SoundName = 'original' | 'voice' | 'practice';
 
 /** Makes or records sound until it ends or the signal aborts, and settles only once it is silent. */
@@ -12,17 +14,20 @@ export interface SoundOwner {
   subscribe(listener: () => void): () => void;
 }
 
+interface Holder {
+  name: SoundName;
+  controller: AbortController;
+}
+
 /** The one place that decides what sounds, so that two things never do. */
 export function createSoundOwner(): SoundOwner {
-  const listeners = new Set<() => void>();
-  let holder: { name: SoundName; controller: AbortController } | null = null;
+  const holder = createStore<Holder | null>(null);
   let silence: Promise<unknown> = Promise.resolve();
 
-  function handTo(next: typeof holder): void {
-    const previous = holder;
-    holder = next;
+  function handTo(next: Holder | null): void {
+    const previous = holder.current();
+    holder.set(next);
     previous?.controller.abort();
-    listeners.forEach((listener) => listener());
   }
 
   return {
@@ -31,16 +36,13 @@ export function createSoundOwner(): SoundOwner {
       const { signal } = turn.controller;
       const over = silence
         .then(() => (signal.aborted ? undefined : sound(signal)))
-        .finally(() => holder === turn && handTo(null));
+        .finally(() => holder.current() === turn && handTo(null));
       silence = over.catch(() => undefined);
       handTo(turn);
       return over;
     },
     stop: () => handTo(null),
-    current: () => holder?.name ?? null,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    current: () => holder.current()?.name ?? null,
+    subscribe: holder.subscribe,
   };
 }

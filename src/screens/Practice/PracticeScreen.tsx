@@ -3,7 +3,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/layout';
 import { useMovie, useVideoUri } from '../../context/libraryQueries';
 import { useSettings } from '../../context/settings';
-import { useFilmLines } from '../../context/timing';
+import { useFilmIndex, useFilmLines } from '../../context/timing';
 import type { ScreenProps } from '../navigation/routes';
 import { Drill } from './components/Drill';
 
@@ -14,10 +14,12 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>): ReactElement
   const movie = useMovie(movieId);
   const lines = useFilmLines(movieId);
   const uri = useVideoUri(movie);
+  const isIndexRead = useFilmIndex(movie);
   const line = useMemo(() => lines?.find(({ id }) => id === lineId), [lines, lineId]);
 
   useEffect(() => changeSettings({ lastLineId: lineId }), [lineId, changeSettings]);
 
-  if (!movie || !lines || !line || uri === undefined) return <Page header={<TopBar>{null}</TopBar>} />;
+  if (!movie || !lines || !line || uri === undefined || !isIndexRead)
+    return <Page header={<TopBar>{null}</TopBar>} />;
   return <Drill movie={movie} lines={lines} line={line} uri={uri} />;
 }

@@ -62,17 +62,18 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   }
 
   const result = shownResult(practice);
+  const typical = practice.awaitsActor ? null : guides?.map(({ typicalStress }) => typicalStress);
   const words = { text: target.text, lit: session.litWord, onWord: openWord };
   const prompt = <Prompt practice={practice} line={line} />;
   const feedback = (
     <>
+      <SyncStatus movie={movie} />
       <Feedback
         practice={practice}
         attemptsOpen={attemptsOpen}
         onToggleAttempts={() => setAttemptsOpen(!attemptsOpen)}
         onWord={openWord}
       />
-      <SyncStatus movie={movie} />
       <VideoBanner movie={movie} />
     </>
   );
@@ -89,9 +90,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
               {...words}
               picture={uri && <Picture player={player} passes={result && !landscape ? 0 : practice.passes} />}
               translation={practice.translation}
-              expectedStress={
-                target.actor?.map(({ stress }) => stress) ?? guides?.map(({ typicalStress }) => typicalStress)
-              }
+              expectedStress={target.actor?.map(({ stress }) => stress) ?? typical}
               hidden={practice.textHidden}
               result={landscape ? null : result}
             >

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { useOpenLine } from '../../../context/listening';
 import { useSettings } from '../../../context/settings';
 import {
   createPracticeSession,
@@ -14,7 +15,6 @@ import {
 import type { FilmControls } from '../../../services/playback';
 import type { Line, Movie } from '../../../types/library';
 import { useReviewRun } from '../review/useReviewRun';
-import { useOpenLine } from '../timing';
 import { useDevices } from './useDevices';
 import { useSteps, type Steps } from './useSteps';
 
@@ -23,6 +23,8 @@ export interface Practice extends PracticeView {
   session: PracticeSession;
   onShow: OnShow;
   textHidden: boolean;
+  /** The film has yet to show how the actor says the line. */
+  awaitsActor: boolean;
   /** Null when there is none, or the learner has turned it off. */
   translation: string | null;
   /** The sentence runs on into a line that is not joined yet. */
@@ -34,9 +36,10 @@ export interface Practice extends PracticeView {
 export function usePractice(lines: Line[], line: Line, film: Movie | null, controls: FilmControls): Practice {
   const { loop, speed, hideText, subtitleLang } = useSettings().settings;
   const inReview = useReviewRun() !== null;
+  const actor = useOpenLine(line).words;
   const surroundings: Surroundings = {
     lines: useMemo(() => sentenceFrom(lines, line.index), [lines, line.index]),
-    actor: useOpenLine(line).words,
+    actor: actor ?? null,
     film,
     loop,
     speed,
@@ -70,6 +73,7 @@ export function usePractice(lines: Line[], line: Line, film: Movie | null, contr
     ...view,
     session,
     onShow,
+    awaitsActor: film !== null && actor === undefined,
     textHidden: hiding && onShow.kind !== 'score',
     translation: subtitleLang === 'ko' ? view.target.translation : null,
     joinable: view.scope.lineCount < surroundings.lines.length,

@@ -1,3 +1,2 @@
-export { useOpenLine } from '../../../context/listening';
 export { SyncStatus } from './SyncStatus';
 export { TimingSheet } from './TimingSheet';
