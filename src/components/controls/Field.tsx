@@ -9,18 +9,20 @@ interface FieldProps extends TextInputProps {
   error?: string | null;
 }
 
-/** A labelled text box, with its error beneath it. */
+/** A labelled text box, with its error beneath it, or above it where a tall box would push that out of view. */
 export function Field({ label, error, ...input }: FieldProps): ReactElement {
+  const problem = !!error && <ErrorText>{error}</ErrorText>;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, input.multiline && shared.grow]}>
       <Words type="strong">{label}</Words>
+      {input.multiline && problem}
       <TextInput
         aria-label={label}
         placeholderTextColor={COLOURS.supporting}
         {...input}
         style={[shared.textBox, styles.box, input.multiline && styles.tall, !!error && styles.invalid]}
       />
-      {!!error && <ErrorText>{error}</ErrorText>}
+      {!input.multiline && problem}
     </View>
   );
 }
@@ -28,6 +30,6 @@ export function Field({ label, error, ...input }: FieldProps): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: SPACE.s },
   box: { paddingHorizontal: SPACE.l, paddingVertical: 14 },
-  tall: { height: 180, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
+  tall: { flexGrow: 1, height: 180, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
   invalid: { borderColor: COLOURS.red },
 });

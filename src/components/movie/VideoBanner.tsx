@@ -20,7 +20,9 @@ export function VideoBanner({ movie }: { movie: Movie }): ReactElement | null {
   const reimport = useMutation({
     mutationFn: async () => {
       const video = await pickVideoFile();
-      if (video) await changes.replaceVideo(movie, video);
+      if (!video) return;
+      const { notices } = await changes.replaceVideo(movie, video);
+      if (notices.length > 0) toast.say(notices.join(' '));
     },
     onError: toast.fail,
   });

@@ -68,6 +68,6 @@ export function LineListScreen({ route: { params } }: ScreenProps<'LineList'>): 
 const styles = StyleSheet.create({
   tools: { alignItems: 'center', flexDirection: 'row', gap: SPACE.s },
   inBar: { marginRight: SPACE.xs, width: 360 },
-  belowBar: { paddingTop: SPACE.s },
-  languages: { width: 104 },
+  belowBar: { paddingVertical: SPACE.s },
+  languages: { width: 112 },
 });

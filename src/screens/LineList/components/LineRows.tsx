@@ -24,8 +24,11 @@ export function LineRows({ movie, lines, query }: LineRowsProps): ReactElement {
   const { width } = useWindowDimensions();
   const search = useMemo(() => createLineSearch(lines), [lines]);
   const found = useMemo(() => (query ? search(query) : null), [search, query]);
-  const latestIndex = useMemo(() => lines.findIndex(({ id }) => id === lastLineId), [lines, lastLineId]);
-  const { key, ...place } = useKeptPlace(`${subtitleLang} ${width} ${lines.length} ${query}`, latestIndex);
+  const { key, ...place } = useKeptPlace(
+    lines,
+    lastLineId,
+    [subtitleLang, width, lines.length, !found].join(),
+  );
 
   const renderRow = useCallback(
     ({ item }: { item: Line }) => (
@@ -50,7 +53,7 @@ export function LineRows({ movie, lines, query }: LineRowsProps): ReactElement {
   );
   return (
     <LongList
-      key={found ? query : key}
+      key={found ? `search ${query}` : key}
       {...(!found && place)}
       data={found ?? lines}
       keyExtractor={(line) => line.id}
@@ -62,4 +65,4 @@ export function LineRows({ movie, lines, query }: LineRowsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACE.s, paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.s } });

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 
 import type { Line } from '../../../types/library';
 
@@ -21,32 +21,41 @@ function isInView(list: FlashListRef<Line> | null, index: number): boolean {
  * Props that keep a list at its top row when `layout` changes, and bring it to the line that Practice left
  * off at. Rows out of view keep their old heights, so the list is started afresh at that row, not scrolled.
  */
-export function useKeptPlace(layout: string, latestIndex: number): KeptPlace {
+export function useKeptPlace(lines: Line[], lastLineId: string | null, layout: string): KeptPlace {
   const ref = useRef<FlashListRef<Line>>(null);
-  const focused = useIsFocused();
-  const [topIndex, setTopIndex] = useState(latestIndex);
-  const [start, setStart] = useState({ layout, index: latestIndex, count: 0 });
-  if (layout !== start.layout) setStart({ layout, index: topIndex, count: start.count + 1 });
+  const lastIndex = useMemo(() => lines.findIndex(({ id }) => id === lastLineId), [lines, lastLineId]);
+  const topIndex = useRef(lastIndex);
+  const [start, setStart] = useState({ layout, index: lastIndex, count: 0 });
 
-  const followedIndex = useRef(latestIndex);
+  const startAt = useEffectEvent((index: number) => {
+    topIndex.current = index;
+    setStart({ layout, index, count: start.count + 1 });
+  });
+
+  useLayoutEffect(() => {
+    if (layout !== start.layout) startAt(topIndex.current);
+  }, [layout, start.layout]);
+
+  const practising = useNavigationState(({ routes, index }) => routes[index].name === 'Practice');
+  const hasPractised = useRef(false);
   useEffect(() => {
-    if (!focused || latestIndex === followedIndex.current) return;
+    if (practising) hasPractised.current = true;
+    if (practising || !hasPractised.current) return;
     const frame = requestAnimationFrame(() => {
-      followedIndex.current = latestIndex;
-      if (latestIndex < 0 || isInView(ref.current, latestIndex)) return;
-      setTopIndex(latestIndex);
-      setStart((before) => ({ ...before, index: latestIndex, count: before.count + 1 }));
+      hasPractised.current = false;
+      if (!isInView(ref.current, lastIndex)) startAt(lastIndex);
     });
     return () => cancelAnimationFrame(frame);
-  }, [focused, latestIndex]);
+  }, [practising, lastIndex]);
 
+  const firstIndex = Math.min(start.index, lines.length - 1);
   return {
     ref,
     key: `start ${start.count}`,
-    initialScrollIndex: start.index > 0 ? start.index : undefined,
+    initialScrollIndex: firstIndex > 0 ? firstIndex : undefined,
     onScroll() {
       const first = ref.current?.getFirstVisibleIndex() ?? 0;
-      setTopIndex(first === 0 || isInView(ref.current, first) ? first : first + 1);
+      topIndex.current = first === 0 || isInView(ref.current, first) ? first : first + 1;
     },
   };
 }
