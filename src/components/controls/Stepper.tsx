@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../constants/theme';
 import { shared, Words } from '../basics';
 import { IconButton } from './IconButton';
 
@@ -60,5 +61,5 @@ export function Stepper({
 const styles = StyleSheet.create({
   label: { flexBasis: 84, flexGrow: 1 },
   buttons: { alignItems: 'center', flexDirection: 'row' },
-  value: { fontVariant: ['tabular-nums'], minWidth: 56 },
+  value: { fontVariant: ['tabular-nums'], minWidth: 56, paddingHorizontal: SPACE.s },
 });
