@@ -93,3 +93,30 @@ test('the line, Retry and the score are all in view at 390x844, and the video su
   }
   expect(await video.evaluate(({ isConnected }) => isConnected)).toBe(true);
 });
+
+test('each of 40 words stays on a small screen and takes its own tap, also at twice the text size', async ({
+  app,
+}) => {
+  const sentence = 'If I am a minute late, it is extraordinarily far.';
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.typeLines('Long', Array(4).fill(sentence).join(' '));
+  await app.openLine(sentence);
+  const words = app.page.getByRole('region', { name: 'Line' }).getByRole('button');
+  await expect(words).toHaveCount(40);
+
+  const outOfReach = () =>
+    words.evaluateAll((buttons) =>
+      buttons
+        .filter((button) => {
+          button.scrollIntoView({ block: 'center' });
+          const { left, right, top, bottom } = button.querySelector('[dir]').getBoundingClientRect();
+          const tapped = document.elementFromPoint((left + right) / 2, (top + bottom) / 2);
+          return left < 0 || right > innerWidth || !button.contains(tapped);
+        })
+        .map(({ ariaLabel }) => ariaLabel),
+    );
+  await expect.poll(outOfReach).toEqual([]);
+  // A browser has no system text size, so this stands in for it.
+  await app.page.addStyleTag({ content: '[role=region] [dir] { zoom: 2 }' });
+  await expect.poll(outOfReach).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { scoreOf } from '../../../../../tests/fakes/results';
 import { LineCard } from './LineCard';
@@ -32,6 +32,27 @@ test('moving the light redraws only the word that it leaves and the one that it 
   Marked.mockClear();
   lit.moveTo(2);
   expect(Marked.mock.calls.map(([{ runs }]) => runs[0].text)).toEqual(['last', 'train']);
+});
+
+test('redrawing the screen redraws no word, yet a tap reaches the newest handler', () => {
+  const card = { text: LINE, result: null, lit: litWord() };
+  const onWord = jest.fn();
+  render(<LineCard {...card} onWord={jest.fn()} />);
+  Marked.mockClear();
+  screen.rerender(<LineCard {...card} onWord={onWord} />);
+  expect(Marked).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByLabelText('train'), { nativeEvent: {} });
+  expect(onWord).toHaveBeenCalledWith(expect.objectContaining({ text: 'train', position: 2 }));
+});
+
+test('during the next take a short line keeps its marks, and a long one makes room to be read', () => {
+  const retrying = (text) => (
+    <LineCard text={text} result={{ score: scoreOf(text), awaiting: 'Listening…' }} lit={litWord()} />
+  );
+  render(retrying(LINE));
+  expect(screen.queryAllByLabelText(/correct/)).toHaveLength(7);
+  screen.rerender(retrying(`${LINE} ${LINE}`));
+  expect(screen.queryAllByLabelText(/correct/)).toHaveLength(0);
 });
 
 test('hidden words are kept from eyes and screen readers until there is a result', () => {

@@ -37,13 +37,10 @@ const LONG_LINE = 70;
  */
 export function LineCard({ translation, picture, result, children, ...line }: LineCardProps): ReactElement {
   const { landscape, short } = useWindowShape();
-  const layout = layoutFor({
-    scored: !!result,
-    pictured: !!picture,
-    long: line.text.length > LONG_LINE,
-    landscape,
-    short,
-  });
+  const long = line.text.length > LONG_LINE;
+  const layout = layoutFor({ scored: !!result, pictured: !!picture, long, landscape, short });
+  // With its marks, a long line would run off the screen while the learner reads it again.
+  const score = result && !(result.awaiting && long) ? result.score : null;
 
   return (
     <View
@@ -56,13 +53,13 @@ export function LineCard({ translation, picture, result, children, ...line }: Li
         {result && <ScoreHeading {...result} />}
       </View>
       <View style={[styles.body, short && styles.tight, layout.body]}>
-        <LineWords {...line} score={result?.score ?? null} type={layout.type} />
+        <LineWords {...line} score={score} type={layout.type} />
         {!!translation && (
           <Words type={short || result ? 'supporting' : 'body'} colour="supporting" centred>
             {translation}
           </Words>
         )}
-        {result && <StressKey score={result.score} />}
+        {score && <StressKey score={score} />}
         {children}
       </View>
     </View>

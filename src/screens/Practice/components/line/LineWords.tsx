@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE, type TYPE } from '../../../../constants/theme';
@@ -46,6 +46,13 @@ export function LineWords({
   const rowGap = score ? SPACE.s : SPACE.xs;
   const rows = [styles.rows, { columnGap: useWindowDimensions().fontScale > 1 ? SPACE.xs : 0, rowGap }];
 
+  // One handler for good, so that a long line's words are not redrawn whenever the screen is.
+  const latestOnWord = useRef(onWord);
+  useEffect(() => {
+    latestOnWord.current = onWord;
+  });
+  const openWord = useCallback((word: LineWord) => latestOnWord.current(word), []);
+
   function draw(piece: LinePiece, index: number): ReactElement {
     if (!piece.word) return <UnspokenColumn key={index} text={piece.unspoken} type={type} range={range} />;
     const { position, stress } = piece.word;
@@ -58,7 +65,7 @@ export function LineWords({
         range={range}
         hidden={hidden && !score}
         lit={lit}
-        onWord={onWord}
+        onWord={openWord}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { memo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { Tappable, Words, type Colour } from '../../../../components/basics';
@@ -42,7 +42,7 @@ const SHORT_WORD = 2;
 const BLANK_LETTER = '\u00a0\u00a0';
 
 /** One word between its melody and its stress dots. They wrap together, so they always line up. */
-export function WordColumn({
+export const WordColumn = memo(function WordColumn({
   word,
   before,
   after,
@@ -85,7 +85,7 @@ export function WordColumn({
       {stress && <StressDot row="user" stress={stress.user} ringed={stress.unmatched === 'user'} />}
     </Tappable>
   );
-}
+});
 
 /** Text that nobody speaks, greyed, on the same baseline as the words. */
 export function UnspokenColumn({

@@ -10,7 +10,7 @@ export interface LitWord {
 export interface ShownResult {
   score: Score;
   earlierBest: number | null;
-  /** What the next take is waiting for. Until it comes, the words keep their marks and the figures give way. */
+  /** What the next take is waiting for. Until it comes, the figures give way to this. */
   awaiting: 'Listening…' | 'Scoring…' | null;
   comparing: boolean;
   /** Null when there is no recording to play. */

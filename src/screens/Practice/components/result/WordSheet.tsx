@@ -31,6 +31,12 @@ interface WordSheetProps {
   onClose: () => void;
 }
 
+/** A long stretch is known by its ends. */
+function abridge(text: string): string {
+  const words = text.split(' ');
+  return words.length > 7 ? [...words.slice(0, 3), '…', ...words.slice(-2)].join(' ') : text;
+}
+
 /** One word: how it sounds, what went wrong and how to mend it, and the ways to hear and practise it. */
 export function WordSheet({
   word,
@@ -95,7 +101,8 @@ export function WordSheet({
             <Button
               key={index}
               {...(index === 0 ? { icon: 'mic' } : { kind: 'plain' })}
-              label={`Practise “${text}”`}
+              label={`Practise “${abridge(text)}”`}
+              aria-label={`Practise “${text}”`}
               onPress={onPress}
               style={styles.practise}
             />
