@@ -27,6 +27,6 @@ export interface WordProsody {
   lengthMs: number;
   /** Against the loudest moment of its line. */
   loudnessDb: number;
-  /** The time until the next word that was found. Null for a line's last word. */
+  /** The time until the next word that was found, less any voice in it. Null for a line's last word. */
   pauseAfterMs: number | null;
 }

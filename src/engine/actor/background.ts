@@ -1,4 +1,4 @@
-import { quantile } from 'd3-array';
+import { quantile, quickselect } from 'd3-array';
 import { chunk, range } from 'es-toolkit';
 import FFT from 'fft.js';
 
@@ -34,10 +34,12 @@ export function hasBackground(samples: Float32Array): boolean {
 
 /** Spectral subtraction at one pitch. A spectrum holds that pitch's real part at `real`, then the imaginary. */
 function subtractSteadyLevel(spectra: Float32Array[], real: number): void {
-  const levels = Float32Array.from(spectra, (spectrum) => Math.hypot(spectrum[real], spectrum[real + 1]));
+  const levels = spectra.map((spectrum) => Math.sqrt(spectrum[real] ** 2 + spectrum[real + 1] ** 2));
   for (const frames of chunk(range(spectra.length), FRAMES_PER_ESTIMATE)) {
-    const around = levels.subarray(Math.max(0, frames[0] - REACH), frames[0] + frames.length + REACH);
-    const background = OVERSUBTRACTION * quantile(around, BACKGROUND_QUANTILE)!;
+    const around = levels.slice(Math.max(0, frames[0] - REACH), frames[0] + frames.length + REACH);
+    // This runs thousands of times a second of film, and quantile() takes several times as long.
+    const rank = Math.floor(BACKGROUND_QUANTILE * around.length);
+    const background = OVERSUBTRACTION * quickselect(around, rank)[rank];
     for (const frame of frames) {
       const gain = Math.sqrt(Math.max(LEAST_GAIN ** 2, 1 - (background / (levels[frame] || 1)) ** 2));
       spectra[frame][real] *= gain;

@@ -2,6 +2,7 @@ import { quantile } from 'd3-array';
 import { takeRightWhile } from 'es-toolkit';
 
 import type { PitchContour, WordProsody } from '../../types/delivery';
+import { endsPhrase } from './timing';
 import type { Fault, SharedWord } from './types';
 
 // These are in semitones.
@@ -47,7 +48,8 @@ function asksYesOrNo(words: SharedWord[]): boolean {
 export function endingFaults(words: SharedWord[]): Fault[] {
   return words.flatMap((word, index): Fault[] => {
     const { at, user, actor } = word;
-    if (!endsSentence(word) && actor.pauseAfterMs !== null) return [];
+    const endsLine = actor.pauseAfterMs === null && endsPhrase(user);
+    if (!endsSentence(word) && !endsLine) return [];
     const [said, expected] = [liftOf(user), liftOf(actor)];
     if (said === null || expected === null) return [];
 

@@ -1,33 +1,24 @@
-import { max, median, quantile } from 'd3-array';
-import { maxBy, partition, sumBy } from 'es-toolkit';
+import { count, max, median } from 'd3-array';
+import { maxBy } from 'es-toolkit';
 
+import { findNoiseFloor } from './noiseFloor';
 import { createCandidateFinder, type PitchCandidate } from './pitchCandidates';
+import { dropStrayRuns } from './pitchRuns';
 import { butterworth, trackLevels } from './signal';
 
 /** Above this, the ringing of a vowel can pass for its pitch. */
 const LOW_BAND_HZ = 500;
-/** How far below its loudest a voice still carries the melody. */
+/** How far below its loudest a voice still carries the melody, and how far its vowels lie. */
 const VOICE_RANGE_DB = 30;
-/** Nearer to the background than this, a frame's pitch may be the music's. */
-const OVER_BACKGROUND_DB = 10;
-/** With less of the voice than this in the clear, only scraps of the melody would be left. */
+const VOWEL_RANGE_DB = 15;
+/** With less of the voice than this in the clear, what is left of its melody is scraps, and often wrong. */
 const LEAST_CLEAR_RANGE_DB = 8;
-/** Less than this around the words is only their own edges. */
-const LEAST_FRAMES_AROUND = 30;
+const LEAST_PITCHED_SHARE = 0.2;
 
 // These three are on the scale of a candidate's strength.
 const UNVOICED: PitchCandidate = { pitch: NaN, strength: 0.5 };
 const OCTAVE_JUMP_COST = 0.6;
 const VOICING_CHANGE_COST = 0.2;
-
-/** In semitones a frame. A faster change begins a new run. */
-const FASTEST_GLIDE = 3.5;
-const SHORTEST_RUN_FRAMES = 4;
-/** In semitones from the middle. Creak, which halves the pitch, lies lower, and a vowel's ringing higher. */
-const VOICE_RANGE = { lowest: -8, highest: 23 };
-/** In semitones. A run that starts further than this from the last must be the longer, louder and clearer. */
-const USUAL_LEAP = 4;
-const WEIGHT_PER_SEMITONE = 0.04;
 
 /** What the voice does in one frame. */
 export interface PitchFrame {
@@ -37,16 +28,12 @@ export interface PitchFrame {
   isVowel: boolean;
 }
 
+const UNKNOWN: PitchFrame = { pitch: NaN, isVowel: false };
+
 /** The best series of candidates that ends in this one. */
 interface Path extends PitchCandidate {
   score: number;
   before: Path | null;
-}
-
-/** A frame's pitch, and how far its clarity and loudness vouch for it. */
-interface Reading {
-  pitch: number;
-  weight: number;
 }
 
 function stepCost(from: number, to: number): number {
@@ -69,62 +56,29 @@ function smoothestPath(frames: PitchCandidate[][]): PitchCandidate[] {
   return chosen.reverse();
 }
 
-function splitIntoRuns(readings: Reading[]): Reading[][] {
-  const runs: Reading[][] = [];
-  readings.forEach((reading, frame) => {
-    if (Math.abs(reading.pitch - readings[frame - 1]?.pitch) <= FASTEST_GLIDE) runs.at(-1)!.push(reading);
-    else runs.push([reading]);
-  });
-  return runs;
-}
-
-/** Blanks the runs that are no part of the melody: creak, octave jumps and the buzz of a consonant. */
-function dropStrayRuns(readings: Reading[]): number[] {
-  const middle = median(readings, ({ pitch }) => pitch) ?? 0;
-  let lastPitch = middle;
-  return splitIntoRuns(readings).flatMap((run) => {
-    const pitches = run.map(({ pitch }) => pitch);
-    const leap = Math.abs(pitches[0] - lastPitch);
-    const isMelody =
-      run.length >= SHORTEST_RUN_FRAMES &&
-      max(pitches)! >= middle + VOICE_RANGE.lowest &&
-      median(pitches)! <= middle + VOICE_RANGE.highest &&
-      (leap <= USUAL_LEAP || sumBy(run, ({ weight }) => weight) >= WEIGHT_PER_SEMITONE * Math.min(leap, 12));
-    if (!isMelody) return pitches.fill(NaN);
-    lastPitch = pitches.at(-1)!;
-    return pitches;
-  });
-}
-
-/** The level of the music or noise: what is left in the consonants, or around the words if that is less. */
-function backgroundLevel(levels: number[], spoken: Set<number>): number {
-  const [within, around] = partition(levels, (_, frame) => spoken.has(frame));
-  return around.length < LEAST_FRAMES_AROUND
-    ? quantile(levels, 0.05)!
-    : Math.min(quantile(within, 0.2)!, median(around)!);
-}
-
 /** Follows the voice through the spoken frames of a recording. */
-export function trackPitch(samples: Float32Array, spoken: Set<number>): PitchFrame[] {
+export function trackPitch(samples: Float32Array, spoken: number[]): PitchFrame[] {
   const lowBand = butterworth(samples, 'low', LOW_BAND_HZ);
   const levels = trackLevels(lowBand);
   const loudest = max(spoken, (frame) => levels[frame])!;
-  const quietest = Math.max(loudest - VOICE_RANGE_DB, backgroundLevel(levels, spoken) + OVER_BACKGROUND_DB);
-  const isClear = (frame: number): boolean =>
-    loudest - quietest >= LEAST_CLEAR_RANGE_DB && spoken.has(frame) && levels[frame] > quietest;
-
   const candidatesAt = createCandidateFinder(lowBand);
-  const path = smoothestPath(levels.map((_, frame) => (isClear(frame) ? candidatesAt(frame) : [])));
-  const loudness = levels.map((level) => 1 + (level - loudest) / VOICE_RANGE_DB);
+  const candidates = new Map(spoken.map((frame) => [frame, candidatesAt(frame)]));
+  const floor = findNoiseFloor(levels, candidates);
+  const clearRange = Math.min(VOICE_RANGE_DB, loudest - floor.pitchDb);
+  const isClear = (level: number): boolean =>
+    clearRange >= LEAST_CLEAR_RANGE_DB && level > loudest - clearRange;
+
+  const path = smoothestPath(levels.map((level, frame) => (isClear(level) && candidates.get(frame)) || []));
   const pitches = dropStrayRuns(
     path.map(({ pitch, strength }, frame) => ({
       pitch,
-      weight: (strength - UNVOICED.strength) * loudness[frame] ** 2,
+      weight: (strength - UNVOICED.strength) * (1 - (loudest - levels[frame]) / VOICE_RANGE_DB) ** 2,
     })),
   );
+  if (count(pitches) < LEAST_PITCHED_SHARE * spoken.length) return levels.map(() => UNKNOWN);
   const middle = median(pitches)!;
   return pitches.map((pitch, frame) => ({
     pitch: pitch - middle,
-    isVowel: isClear(frame) && loudness[frame] > 0.5,
+    isVowel: levels[frame] > Math.max(floor.soundDb, loudest - VOWEL_RANGE_DB),
   }));
 }

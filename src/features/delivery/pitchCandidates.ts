@@ -12,8 +12,8 @@ const HIGHEST_HZ = 650;
 const WINDOW = Math.round(0.04 * RATE);
 const HANN = Float32Array.from({ length: WINDOW }, (_, at) => Math.sin((Math.PI * (at + 0.5)) / WINDOW) ** 2);
 const LEAST_CORRELATION = 0.25;
-/** For each octave down. A wave also repeats at twice its period, so the higher of two equal peaks must win. */
-const LOW_PITCH_COST = 0.02;
+/** For each octave down. A wave also repeats at twice its period, and a little better there over a bass note. */
+const LOW_PITCH_COST = 0.05;
 
 /** A pitch that a frame may have, in semitones above 1 Hz, and how well the wave repeats there, up to 1. */
 export interface PitchCandidate {

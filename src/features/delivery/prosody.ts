@@ -51,7 +51,7 @@ export function measureProsody(
   spans.at(-1)!.push(...framesUntilFaded(spans.at(-1)!, levels));
   // An aligner may spread a word over the silence beside it.
   const words = spans.map((frames) => frames.filter((frame) => levels[frame] > loudest - SPEECH_RANGE_DB));
-  const voice = trackPitch(sound, new Set(spans.flat()));
+  const voice = trackPitch(sound, spans.flat());
 
   return words.map((frames, at) => {
     if (frames.length === 0) return undefined;
@@ -64,7 +64,9 @@ export function measureProsody(
         pitch.length === 0 && frames.filter((frame) => voice[frame].isVowel).length >= SHORTEST_VOWEL_FRAMES,
       lengthMs: (end - frames[0]) * HOP_MS,
       loudnessDb: Math.round(quantile(frames, LOUDNESS_QUANTILE, (frame) => levels[frame])! - loudest),
-      pauseAfterMs: next ? (next[0] - end) * HOP_MS : null,
+      pauseAfterMs: next
+        ? range(end, next[0]).filter((frame) => !voice[frame].isVowel).length * HOP_MS
+        : null,
     };
   });
 }

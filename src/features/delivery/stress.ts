@@ -32,6 +32,10 @@ const heightOf = ({ pitch }: WordProsody): number => quantile(pitch, 0.7) ?? 0;
 const isStressed = (word: WordProsody): boolean =>
   heightOf(word) >= STRESSED.semitones && word.loudnessDb >= STRESSED.decibels;
 
+/** Creak or music hid its pitch, so it may be stressed after all. */
+const isLoudWithoutPitch = ({ pitch, loudnessDb }: WordProsody): boolean =>
+  pitch.length === 0 && loudnessDb >= STRESSED.decibels;
+
 const stretchOf = ({ user, actor }: SharedWord): number =>
   Math.log2((user.lengthMs + EDGE_DOUBT_MS) / (actor.lengthMs + EDGE_DOUBT_MS));
 
@@ -47,6 +51,7 @@ export function stressFaults(words: SharedWord[]): Fault[] {
     const { at, user, actor } = word;
     // The end of a phrase draws a word out, and may lift it, without stressing it.
     if ([user, actor].some((said) => endsPhrase(said) && rises(said))) return [];
+    if ([user, actor].some(isLoudWithoutPitch)) return [];
     const cues = [
       (heightOf(user) - heightOf(actor)) / HALF_STRESS.semitones,
       endsPhrase(user) === endsPhrase(actor) ? (stretchOf(word) - usualStretch) / HALF_STRESS.doublings : 0,

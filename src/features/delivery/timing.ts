@@ -48,8 +48,9 @@ export function paceFaults(words: SharedWord[], playbackRate: number): Fault[] {
 
 /** The learner's pauses where the actor runs on or, with no actor, where there is no punctuation. */
 export function pauseFaults(words: DeliveredWord[], playbackRate: number): Fault[] {
+  const hasActor = words.some(({ actor }) => actor);
   return words.flatMap(({ mark, user, actor }, at): Fault[] => {
-    const mayPause = actor ? endsPhrase(actor) : mark !== '';
+    const mayPause = hasActor ? !actor || endsPhrase(actor) : mark !== '';
     if (mayPause || !user?.pauseAfterMs || !words[at + 1].user) return [];
     const addedMs = user.pauseAfterMs - (actor?.pauseAfterMs ?? 0) / playbackRate;
     return [{ tip: { kind: 'pause', at: at + 1 }, audibility: addedMs / NOTICED_PAUSE_MS }];

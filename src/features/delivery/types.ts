@@ -11,6 +11,7 @@ export interface DeliveredWord {
   actor?: WordProsody;
 }
 
+/** The learner or the actor. */
 export type Speaker = 'user' | 'actor';
 
 /** A word that both speakers said, and its place in the line. */
