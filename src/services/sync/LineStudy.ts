@@ -95,12 +95,13 @@ export class LineStudy {
   private async keep(isSettled: boolean): Promise<void> {
     const { film, index, words } = this;
     const { id } = film.script.lines[index];
-    if (words && film.isMovable(index)) {
+    const isBelieved = this.isFound || (isSettled && film.sections.length > 0);
+    if (words && isBelieved && film.isMovable(index)) {
       const { startMs, endMs } = film.cues[index];
       const anchor = { index, cue: { startMs, endMs }, speech: wholeSpeech(words) };
       const context = { ...this.contextAt(anchor.speech), cue: film.cues[index] };
       const times = mendEdges(words, context, shiftAt(film.sections, startMs));
-      await film.learn(this.isFound ? [anchor] : [], isSettled ? { [id]: times } : {});
+      await film.learn(this.isFound ? [anchor] : [], { [id]: times });
     }
     this.isSettled = isSettled && film.isMovable(index);
     const reading = { words, times: film.timesOf(index), isSettled: this.isSettled };

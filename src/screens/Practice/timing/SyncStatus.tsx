@@ -8,6 +8,7 @@ import { COLOURS } from '../../../constants/theme';
 import { useCorrectionNotice } from '../../../context/listening';
 import { useServices } from '../../../context/services';
 import { useTiming } from '../../../context/timing';
+import { isAutomatic } from '../../../features/timing';
 import type { Movie } from '../../../types/library';
 import type { Misfit } from '../../../types/timing';
 import { useStack } from '../../navigation/routes';
@@ -35,11 +36,11 @@ export function SyncStatus({ movie }: { movie: Movie }): ReactElement | null {
   const { sync } = useServices();
   const navigation = useStack();
   const isSearching = useSyncExternalStore(sync.subscribe, sync.isSearching);
-  const misfit = useTiming(movie.id)?.misfit;
+  const timing = useTiming(movie.id);
   useCorrectionNotice(movie.id);
 
-  if (misfit) {
-    const { title, detail, replace } = MISFITS[misfit];
+  if (timing?.misfit && isAutomatic(movie, timing)) {
+    const { title, detail, replace } = MISFITS[timing.misfit];
     return (
       <Banner tone="caution" title={title} detail={detail}>
         {replace.map((file) => (

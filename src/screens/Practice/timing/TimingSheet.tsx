@@ -144,7 +144,8 @@ function MovieShift({ movie, timing, onFailure }: PartProps): ReactElement {
 }
 
 function describeListening(movie: Movie, timing: Timing): string {
-  if (!isAutomatic(movie, timing)) return 'Automatic timing is off.';
+  if (timing.isUndone) return 'Automatic timing is off.';
+  if (!isAutomatic(movie, timing)) return 'Your shift has paused automatic timing.';
   return timing.correction.length > 0
     ? `${describeCorrection(timing.correction)} Fixed.`
     : 'Automatic timing is on.';
@@ -169,7 +170,15 @@ export function TimingSheet({ movie, line, onClose }: TimingSheetProps): ReactEl
 
   return (
     <Sheet title="Subtitle timing" onClose={onClose}>
-      {timing && <LineEdges key={line.id} movie={movie} timing={timing} line={line} onFailure={onFailure} />}
+      {timing && (
+        <LineEdges
+          key={`${line.id} ${movie.subtitleOffsetMs}`}
+          movie={movie}
+          timing={timing}
+          line={line}
+          onFailure={onFailure}
+        />
+      )}
       {timing && <MovieShift movie={movie} timing={timing} onFailure={onFailure} />}
     </Sheet>
   );
