@@ -5,6 +5,8 @@ const SPLIT_CONTRACTION =
   /(?<=[A-Za-z])(?:['’] | ['’])(?=(?:re|ve|[lI]{2}|s|d|(?<=n..)t|(?<=\b[Il]..)m|(?<=\b[Mm]a..)am|(?<=\bo..)clock)(?![\wÀ-ɏ'’*-]))/g;
 /** Letters, with the hyphens of a stutter or a spelling: "l-l-love", "h-e-l-l-o". */
 const WORD = /(?:[A-Za-z]-)*[A-Za-zÀ-ɏ]+/g;
+/** How many characters on each side of a word are looked at. */
+const CONTEXT = 8;
 
 /** Words that only look like faults. The last kind is a plural of initials: "GIs". */
 const REAL_WORD =
@@ -47,7 +49,9 @@ function mendWord(word: string, before: string, after: string): string {
 export function mendOcr(text: string): string {
   return text
     .replace(SPLIT_CONTRACTION, (gap) => gap.trim())
-    .replace(WORD, (word: string, at: number, whole: string) =>
-      /[lI]/.test(word) ? mendWord(word, whole.slice(0, at), whole.slice(at + word.length)) : word,
-    );
+    .replace(WORD, (word: string, at: number, whole: string) => {
+      if (!/[lI]/.test(word)) return word;
+      const end = at + word.length;
+      return mendWord(word, whole.substring(at - CONTEXT, at), whole.substring(end, end + CONTEXT));
+    });
 }

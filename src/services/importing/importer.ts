@@ -60,7 +60,7 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
   }
 
   async function add({ title, video, subtitles }: ImportRequest, isSample: boolean): Promise<Imported> {
-    // Subtitles go first: they are quick to check, and a refusal leaves the picked film ready for another try.
+    // Subtitles go first: they are quicker to check than a film is to copy.
     const { bytes, format, lines, notices } = await loadSubtitles(files, subtitles);
     const { stored, notices: filmNotices } = await storeVideo(files, video, newId());
     const movie: Movie = {

@@ -53,7 +53,8 @@ export async function storeVideo(
     const { durationMs = null, audioTrack = null, warning } = film;
     return { stored: { videoPath, videoFormat, durationMs, audioTrack }, notices: warning ? [warning] : [] };
   } catch (error) {
-    await files.giveBack(video, videoPath);
+    // A file that cannot be removed now is swept at the next launch.
+    await files.giveBack(video, videoPath).catch(() => undefined);
     throw error;
   }
 }
