@@ -1,4 +1,4 @@
-import { film, speech, srt } from '../harness/learner';
+import { film, RECORD, speech, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
 
 const SCENE = [
@@ -72,6 +72,8 @@ test('a word is drilled with the actor, and one tap returns to the line, whose s
 }) => {
   await app.tap('Load Sample Movie');
   await app.openLine("I'll be back.");
+  const places = () => Promise.all([/Original/, RECORD].map((name) => app.button(name).boundingBox()));
+  const placesAtFirst = await places();
   await app.say(speech('be-back.rms'));
   await app.tap(/^back, correct/);
   await app.tap('Practise “back”');
@@ -81,6 +83,7 @@ test('a word is drilled with the actor, and one tap returns to the line, whose s
   await expect(app.button('Stop Original')).toBeVisible();
   await app.say(speech('back.rms'));
   await expect(app.button('1 attempt, lately 100 percent')).toBeVisible();
+  expect(await places()).toEqual(placesAtFirst);
 
   await app.tap('Back to the line');
   await expect(app.button('1 attempt, lately 67 percent')).toBeVisible();

@@ -1,6 +1,7 @@
 import { minBy, range, uniqBy } from 'es-toolkit';
 
 import type { Line } from '../../types/library';
+import { punctuationAfter } from '../scoring/punctuation';
 import { findUnspoken } from '../wording/unspoken';
 import { findWrittenWords, speakableText } from '../wording/writtenWords';
 
@@ -21,8 +22,6 @@ const PHRASE_OPENERS = [
   /^(and|but|or|so|because|if|when|while|until|than|that|which|who|where|what|about|after|at|before|by|for|from|in|into|of|on|to|with|without)$/i,
   /^(a|an|the|my|your|his|our|their|this|I|he|she|we|they)(['’]\w+)?$/i,
 ];
-const PUNCTUATION = /[,;:.!?…–—-]/;
-const TITLE = /^(Mrs?|Ms|Dr|St)$/i;
 const TURN_MARK = /^[-‐–—]|>>|:$/;
 const CLOSING_MARKS = /^[.!?…]*/;
 
@@ -46,11 +45,7 @@ export function runsAround(text: string, at: number): WordRun[] {
   const turns = turnStarts(text).map((start) => words.findIndex((word) => word.start >= start));
   const part = partAround(at, { from: 0, to: words.length }, turns);
 
-  const punctuated = range(1, words.length).filter(
-    (next) =>
-      PUNCTUATION.test(text.slice(words[next - 1].end, words[next].start)) &&
-      !TITLE.test(words[next - 1].text),
-  );
+  const punctuated = punctuationAfter({ text, words }).flatMap((mark, word) => (mark ? word + 1 : []));
   let phrase = partAround(at, part, punctuated);
   while (lengthOf(phrase) > LONGEST_PHRASE) {
     const middle = (phrase.from + phrase.to) / 2;

@@ -3,14 +3,13 @@ import { isEqual } from 'es-toolkit';
 import type { ActorWord, TimeRange } from '../../types/scoring';
 import { padRange } from '../looping';
 import { waitFor, type Sound } from '../sound';
-import type { PracticeSession, PracticeView } from './sessionTypes';
+import { createStore } from '../store';
 import { practiseHandsFree } from './handsFree';
 import { playLoop, playOnce, speakerFor, spokenRange } from './listening';
 import { createResults } from './results';
-import { createStore } from '../store';
+import type { PracticeSession, PracticeView } from './sessionTypes';
 import { isTaking, makeTake, scoreStoredTake } from './takes';
-import { aroundWord, targetOf, WHOLE_LINE, WORD_MARGIN_MS } from './target';
-import type { Passage, Scope } from './target';
+import { aroundWord, targetOf, WHOLE_LINE, WORD_MARGIN_MS, type Passage, type Scope } from './target';
 import type { Devices, Phase, PracticeState, Replay, Speaker, Surroundings, Turn } from './types';
 
 /** A tap this soon after Record or Stop is the second half of a double tap. */

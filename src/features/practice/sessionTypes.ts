@@ -1,6 +1,6 @@
 import type { Score, TimeRange } from '../../types/scoring';
-import type { ResultsState } from './results';
 import type { Watched } from '../store';
+import type { ResultsState } from './results';
 import type { AroundWord, Scope, Target } from './target';
 import type { PracticeState, Speaker, Surroundings } from './types';
 
