@@ -13,8 +13,15 @@ const LEAST_LEAD = 2;
 const NEAR = { withinMs: 30_000, evidence: 3 };
 
 /** The evidence that a shift gains by being this close to what was expected. None is left at half an hour. */
-const nearness = (errorMs: number): number =>
-  clamp(NEAR.evidence - Math.log2(errorMs / NEAR.withinMs) / 2, 0, NEAR.evidence);
+const nearness = (distanceMs: number): number =>
+  clamp(NEAR.evidence - Math.log2(distanceMs / NEAR.withinMs) / 2, 0, NEAR.evidence);
+
+const errorMs = (sections: Section[], anchor: Anchor): number =>
+  Math.abs(shiftOf(anchor) - shiftAt(sections, anchor.cue.startMs));
+
+/** Whether a line's speech is where a fit expects it. An empty fit expects it at its cue. */
+export const agreesWith = (sections: Section[], anchor: Anchor): boolean =>
+  errorMs(sections, anchor) <= AGREEMENT_MS;
 
 const isSameSpeech = (a: Anchor, b: Anchor): boolean =>
   overlapMs(a.speech, b.speech) > Math.min(lengthOf(a.speech), lengthOf(b.speech)) / 2;
@@ -23,7 +30,7 @@ const strongestOfEachLine = (matches: Match[]): Match[] =>
   uniqBy(orderBy(matches, ['evidence'], ['desc']), ({ index }) => index);
 
 /** The matches of two or more lines that agree on a shift, unless another shift explains that speech as well. */
-function findConsensus(matches: Match[], errorOf: (match: Match) => number): Match[] {
+function findConsensus(matches: Match[], sections: Section[]): Match[] {
   const groups = USUAL_DRIFTS.flatMap((drift) => {
     const shifts = matches.map((match) => shiftBeyond(drift, match));
     return matches.map((seed, at) => {
@@ -33,7 +40,9 @@ function findConsensus(matches: Match[], errorOf: (match: Match) => number): Mat
       return {
         seed,
         members,
-        evidence: nearness(Math.max(...members.map(errorOf))) + sumBy(members, ({ evidence }) => evidence),
+        evidence:
+          nearness(Math.max(...members.map((member) => errorMs(sections, member)))) +
+          sumBy(members, ({ evidence }) => evidence),
       };
     });
   });
@@ -53,13 +62,12 @@ function findConsensus(matches: Match[], errorOf: (match: Match) => number): Mat
 
 /** The matches that can be believed: those where the fit expects them, and any that agree on something new. */
 export function confirmMatches(matches: Match[], anchors: Anchor[], sections: Section[]): Anchor[] {
-  const errorOf = (match: Match): number => Math.abs(shiftOf(match) - shiftAt(sections, match.cue.startMs));
   const unexplained = (candidates: Match[], known: Anchor[]): Match[] =>
     candidates.filter((match) => !known.some((it) => it.index === match.index || isSameSpeech(it, match)));
 
   const fresh = unexplained(matches, anchors);
-  const expected = strongestOfEachLine(fresh.filter((match) => errorOf(match) <= AGREEMENT_MS));
-  const agreed = findConsensus(unexplained(fresh, expected), errorOf);
+  const expected = strongestOfEachLine(fresh.filter((match) => agreesWith(sections, match)));
+  const agreed = findConsensus(unexplained(fresh, expected), sections);
   return [...expected, ...agreed].map((match) => omit(match, ['evidence']));
 }
 

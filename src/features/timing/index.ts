@@ -1,4 +1,4 @@
-export { addAnchors, confirmMatches } from './anchors';
+export { addAnchors, agreesWith, confirmMatches } from './anchors';
 export { correctionOf, describeCorrection, fitSections, type FittedSection } from './correction';
 export { isPinned, likelyPlaces, nextLineToSurvey } from './coverage';
 export { mendEdges, wholeSpeech } from './edges';

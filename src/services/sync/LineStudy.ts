@@ -1,9 +1,9 @@
-import { compact, minBy } from 'es-toolkit';
+import { compact, minBy, pick } from 'es-toolkit';
 
 import { linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
-import { isPinned, likelyPlaces, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
+import { agreesWith, isPinned, likelyPlaces, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
 import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
-import type { Cue } from '../../types/timing';
+import type { Anchor, Cue } from '../../types/timing';
 import type { ActorReading, ReadingSource } from '../database/actorReadingStore';
 import { searchAround } from './search';
 import type { TimedFilm } from './TimedFilm';
@@ -49,7 +49,7 @@ export class LineStudy {
       return Object.assign(study, { words: stored.words, isSettled: stored.isSettled });
     }
     study.words = await study.look(film.timesOf(index));
-    await study.keep(study.isFound || (study.words !== null && isPinned(film.sections, cues, index)));
+    await study.keep(study.isCertain);
     return study;
   }
 
@@ -64,12 +64,21 @@ export class LineStudy {
     await this.keep(true);
   }
 
-  /** Whether enough words were placed that this must be the line. */
-  private get isFound(): boolean {
-    return placedCount(this.words) >= LEAST_WORDS_OF_ANCHOR;
+  /** Null unless enough words were placed to tie the subtitles to the film. */
+  private get anchor(): Anchor | null {
+    const { film, index, words } = this;
+    if (!words || placedCount(words) < LEAST_WORDS_OF_ANCHOR) return null;
+    return { index, cue: pick(film.cues[index], ['startMs', 'endMs']), speech: wholeSpeech(words) };
   }
 
-  /** Looks wherever a search now suggests: at dictation that matches the line, or where the fit puts it. */
+  /** Whether other lines bear out where this one was found. Neighbouring lines often share most of their words. */
+  private get isCertain(): boolean {
+    const { anchor, film, index, words } = this;
+    if (!words || film.sections.length === 0) return false;
+    return anchor ? agreesWith(film.sections, anchor) : isPinned(film.sections, film.cues, index);
+  }
+
+  /** Looks wherever a search now suggests: where the fit puts the line, or at dictation that matches it. */
   private async lookAgain(): Promise<boolean> {
     const { film, index } = this;
     if (this.source.audioTrack !== film.movie.audioTrack) {
@@ -84,24 +93,23 @@ export class LineStudy {
     const own =
       film.timing.anchors.find((anchor) => anchor.index === index) ??
       minBy(nearby, ({ speech }) => distanceMs(speech, expected));
-    for (const times of compact([own?.speech, expected, ...others])) {
+    for (const times of compact([expected, own?.speech, ...others])) {
       this.words = await this.look(times);
       if (this.words) break;
     }
-    return this.isFound;
+    return this.isCertain;
   }
 
   /** Stores the reading, with the edges and the anchor that follow from it. */
   private async keep(isSettled: boolean): Promise<void> {
-    const { film, index, words } = this;
+    const { anchor, film, index, words } = this;
     const { id } = film.script.lines[index];
-    const isBelieved = this.isFound || (isSettled && film.sections.length > 0);
-    if (words && isBelieved && film.isMovable(index)) {
-      const { startMs, endMs } = film.cues[index];
-      const anchor = { index, cue: { startMs, endMs }, speech: wholeSpeech(words) };
-      const context = { ...this.contextAt(anchor.speech), cue: film.cues[index] };
-      const times = mendEdges(words, context, shiftAt(film.sections, startMs));
-      await film.learn(this.isFound ? [anchor] : [], { [id]: times });
+    if (words && isSettled && (anchor || film.sections.length > 0) && film.isMovable(index)) {
+      const cue = film.cues[index];
+      const context = { ...this.contextAt(wholeSpeech(words)), cue };
+      await film.learn(compact([anchor]), {
+        [id]: mendEdges(words, context, shiftAt(film.sections, cue.startMs)),
+      });
     }
     this.isSettled = isSettled && film.isMovable(index);
     const reading = { words, times: film.timesOf(index), isSettled: this.isSettled };

@@ -100,6 +100,7 @@ export class TimedFilm {
     const movie = await this.job.database.movies.find(this.movie.id);
     if (isPlayable(movie)) this.movie = movie;
     await this.change((timing) => {
+      if (timing.engineVersion === null) throw new AbortError('A file was replaced during the study.');
       if (!isAutomatic(this.movie, timing)) return {};
       const anchors = addAnchors(timing.anchors, added);
       this.sections = fitSections(anchors, this.cues);

@@ -17,14 +17,14 @@ const shareInStep = async (film) =>
     .length / PLAY.length;
 
 describe('a well-timed file', () => {
-  test('keeps every time exactly, and needs no dictation for lines that are found', async () => {
+  test('keeps every time exactly, and needs one dictation in all', async () => {
     const film = await filmOf();
     for (const index of range(0, 400, 20)) expect(await film.open(index)).not.toBeNull();
     await film.survey();
 
     expect(await film.filmLines()).toEqual(film.lines);
     expect(await film.timing()).toMatchObject({ correction: [], misfit: null });
-    expect(film.calls.dictate).toBe(0);
+    expect(film.calls.dictate).toBe(1);
   });
 
   test('is left alone when music drowns most of its lines', async () => {
@@ -94,12 +94,16 @@ describe('a faulty file', () => {
     expect(await holds(film, 24)).toBe(true);
   });
 
-  test('is not misled by a line that the film says twice', async () => {
-    const track = withLine(1, { text: PLAY[20].text });
-    const film = await filmOf({ tracks: [track], retime: late });
-    await film.open(1);
-    await film.open(20);
-    expect([await holds(film, 1), await holds(film, 20)]).toEqual([true, true]);
+  test('is not misled when a line’s cue falls on a neighbour that says the same', async () => {
+    const lateMs = PLAY[1].speech.startMs - PLAY[0].speech.startMs;
+    const echo = {
+      text: PLAY[0].text,
+      speech: shiftRange(PLAY[0].speech, lateMs),
+      cue: shiftRange(PLAY[0].cue, lateMs),
+    };
+    const film = await filmOf({ tracks: [withLine(1, echo)], retime: (ms) => ms + lateMs });
+    await film.open(0);
+    expect(await holds(film, 0)).toBe(true);
   });
 
   test('costs the engine no more for its first line when the film is four times as long', async () => {
@@ -231,6 +235,18 @@ describe('what has been found', () => {
       expect(await film.database.sql.getAllAsync('SELECT * FROM actorReadings')).toEqual([]);
     },
   );
+
+  test('does not include a study that was under way when the subtitles were replaced', async () => {
+    const film = await filmOf();
+    await film.open(0);
+    const { studyActor } = film.recogniser;
+    film.recogniser.studyActor = async (...args) => {
+      await film.database.sql.execAsync("UPDATE movies SET subtitleFormat = 'srt'");
+      return studyActor(...args);
+    };
+    await film.sync.actorOf(film.lines[50]);
+    expect(await film.timing()).toEqual(UNHEARD);
+  });
 
   test('does not include a failure of the engine', async () => {
     const film = await filmOf({ retime: late });
