@@ -28,17 +28,14 @@ const isPlayable = (movie: Movie | null): movie is PlayableMovie =>
 
 /** A film and all that is known of its timing, for the length of one job. Changes are stored at once. */
 export class TimedFilm {
-  /** The best guess, for choosing where to listen. Only `timing.correction` is sure enough to move lines. */
-  sections: FittedSection[];
+  private fit: FittedSection[] | undefined;
 
   private constructor(
     readonly job: Job,
     public movie: PlayableMovie,
     readonly script: Script,
     public timing: Timing,
-  ) {
-    this.sections = fitSections(timing.anchors, script.cues);
-  }
+  ) {}
 
   /** Null for a movie with nothing to listen to. The last job's script is used again if it still holds. */
   static async load(job: Job, movieId: string, last: Script | undefined): Promise<TimedFilm | null> {
@@ -59,6 +56,11 @@ export class TimedFilm {
 
   get cues(): Cue[] {
     return this.script.cues;
+  }
+
+  /** The best guess, for choosing where to listen. Only `timing.correction` is sure enough to move lines. */
+  get sections(): FittedSection[] {
+    return (this.fit ??= fitSections(this.timing.anchors, this.cues));
   }
 
   /** What has been heard on the chosen sound track. */
@@ -103,7 +105,7 @@ export class TimedFilm {
       if (timing.engineVersion === null) throw new AbortError('A file was replaced during the study.');
       if (!isAutomatic(this.movie, timing)) return {};
       const anchors = addAnchors(timing.anchors, added);
-      this.sections = fitSections(anchors, this.cues);
+      this.fit = fitSections(anchors, this.cues);
       return {
         anchors,
         correction: correctionOf(this.sections),
