@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+
+import { readSubtitles } from '../../src/features/subtitles';
 import { film, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
 
@@ -6,15 +9,27 @@ async function openPlayer(app) {
   await app.tap(/Open Landscape Player/);
 }
 
+const noteSeeks = (app) =>
+  app.page.evaluate(() => {
+    window.seeks = [];
+    document.addEventListener(
+      'seeking',
+      ({ target }) => window.seeks.push(Math.round(target.currentTime)),
+      true,
+    );
+  });
+const newSeeks = (app) => app.page.evaluate(() => window.seeks.splice(0));
+
 /** Taps one of the Player's controls, bringing them back first if they have hidden. */
-const use = (app, name) =>
-  expect(async () => {
-    if (await app.button('Show controls').isVisible()) await app.tap('Show controls');
-    await app.button(name).click({ timeout: 2000 });
-  }).toPass();
+async function tapControl(app, name) {
+  const picture = app.button('Show controls');
+  await app.page.addLocatorHandler(picture, () => picture.click());
+  await app.tap(name);
+  await app.page.removeLocatorHandler(picture);
+}
 
 async function adjust(app, ...controls) {
-  await use(app, 'Player settings');
+  await tapControl(app, 'Player settings');
   for (const name of controls) await app.button(name).or(app.page.getByRole('radio', { name })).click();
   await app.tap('Done');
 }
@@ -28,18 +43,11 @@ test('the Player runs touching cues together, ends clearly, and repeats starred 
     [9000, 9400, 'The third line.'],
   ];
   await app.importMovie(film('plain.mp4'), srt(cues));
-  await app.page.evaluate(() => {
-    window.seeks = [];
-    document.addEventListener(
-      'seeking',
-      ({ target }) => window.seeks.push(Math.round(target.currentTime)),
-      true,
-    );
-  });
+  await noteSeeks(app);
   async function seeksToTheEnd() {
     await openPlayer(app);
     await expect(app.text('That was the last line.')).toBeVisible();
-    return app.page.evaluate(() => window.seeks.splice(0));
+    return newSeeks(app);
   }
 
   expect(await seeksToTheEnd()).toEqual([5, 9]);
@@ -61,8 +69,8 @@ test('the Player hides its controls, jumps, and keeps its place through a pause,
 }) => {
   const cues = [0, 1, 2].map((index) => [
     index * 42_000,
-    index * 42_000 + 14_000,
-    `Speech ${index + 1} ${'goes on and on '.repeat(8)}`,
+    index * 42_000 + 30_000,
+    `Speech ${index + 1} ${'goes on and on '.repeat(14)}`,
   ]);
   const seconds = async () => (await app.video()).currentTime;
   await app.importMovie(film('plain.mp4'), srt(cues));
@@ -74,7 +82,8 @@ test('the Player hides its controls, jumps, and keeps its place through a pause,
   await app.page.getByRole('slider', { name: 'Jump to line' }).click();
   await expect.poll(seconds).toBeGreaterThan(43);
 
-  await use(app, 'Pause');
+  await expect(app.button('Show controls')).toBeVisible();
+  await tapControl(app, 'Pause');
   await expect.poll(app.video).toMatchObject({ paused: true });
   const pausedAt = await seconds();
   await adjust(app, 'Increase repeats per line');
@@ -87,7 +96,21 @@ test('the Player hides its controls, jumps, and keeps its place through a pause,
   await expect(app.text(/^Speech 1/)).toBeVisible();
   await adjust(app, 'All lines');
   await expect(app.text(/^Speech 2/)).toBeVisible();
-  await use(app, 'Back');
+  await tapControl(app, 'Back');
   await openPlayer(app);
   await expect(app.text('Line 2 / 3')).toBeVisible();
+});
+
+test('the Player puts late subtitles in step, and plays the corrected times', async ({ app }) => {
+  const { lines } = readSubtitles(fs.readFileSync('tests/fixtures/film-cases/lines.srt'));
+  const late = lines.map(({ startMs, endMs, textEn }) => [startMs + 3000, endMs + 3000, textEn]);
+  await app.importMovie('tests/fixtures/film-cases/plain.mp4', srt(late));
+  await noteSeeks(app);
+  await openPlayer(app);
+  await expect(app.text(/s late\. Fixed\./)).toBeVisible();
+  await expect(app.button('Play again')).toBeVisible();
+  await newSeeks(app);
+  await app.tap('Play again');
+  await app.page.waitForFunction(() => window.seeks.length > 0);
+  expect((await newSeeks(app))[0]).toBe(Math.round(lines[0].startMs / 1000));
 });

@@ -26,7 +26,7 @@ function open({ lines = linesAt(APART, [1, 3]), places = { all: 0, starred: 0 },
     while (passes.length < count) {
       const pass = playhead.passAt(passes.length);
       if (!pass) break;
-      passes.push({ ...pass, line: playhead.step().line.index });
+      passes.push({ ...pass, line: playhead.step.current().line.index });
     }
     return passes;
   }
@@ -95,7 +95,7 @@ test('a new setting keeps the line, the repeat and the round', () => {
   const { playhead, play, change, rest } = open({ scope: 'starred', perLineRepeats: 2, listRepeats: 3 });
   play(6);
   expect(change({ perLineRepeats: 3 })).toBe(false);
-  expect(playhead.step()).toMatchObject({ position: 0, repeat: 1, round: 1 });
+  expect(playhead.step.current()).toMatchObject({ position: 0, repeat: 1, round: 1 });
   expect(change({ perLineRepeats: 1, listRepeats: 1 })).toBe(false);
   expect(rest()).toEqual([1, 3]);
 });
@@ -105,8 +105,8 @@ test('it reopens on the line it had reached, and from the top once it has ended'
   first.play(3);
   const second = open({ places: first.saved });
   expect(second.rest()).toEqual([2, 3, 4]);
-  expect([second.change({ perLineRepeats: 2 }), second.playhead.step()]).toEqual([false, null]);
-  expect(open({ places: second.saved }).playhead.step().position).toBe(0);
+  expect([second.change({ perLineRepeats: 2 }), second.playhead.step.current()]).toEqual([false, null]);
+  expect(open({ places: second.saved }).playhead.step.current().position).toBe(0);
 });
 
 test.each([

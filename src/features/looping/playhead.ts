@@ -1,4 +1,5 @@
 import type { Line, PlayerSettings } from '../../types/library';
+import { createStore, type Watched } from '../store';
 import type { Playlist } from './playlist';
 import type { Pass } from './playRanges';
 
@@ -15,8 +16,7 @@ export interface PlaylistStep {
 
 export interface Playhead {
   /** Null in an empty playlist, and after the last step. */
-  step(): PlaylistStep | null;
-  subscribe(listener: () => void): () => void;
+  step: Watched<PlaylistStep | null>;
   /** Goes to the start of a listed line, in the same round. */
   moveTo(position: number): void;
   /** Takes up new settings or times, keeping the counts. True when that leads to another line. */
@@ -36,8 +36,7 @@ export function createPlayhead(
   places: PlayerPlaces,
   savePlaces: (places: PlayerPlaces) => void,
 ): Playhead {
-  const listeners = new Set<() => void>();
-  let step: PlaylistStep | null = null;
+  const step = createStore<PlaylistStep | null>(null);
   let reachedMs = 0;
 
   /** That line's position, or the next listed one's, or else the last. */
@@ -48,13 +47,12 @@ export function createPlayhead(
 
   function enter(position: number, repeat: number, round: number): void {
     const line = playlist.entries[position]?.line;
-    step = line && round < playlist.listRepeats ? { line, position, repeat, round } : null;
-    const lineIndex = step?.line.index ?? 0;
+    step.set(line && round < playlist.listRepeats ? { line, position, repeat, round } : null);
+    const lineIndex = step.current()?.line.index ?? 0;
     if (places[playlist.scope] !== lineIndex) {
       places = { ...places, [playlist.scope]: lineIndex };
       savePlaces(places);
     }
-    listeners.forEach((listener) => listener());
   }
 
   function advance({ position, repeat, round }: PlaylistStep): void {
@@ -63,31 +61,18 @@ export function createPlayhead(
     else enter(0, 0, round + 1);
   }
 
-  function passFrom(start: (pass: Pass) => number): Pass | null {
-    if (!step) return null;
-    const { range, joinMs } = playlist.entries[step.position];
-    const endMs = joinMs ?? range.endMs;
-    reachedMs = start({ startMs: range.startMs, endMs });
-    return { startMs: reachedMs, endMs };
-  }
-
   enter(positionNear(places[playlist.scope]), 0, 0);
 
   return {
-    step: () => step,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    step,
 
     moveTo(position) {
       reachedMs = 0;
-      enter(position, 0, step?.round ?? 0);
+      enter(position, 0, step.current()?.round ?? 0);
     },
 
     change(next) {
-      const before = step;
+      const before = step.current();
       const switched = next.scope !== playlist.scope;
       const ended = !before && playlist.entries.length > 0;
       playlist = next;
@@ -102,13 +87,17 @@ export function createPlayhead(
     },
 
     passAt(index) {
-      if (index === 0 || !step)
-        return passFrom(({ startMs, endMs }) =>
-          Math.max(startMs, Math.min(reachedMs, endMs - SHORTEST_PASS_MS)),
-        );
-      const { joinMs } = playlist.entries[step.position];
-      advance(step);
-      return passFrom(({ startMs }) => joinMs ?? startMs);
+      const finished = index > 0 ? step.current() : null;
+      if (finished) advance(finished);
+      const next = step.current();
+      if (!next) return null;
+
+      const { range, joinMs } = playlist.entries[next.position];
+      const endMs = joinMs ?? range.endMs;
+      reachedMs = finished
+        ? (playlist.entries[finished.position].joinMs ?? range.startMs)
+        : Math.max(range.startMs, Math.min(reachedMs, endMs - SHORTEST_PASS_MS));
+      return { startMs: reachedMs, endMs };
     },
 
     onPosition(ms) {

@@ -8,8 +8,10 @@ import { useMovie, usePlayerSettings, useVideoUri } from '../../context/libraryQ
 import { useServices } from '../../context/services';
 import { useSilenceOnLeaving } from '../../context/sounds';
 import { useFilmLines } from '../../context/timing';
+import { findWrittenWords } from '../../features/wording/writtenWords';
 import type { ScreenProps } from '../navigation/routes';
 import { Cinema } from './components/Cinema';
+import { SyncOnOpening } from './components/SyncOnOpening';
 import { useLandscape } from './hooks/useLandscape';
 
 /** The Landscape Player: the film's lines, one after another, as subtitles over the picture. */
@@ -25,6 +27,8 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
     queryKey: ['playerPlaces', route.key, uri],
     queryFn: () => playerPlaces.find(movieId),
   }).data;
+  const firstSpoken =
+    places && lines?.slice(places.all).find(({ textEn }) => findWrittenWords(textEn).length > 0);
 
   useSilenceOnLeaving();
   useLandscape();
@@ -35,6 +39,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
       {movie && lines && settings && places && uri !== undefined && (
         <Cinema movie={movie} lines={lines} settings={settings} uri={uri} places={places} />
       )}
+      {firstSpoken && <SyncOnOpening line={firstSpoken} />}
     </View>
   );
 }

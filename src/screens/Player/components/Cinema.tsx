@@ -55,57 +55,51 @@ export function Cinema({ movie, lines, settings, places, uri }: CinemaProps): Re
       ? step
       : { line: playlist.entries[dragged].line, position: dragged, repeat: 0, round: step?.round ?? 0 };
 
-  function toggle(): void {
-    overlay.show();
-    if (playing) sounds.stop();
-    else resume();
-  }
-
-  function choose(position: number): void {
-    overlay.show();
-    playFrom(position);
-  }
-
   return (
     <>
       <FilmView player={player} />
       <Tappable
         aria-label={overlay.shown ? 'Hide controls' : 'Show controls'}
         disabled={stopped}
-        onPress={overlay.shown ? overlay.hide : overlay.show}
+        onPress={overlay.toggle}
         style={StyleSheet.absoluteFill}
       />
-      {overlay.shown && <PlayerTopBar playlist={playlist} step={shown} onAdjust={() => setAdjusting(true)} />}
-      <LinearGradient colors={[COLOURS.clear, COLOURS.shade]} style={[styles.fade, styles.untouchable]} />
-      <SafeAreaView
-        edges={['bottom', 'left', 'right']}
-        style={[styles.foot, !overlay.shown && styles.untouchable]}
-      >
-        <Subtitle text={shown?.line.textEn ?? explainNoLine(uri, playlist)} korean={shown?.line.textKo} />
-        {overlay.shown && count > 0 && (
-          <View style={shared.wrappingRow}>
-            <PlayButtons
-              position={step?.position ?? count}
-              count={count}
-              playing={playing}
-              onToggle={toggle}
-              onChoose={choose}
-            />
-            <LineSlider
-              position={shown?.position ?? count - 1}
-              count={count}
-              onDrag={setDragged}
-              onChoose={choose}
-            />
-          </View>
+      <View onStartShouldSetResponderCapture={overlay.noteTouch} style={styles.overlay}>
+        {overlay.shown && (
+          <PlayerTopBar playlist={playlist} step={shown} onAdjust={() => setAdjusting(true)} />
         )}
-      </SafeAreaView>
+        <LinearGradient colors={[COLOURS.clear, COLOURS.shade]} style={[styles.fade, styles.untouchable]} />
+        <SafeAreaView
+          edges={['bottom', 'left', 'right']}
+          style={[styles.foot, !overlay.shown && styles.untouchable]}
+        >
+          <Subtitle text={shown?.line.textEn ?? explainNoLine(uri, playlist)} korean={shown?.line.textKo} />
+          {overlay.shown && count > 0 && (
+            <View style={shared.wrappingRow}>
+              <PlayButtons
+                position={step?.position ?? count}
+                count={count}
+                playing={playing}
+                onToggle={playing ? sounds.stop : resume}
+                onChoose={playFrom}
+              />
+              <LineSlider
+                position={shown?.position ?? count - 1}
+                count={count}
+                onDrag={setDragged}
+                onChoose={playFrom}
+              />
+            </View>
+          )}
+        </SafeAreaView>
+      </View>
       {adjusting && <RepeatSheet movieId={movie.id} saved={settings} onClose={() => setAdjusting(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   fade: { height: SPACE.xxl, marginTop: 'auto' },
   untouchable: { pointerEvents: 'none' },
   foot: {

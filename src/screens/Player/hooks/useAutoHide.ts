@@ -3,9 +3,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 interface AutoHide {
   shown: boolean;
-  /** Shows the controls, and starts their time afresh. */
-  show(): void;
-  hide(): void;
+  toggle(): void;
+  /** Starts the controls' time afresh. It answers false, which leaves the touch to the control beneath. */
+  noteTouch(): false;
 }
 
 const SHOWN_MS = 4000;
@@ -30,7 +30,10 @@ export function useAutoHide(needed: boolean): AutoHide {
 
   return {
     shown: needed || wish.shown,
-    show: () => setWish({ shown: true }),
-    hide: () => setWish({ shown: false }),
+    toggle: () => setWish({ shown: !wish.shown }),
+    noteTouch() {
+      setWish({ shown: true });
+      return false;
+    },
   };
 }

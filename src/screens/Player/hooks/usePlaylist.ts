@@ -50,7 +50,7 @@ export function usePlaylist(
   }, [playhead, playlist, resume]);
 
   return {
-    step: useSyncExternalStore(playhead.subscribe, playhead.step),
+    step: useSyncExternalStore(playhead.step.subscribe, playhead.step.current),
     resume,
     playFrom(position) {
       playhead.moveTo(position);
