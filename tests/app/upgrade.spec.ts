@@ -56,6 +56,7 @@ test('a library made by format version 1 opens whole, and its results read as th
     'be, correct, expected weak, yours strong',
     'back, correct, expected strong, yours weak',
   );
+  await expect(app.text('Your voice was flat')).toBeVisible();
   await app.tap('Play take 2');
   await expect(app.button('Stop take 2')).toBeVisible();
   await app.tap('Back');
