@@ -65,6 +65,12 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const typical = practice.awaitsActor ? null : guides?.map(({ typicalStress }) => typicalStress);
   const words = { text: target.text, lit: session.litWord, onWord: openWord };
   const prompt = <Prompt practice={practice} line={line} />;
+  const notices = (
+    <>
+      <ReturnToLine practice={practice} />
+      <TakeNotice practice={practice} />
+    </>
+  );
   const feedback = (
     <>
       <SyncStatus movie={movie} />
@@ -84,8 +90,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
       <View style={styles.columns}>
         <View style={shared.fill}>
           <Column practice={practice}>
-            <ReturnToLine practice={practice} />
-            {!landscape && <TakeNotice practice={practice} />}
+            {!landscape && notices}
             <LineCard
               {...words}
               picture={uri && <Picture player={player} passes={result && !landscape ? 0 : practice.passes} />}
@@ -104,7 +109,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
         {landscape && (
           <View style={shared.fill}>
             <Column practice={practice}>
-              <TakeNotice practice={practice} />
+              {notices}
               {result && <LineCard {...words} result={result} />}
               {feedback}
             </Column>

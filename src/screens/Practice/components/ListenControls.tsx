@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TARGET } from '../../../constants/theme';
 import { useSettings } from '../../../context/settings';
 import { LOOP_MODES, SPEEDS, type Speaker } from '../../../features/practice';
 import type { Settings } from '../../../services/settings';
@@ -90,7 +91,7 @@ export function ListenControls({ practice, filmRunning }: ListenControlsProps): 
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row' },
-  slot: { flex: 1, paddingHorizontal: 0 },
+  slot: { flex: 1, minWidth: TARGET, paddingHorizontal: 0 },
   wide: { minWidth: 72 },
 });
 
