@@ -16,6 +16,9 @@ const FIXTURES = [
   { name: 'good-night', text: 'Good night', voices: ['rms'] },
   { name: 'different-line', text: 'The weather is lovely in the mountains today', voices: ['rms'] },
   { name: 'bowl-of-lice', text: 'I want a bowl of lice', voices: ['rms'] },
+  { name: 'back-today', text: "I'll be back today", voices: ['slt', 'rms'] },
+  { name: 'have-more-times', text: 'I wish we have more times', voices: ['rms'] },
+  { name: 'desk-uh', text: 'It is on the deskka', voices: ['rms'] },
 ] as const;
 
 for (const { name, text, voices } of FIXTURES) {

@@ -1,79 +1,66 @@
-// Fits the phone model and the judges: npm run fit -- RATED_TAKES.jsonl [CACHE_FOLDER]
-// Needs ffmpeg and flite. docs/scoring.md describes the file, and what is fitted.
+// Fits the phone model and the judges: npm run fit -- MANIFEST.jsonl...
+// docs/fitting.md gives the manifests, what the fit needs, and what each stage does.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { chunk, range } from 'es-toolkit';
+import { range, Semaphore } from 'es-toolkit';
 
-import type { Judges, Question } from '../../src/engine/recogniser/judges/judge';
 import { loadMoonshine } from '../../src/engine/recogniser/moonshine';
 import { loadDictionary } from '../../src/engine/recogniser/sounds/dictionary';
 import { runCommand } from '../lib/command';
 import { readModelFile } from '../lib/modelFiles';
-import { Cache } from './cache';
-import { FOLDS, listClips } from './clips';
-import { combine, crossValidate } from './judgeTraining';
-import type { Lesson } from './lessons';
-import { phoneModelFile } from './phoneModelFile';
-import type { PhoneNetwork } from './phoneTraining';
-import { STEPS } from './steps';
-import { chooseThreshold, summarise } from './thresholds';
+import { type Cache, fingerprint, openCache } from './cache';
+import { encode } from './corpus/encode';
+import { readManifest } from './corpus/manifest';
+import { synthesise } from './corpus/synthetic';
+import { fitJudges } from './judges';
+import { gather } from './judges/gather';
+import { align } from './phones/alignment';
+import { assemblePhoneModel, trainNetworks } from './phones/networks';
+import type { Stage } from './stage';
 
 const RECOGNISER = path.resolve(__dirname, '../../src/engine/recogniser');
-/** Each round's judges see the take as the earlier rounds' judges leave it. */
-const ROUNDS: Question[][] = [['isMissing'], ['isThisLine', 'isExtra'], ['isSwapped', 'isWellSaid']];
+const CACHE = path.resolve(__dirname, '../../.cache/fit');
+const STAGES: Stage<unknown>[] = [synthesise, encode, align, trainNetworks, gather, fitJudges];
 
-const [corpusFile, cacheFolder = '.cache/fit', childStep, childFold] = process.argv.slice(2);
-
-async function runForEachFold(step: keyof typeof STEPS): Promise<void> {
-  console.error(`Running ${step}`);
-  for (const folds of chunk(range(FOLDS), availableParallelism())) {
-    const exits = folds.map((fold) =>
-      once(fork(__filename, [corpusFile, cacheFolder, step, String(fold)]), 'exit'),
-    );
-    if ((await Promise.all(exits)).some(([code]) => code !== 0)) throw new Error(`The step ${step} failed.`);
-  }
+/** Runs a stage's unfinished jobs, each in a copy of this script. */
+async function runStage(stage: Stage<unknown>, cache: Cache): Promise<void> {
+  const cores = new Semaphore(availableParallelism());
+  const jobs = range(stage.jobs).filter((job) => !cache.has(stage, job));
+  console.error(`${stage.name}: ${jobs.length} of ${stage.jobs} jobs to run`);
+  await Promise.all(
+    jobs.map(async (job) => {
+      await cores.acquire();
+      const env = { ...process.env, FIT_STAGE: stage.name, FIT_JOB: String(job), OPENBLAS_NUM_THREADS: '1' };
+      const [code] = await once(fork(__filename, process.argv.slice(2), { env }), 'exit');
+      if (code !== 0) throw new Error(`Job ${job} of the stage "${stage.name}" failed.`);
+      cores.release();
+    }),
+  );
 }
 
-async function fitJudges(cache: Cache): Promise<Partial<Judges>> {
-  const fitted: Partial<Judges> = {};
-  const ofFolds = range(FOLDS).map((): Partial<Judges> => ({}));
-  for (const questions of ROUNDS) {
-    ofFolds.forEach((judges, fold) => cache.write(`judges-${fold}`, judges));
-    await runForEachFold('gatherLessons');
-    const lessons = range(FOLDS).flatMap((fold) => cache.read<Lesson[]>(`lessons-${fold}`));
-    for (const question of questions) {
-      const { judges, marked } = await crossValidate(
-        lessons.filter((lesson) => lesson.question === question),
-      );
-      const threshold = chooseThreshold(question, marked);
-      judges.forEach((judge, fold) => (ofFolds[fold][question] = combine([judge], threshold)));
-      fitted[question] = combine(judges, threshold);
-      cache.write(`marked-${question}`, marked);
-      console.log(JSON.stringify({ question, threshold, saysYes: summarise(marked, threshold) }));
-    }
-  }
-  return fitted;
-}
+async function main(...files: string[]): Promise<void> {
+  if (files.length === 0) throw new Error('Usage: npm run fit -- MANIFEST.jsonl...');
+  const manifests = files.sort().flatMap(readManifest);
+  const cache = openCache(({ name, source }) =>
+    path.join(CACHE, `${name}-${fingerprint(source, manifests)}`),
+  );
 
-async function main(): Promise<void> {
-  if (!corpusFile) throw new Error('Usage: npm run fit -- RATED_TAKES.jsonl [CACHE_FOLDER]');
-  const cache = new Cache(cacheFolder);
-  const moonshine = await loadMoonshine(readModelFile);
-  if (childStep) {
-    const dictionary = await loadDictionary(readModelFile);
-    const clips = await listClips(corpusFile, dictionary);
-    return STEPS[childStep as keyof typeof STEPS](Number(childFold), clips, { moonshine, dictionary, cache });
+  const ownStage = STAGES.find(({ name }) => name === process.env.FIT_STAGE);
+  if (ownStage) {
+    const job = Number(process.env.FIT_JOB);
+    const [moonshine, dictionary] = [await loadMoonshine(readModelFile), await loadDictionary(readModelFile)];
+    return cache.save(ownStage, job, await ownStage.run(job, { ...cache, manifests, moonshine, dictionary }));
   }
 
-  await runForEachFold('encode');
-  await runForEachFold('learnPhones');
-  const judges = await fitJudges(cache);
-  const networks = range(FOLDS).map((fold) => cache.read<PhoneNetwork>(`network-${fold}`));
-  writeFileSync(path.join(RECOGNISER, 'phones/phoneModel.onnx'), phoneModelFile(networks));
+  for (const stage of STAGES) await runStage(stage, cache);
+  const fitted = cache.resultsOf(fitJudges);
+  for (const { question, saysYes } of fitted) console.log(JSON.stringify({ question, saysYes }));
+  const judges = Object.fromEntries(fitted.map(({ question, judge }) => [question, judge]));
+  writeFileSync(path.join(RECOGNISER, 'phones/phoneModel.onnx'), assemblePhoneModel(cache));
   writeFileSync(path.join(RECOGNISER, 'judges/weights.json'), JSON.stringify(judges));
 }
 

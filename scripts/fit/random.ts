@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { bisect, cumsum } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { sortBy } from 'es-toolkit';
 
@@ -27,6 +28,12 @@ export class Random {
 
   pick<Item>(items: readonly Item[]): Item {
     return items[this.below(items.length)];
+  }
+
+  /** Picks an item with a chance in proportion to its weight. */
+  pickBy<Item>(items: readonly Item[], weightOf: (item: Item) => number): Item {
+    const totals = cumsum(items, weightOf);
+    return items[bisect(totals, this.next() * totals[items.length - 1])];
   }
 
   shuffled<Item>(items: readonly Item[]): Item[] {

@@ -3,17 +3,17 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { MODEL_FILES } from '../../src/constants/modelFiles';
+import { runCommand } from '../lib/command';
 import { ENGINE_FOLDER } from '../lib/modelFiles';
 import { readPublished } from './moonshinePackage';
 import { SOURCES } from './sources';
 
-const ROOT = path.resolve(__dirname, '../..');
-
-fs.mkdirSync(ENGINE_FOLDER, { recursive: true });
-for (const name of MODEL_FILES) {
-  const source = SOURCES[name];
-  const bytes =
-    'path' in source ? fs.readFileSync(path.join(ROOT, source.path)) : source.prepare(readPublished(source));
-  const target = path.join(ENGINE_FOLDER, name);
-  if (!fs.existsSync(target) || !fs.readFileSync(target).equals(bytes)) fs.writeFileSync(target, bytes);
-}
+runCommand(async () => {
+  fs.mkdirSync(ENGINE_FOLDER, { recursive: true });
+  for (const name of MODEL_FILES) {
+    const source = SOURCES[name];
+    const bytes = 'entry' in source ? source.prepare(readPublished(source)) : await source();
+    const target = path.join(ENGINE_FOLDER, name);
+    if (!fs.existsSync(target) || !fs.readFileSync(target).equals(bytes)) fs.writeFileSync(target, bytes);
+  }
+});

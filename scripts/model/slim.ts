@@ -1,5 +1,6 @@
 // The time that ONNX Runtime takes to load a model grows faster than its count of nodes, and is most of the
 // engine's start. These rewrites drop nodes, and change no result but the rounding of the decoder's logits.
+import { ENCODER_LAYERS } from '../../src/engine/recogniser/moonshine/encoding';
 import { fixAttentionShapes } from './fixAttentionShapes';
 import { fuseNodes, RUNTIME_OPERATORS } from './fuseNodes';
 import { type Graph, onnx } from './onnxGraph';
@@ -20,6 +21,11 @@ function dropUnread(graph: Graph): void {
   graph.input = graph.input.filter(({ name }) => read.has(name));
 }
 
+function exposeLayers(graph: Graph): void {
+  const [{ type }] = graph.output;
+  graph.output = ENCODER_LAYERS.map((name) => ({ name, type }));
+}
+
 const rewriting =
   (...changes: ((graph: Graph) => void)[]): Rewrite =>
   (bytes) => {
@@ -29,8 +35,8 @@ const rewriting =
     return onnx.ModelProto.encode(model).finish();
   };
 
-/** Moonshine's encoder, with fewer nodes. */
-export const slimEncoder: Rewrite = rewriting(fixAttentionShapes, fuseNodes);
+/** Moonshine's encoder, with fewer nodes, and with the inner layers that the phone model reads as outputs. */
+export const slimEncoder: Rewrite = rewriting(fixAttentionShapes, fuseNodes, exposeLayers);
 
 /** The part of Moonshine's decoder that runs once for a piece of audio. */
 export const slimProjector: Rewrite = rewriting(keepProjection, fixAttentionShapes, fuseNodes);

@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import type { ModelFileName } from '../../src/constants/modelFiles';
+import { dictionaryFile } from './dictionary';
 import { slimDecoder, slimEncoder, slimProjector } from './slim';
 
 /** Moonshine's models come inside a large package of which nothing else is used, so it is no dependency. */
@@ -15,10 +18,8 @@ export interface PackedSource {
   prepare(bytes: Uint8Array): Uint8Array;
 }
 
-/** A file of this project, or of a package that the lock file already pins. */
-export interface LocalSource {
-  path: string;
-}
+/** Reads from this project, or from a package that the lock file already pins. */
+type LocalSource = () => Promise<Uint8Array>;
 
 const MOONSHINE = 'package/dist/model/tiny/quantized';
 const DECODER = {
@@ -35,7 +36,7 @@ export const SOURCES: Record<ModelFileName, PackedSource | LocalSource> = {
   },
   'moonshine_projector.onnx': { ...DECODER, prepare: slimProjector },
   'moonshine_decoder.onnx': { ...DECODER, prepare: slimDecoder },
-  'onnxruntime.wasm': { path: 'node_modules/onnxruntime-web/dist/ort-wasm-simd-threaded.wasm' },
-  'phone_model.onnx': { path: 'src/engine/recogniser/phones/phoneModel.onnx' },
-  'dictionary.bin': { path: 'node_modules/soundswallower/model/en-us/dict.txt' },
+  'onnxruntime.wasm': () => readFile(require.resolve('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
+  'phone_model.onnx': () => readFile(require.resolve('../../src/engine/recogniser/phones/phoneModel.onnx')),
+  'dictionary.bin': dictionaryFile,
 };

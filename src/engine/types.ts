@@ -12,13 +12,16 @@ export type Recognition =
   | { outcome: 'different-line'; transcript: string }
   | { outcome: 'no-speech' };
 
+/** A lower-case word, and when it is said if that could be found. */
+export type TimedWord = Pick<HeardWord, 'text' | 'window'>;
+
 /** Audio and a line in, the words as said out. It decides no statuses. */
 export interface Recogniser {
   recognise(samples: Float32Array, wording: Wording): Promise<Recognition>;
   /** For a film: where the words are. It judges no accent, so a confidence is only that the word is there. */
   locate(samples: Float32Array, wording: Wording): Promise<Recognition>;
-  /** The lower-case words that are heard with no line to go by. */
-  dictate(samples: Float32Array): Promise<string[]>;
+  /** The words that are heard with no line to go by. */
+  dictate(samples: Float32Array): Promise<TimedWord[]>;
   pronounce: Pronounce;
   /** A lower-case word's usual pronunciation, or null where the dictionary lacks it. */
   lookUp(word: string): Pronunciation | null;

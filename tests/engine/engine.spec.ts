@@ -15,6 +15,7 @@ test.beforeAll(async () => {
 });
 
 const take = (samples: Float32Array, text: string) => engine.scoreTake({ samples, text, actor: null });
+const wrongSound = (sound: object) => ({ status: 'mispronounced', finding: { sounds: [sound] } });
 const withStatuses = (...statuses: string[]) => statuses.map((status) => ({ status }));
 
 for (const voice of ['slt', 'rms', 'awb']) {
@@ -52,9 +53,59 @@ test('sound cues and speaker labels are not scored', async () => {
 test('a swapped sound is named', async () => {
   expect(await take(speech('bowl-of-lice.rms'), 'I want a bowl of rice')).toMatchObject({
     overall: 92,
-    words: [...Array(5).fill({ status: 'correct' }), { hint: 'rice sounded close to lice: r, not l' }],
+    words: [
+      ...Array(5).fill({ status: 'correct' }),
+      wrongSound({ kind: 'swapped', at: 0, expected: 'R', heard: 'L' }),
+    ],
   });
 });
+
+test('a vowel after a consonant is a fault of its word, and no extra', async () => {
+  expect(await take(speech('desk-uh.rms'), 'It is on the desk.')).toMatchObject({
+    overall: 90,
+    words: [{}, {}, {}, {}, wrongSound({ kind: 'added', at: 4, heard: 'AH' })],
+  });
+});
+
+test('a dropped ending is named', async () => {
+  expect(await take(speech('good-night.rms'), 'Good nights')).toMatchObject({
+    words: [{ status: 'correct' }, wrongSound({ kind: 'dropped', expected: 'S' })],
+  });
+});
+
+test('near words do not pass', async () => {
+  expect(await take(speech('have-more-times.rms'), 'I wish we had more time.')).toMatchObject({
+    overall: 83,
+    words: [
+      {},
+      {},
+      {},
+      wrongSound({ expected: 'D', heard: 'V' }),
+      {},
+      wrongSound({ kind: 'added', heard: 'Z' }),
+    ],
+  });
+});
+
+for (const voice of ['slt', 'rms']) {
+  test(`one added word is one extra (${voice})`, async () => {
+    expect(await take(speech(`back-today.${voice}`), "I'll be back")).toMatchObject({
+      overall: 86,
+      words: [{}, {}, {}, { status: 'extra', heard: 'today' }],
+    });
+  });
+}
+
+for (const decibels of [16, 22]) {
+  test(`a voice ${decibels} dB down, talking throughout, costs nothing`, async () => {
+    const [learner, television] = [speech('bowl-of-lice.rms'), speech('different-line.rms')];
+    const samples = new Float32Array(7 * SAMPLE_RATE).map(
+      (_, at) =>
+        (learner[at - SAMPLE_RATE] ?? 0) + television[at % television.length] / 10 ** (decibels / 20),
+    );
+    expect(await take(samples, 'I want a bowl of lice')).toMatchObject({ overall: 100 });
+  });
+}
 
 test('a different line, silence and a line with no words get no number', async () => {
   expect(await take(speech('different-line.rms'), "I'll be back")).toMatchObject({

@@ -65,7 +65,9 @@ const findLine = (name, lineMs, chosenTrack?) =>
       const film = `videos/${name}`;
       const track = chosenTrack ?? (await app.probeFilm(files, film, 'web')).audioTrack ?? null;
       const played = await app.play(await app.filmUri(files, film, track), lineMs - 150, lineMs + 1200);
-      const cut = await app.decode(await app.cutAudio(files, film, { startMs: lineMs - 1500, endMs: lineMs + 3000 }, track));
+      const cut = await app.decode(
+        await app.cutAudio(files, film, { startMs: lineMs - 1500, endMs: lineMs + 3000 }, track),
+      );
       return {
         isPlayed: app.timeOf(words, played) !== null,
         cutErrorMs: Math.abs((app.timeOf(words, cut) ?? Infinity) - (lineMs + 300)),

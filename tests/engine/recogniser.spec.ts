@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { inNoise, noiseClip } from '../../scripts/fit/clips/noise';
+import { inNoise, noiseAlone } from '../../scripts/fit/corpus/noise';
 import { Random } from '../../scripts/fit/random';
 import { readModelFile } from '../../scripts/lib/modelFiles';
 import { SAMPLE_RATE } from '../../src/constants/audio';
@@ -54,14 +54,14 @@ test('a line that is broken off loses only its last words', async () => {
 test('another word in the place of one is doubted, and named', async () => {
   const words = await hear(speech('see-you-tomorrow.slt'), 'See you Friday');
   expect(wellSaid(words)).toBe('see you');
-  expect(words[2]).toMatchObject({ text: 'friday', soundedLike: 'tomorrow', swap: null });
+  expect(words[2]).toMatchObject({ text: 'friday', soundedLike: 'tomorrow', wrongSounds: null });
 });
 
 test('a swap is heard only when the line has the other sound', async () => {
   const take = speech('bowl-of-lice.rms');
   expect((await hear(take, 'I want a bowl of rice'))[5]).toMatchObject({
     soundedLike: 'lice',
-    swap: 'r, not l',
+    wrongSounds: { word: { spelling: 'rice', phones: ['R', 'AY1', 'S'] } },
   });
   expect(wellSaid(await hear(take, 'I want a bowl of lice'))).toBe('i want a bowl of lice');
 });
@@ -84,7 +84,7 @@ test('a take of 30 seconds is heard to its end', async () => {
 test('noise, knocks and music are never taken for a line', async () => {
   for (let index = 0; index < 8; index++) {
     const random = new Random(`test noise ${index}`);
-    const noise = inNoise(noiseClip(index, random).render().samples, random);
+    const noise = inNoise(noiseAlone(random), random);
     expect((await recogniser.recognise(noise, parseWording('You'))).outcome).not.toBe('heard');
   }
 });

@@ -1,5 +1,4 @@
-import type { Pronunciation } from './sounds/dictionary';
-import { likeness } from './sounds/phones';
+import { likeness, type Phones } from './sounds/phones';
 
 /** Words of the line and dictated words that stand for each other. Either side may be empty. */
 export interface Pairing {
@@ -24,7 +23,7 @@ const SHAPES = [
 
 const MOST_JOINED_PRONUNCIATIONS = 6;
 
-function joined(words: Pronunciation[][]): Pronunciation[] {
+function joined(words: Phones[][]): Phones[] {
   return words.reduce((heads, tails) =>
     heads.flatMap((head) => tails.map((tail) => [...head, ...tail])).slice(0, MOST_JOINED_PRONUNCIATIONS),
   );
@@ -38,7 +37,7 @@ function costOf({ lineCount, dictatedCount, likeness: alike }: Pairing): number 
 }
 
 /** Pairs the words of a line with the words of a dictation, in order, by how alike they sound. */
-export function pairBySound(line: Pronunciation[][], dictated: Pronunciation[][]): Pairing[] {
+export function pairBySound(line: Phones[][], dictated: Phones[][]): Pairing[] {
   const width = dictated.length + 1;
   const costs = new Float64Array((line.length + 1) * width).fill(Infinity).fill(0, 0, 1);
   const lastPairings: Pairing[] = [];

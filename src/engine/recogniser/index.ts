@@ -1,26 +1,31 @@
 import type { ReadModelFile, Recogniser } from '../types';
 import judges from './judges/weights.json';
-import { loadMoonshine } from './moonshine';
+import { loadMoonshine, openWordDecoder } from './moonshine';
 import { loadPhoneModel } from './phones/phoneModel';
 import { dictate, type Models, recognise } from './recognise';
 import { loadDictionary } from './sounds/dictionary';
+import { bare } from './sounds/phones';
 
 /** Loads the speech models. The same code runs in Node and in the engine page's worker. */
 export async function createRecogniser(readFile: ReadModelFile): Promise<Recogniser> {
+  const moonshine = await loadMoonshine(readFile);
+  const phoneModel = await loadPhoneModel(await readFile('phone_model.onnx'));
+  const dictionary = await loadDictionary(readFile);
   const models: Models = {
-    moonshine: await loadMoonshine(readFile),
-    phoneModel: await loadPhoneModel(await readFile('phone_model.onnx')),
-    dictionary: await loadDictionary(readFile),
+    moonshine,
+    phoneModel,
+    dictionary,
     judges,
+    openDecoder: (encoded) => openWordDecoder(moonshine, encoded),
   };
   return {
-    recognise: (samples, wording) => recognise(samples, wording, models),
-    locate: (samples, wording) => recognise(samples, wording, models),
+    recognise: (samples, wording) => recognise(samples, 'take', wording, models),
+    locate: (samples, wording) => recognise(samples, 'film', wording, models),
     dictate: (samples) => dictate(samples, models),
-    lookUp: (spelling) =>
-      models.dictionary.lookUp(spelling).length > 0
-        ? { spelling, phones: models.dictionary.soundsOf(spelling)[0] }
-        : null,
-    pronounce: (word) => models.dictionary.soundsOf(word).map((phones) => phones.join(' ')),
+    lookUp(spelling) {
+      const phones = dictionary.lookUp(spelling).at(0);
+      return phones ? { spelling, phones } : null;
+    },
+    pronounce: (word) => dictionary.soundsOf(word).map((phones) => phones.map(bare).join(' ')),
   };
 }

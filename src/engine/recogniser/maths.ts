@@ -5,11 +5,6 @@ export function average<Item>(items: readonly Item[], measure: (item: Item) => n
   return items.length === 0 ? 0 : mean(items.map(measure));
 }
 
-/** The value that `share` of a list lies below. */
-export function quantile(values: readonly number[], share: number): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(share * (values.length - 1))];
-}
-
 /** Turns log-odds into a probability. */
 export function sigmoid(logOdds: number): number {
   return 1 / (1 + Math.exp(-logOdds));

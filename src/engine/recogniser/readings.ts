@@ -1,10 +1,11 @@
 import { capitalize, sortBy } from 'es-toolkit';
 
 import type { Reading, Wording } from '../../features/wording/types';
-import type { Listening } from './listening';
+import type { Analysis } from './analysis';
 import { tokenise } from './moonshine';
-import { alignLattice, type Arc, SKIP_COST, STRAY_COST } from './phones/align';
-import type { Dictionary, Pronunciation } from './sounds/dictionary';
+import { alignLattice, type Arc, type PlacedWord, SKIP_COST, STRAY_COST } from './phones/align';
+import type { Dictionary } from './sounds/dictionary';
+import type { Phones } from './sounds/phones';
 import { soundOut } from './sounds/spelling';
 
 /** In nats: how much a reading gains by being the usual one, and by being what Moonshine took down. */
@@ -23,7 +24,7 @@ export interface SpokenWord {
   text: string;
   /** As Moonshine would write it. */
   spelling: string;
-  sounds: Pronunciation[];
+  sounds: Phones[];
   /** A name or an unlisted word: neither its spelling nor its sounds can be relied on. */
   isName: boolean;
   /** The first written word that it stands for, or null for a word that is not the line's. */
@@ -54,7 +55,10 @@ function describeReading(wording: Wording, { from, spoken }: Reading, dictionary
 }
 
 /** The words of the line, each in the reading whose sounds fit the take best. */
-export function chooseReadings({ phones, dictated, dictionary }: Listening, wording: Wording): SpokenWord[] {
+export function chooseReadings(
+  { phones, dictated, dictionary }: Pick<Analysis, 'phones' | 'dictated' | 'dictionary'>,
+  wording: Wording,
+): (SpokenWord & { place: PlacedWord | null })[] {
   const transcript = ` ${dictated.map(({ text }) => text).join(' ')} `;
   // Readings of several words need nodes of their own between those of the written words.
   let nodeCount = wording.words.length + 1;
@@ -81,5 +85,5 @@ export function chooseReadings({ phones, dictated, dictionary }: Listening, word
     });
   }
   const { path } = alignLattice(phones, arcs, wording.words.length, { strayCost: STRAY_COST });
-  return path.map(({ arc }) => arcs[arc].word);
+  return path.map(({ arc, place }) => ({ ...arcs[arc].word, place }));
 }

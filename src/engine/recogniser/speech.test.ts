@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '../../constants/audio';
-import { findSpeech } from './speech';
+import { cropToSpeech } from './speech';
 
 /** Five seconds of mains hum, with a tone wherever `level` says. */
 const take = (level: (seconds: number) => number) =>
@@ -12,7 +12,7 @@ const between = (from: number, to: number, level: number) => (seconds: number) =
 const peakOf = (samples: Float32Array) => samples.reduce((peak, value) => Math.max(peak, value));
 
 test('crops to the sound, with margins, and ignores a tap on the screen', () => {
-  const speech = findSpeech(
+  const speech = cropToSpeech(
     take((seconds) => between(1, 2, 0.05)(seconds) + between(4.5, 4.52, 0.9)(seconds)),
   );
   expect(speech.startMs).toBe(750);
@@ -20,16 +20,16 @@ test('crops to the sound, with margins, and ignores a tap on the screen', () => 
 });
 
 test('brings quiet and loud takes to one level', () => {
-  const [quiet, loud] = [0.02, 0.8].map((level) => peakOf(findSpeech(take(between(1, 2, level))).samples));
+  const [quiet, loud] = [0.02, 0.8].map((level) => peakOf(cropToSpeech(take(between(1, 2, level))).samples));
   expect(quiet / loud).toBeCloseTo(1, 0);
 });
 
 test('pads a take that begins in mid-speech', () => {
-  expect(findSpeech(take(between(0, 1, 0.1))).startMs).toBe(-250);
+  expect(cropToSpeech(take(between(0, 1, 0.1))).startMs).toBe(-250);
 });
 
 test('finds nothing in silence, steady sound or an empty take', () => {
-  expect(findSpeech(new Float32Array(SAMPLE_RATE))).toBeNull();
-  expect(findSpeech(take(() => 0.3))).toBeNull();
-  expect(findSpeech(new Float32Array(0))).toBeNull();
+  expect(cropToSpeech(new Float32Array(SAMPLE_RATE))).toBeNull();
+  expect(cropToSpeech(take(() => 0.3))).toBeNull();
+  expect(cropToSpeech(new Float32Array(0))).toBeNull();
 });

@@ -11,24 +11,26 @@ export interface Sounds {
   gap(a: string, b: string): number;
 }
 
+/** A phone has one or two letters, which fit in one character. */
+const packed = (phones: string[]): string =>
+  String.fromCharCode(...phones.map((phone) => (phone.charCodeAt(0) << 7) | phone.charCodeAt(1)));
+
+/** The edit distance between two runs of phones, as a share of the longer. */
+export function phoneDistance(a: string[], b: string[]): number {
+  return distance(packed(a), packed(b)) / Math.max(a.length, b.length, 1);
+}
+
 /** Makes the comparisons for one take, looking each word up once. */
 export function compareSounds(pronounce: Pronounce): Sounds {
   const pronunciations = memoize(pronounce);
-  const phones: string[] = [];
-  const oneCharacterAPhone = memoize((word: string) => {
-    const sounds = pronunciations(word)[0]?.split(' ') ?? [];
-    phones.push(...sounds.filter((phone) => !phones.includes(phone)));
-    return String.fromCharCode(...sounds.map((phone) => phones.indexOf(phone)));
-  });
   // One side must be a usual pronunciation: "are" and "or" share only their weak forms.
   const canSoundLike = (a: string, b: string): boolean => pronunciations(a).includes(pronunciations(b)[0]);
 
   return {
     same: (a, b) => a === b || canSoundLike(a, b) || canSoundLike(b, a),
     gap(a, b) {
-      const byPhones = [oneCharacterAPhone(a), oneCharacterAPhone(b)];
-      const [left, right] = byPhones.includes('') ? [a, b] : byPhones;
-      return distance(left, right) / Math.max(left.length, right.length, 1);
+      const [left, right] = [a, b].map((word) => pronunciations(word).at(0)?.split(' '));
+      return left && right ? phoneDistance(left, right) : phoneDistance([...a], [...b]);
     },
   };
 }

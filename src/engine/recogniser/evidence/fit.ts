@@ -1,10 +1,9 @@
 import { range, sum } from 'es-toolkit';
 
 import { average } from '../maths';
-import { alignWords, type PlacedWord, type Span, WORST_FIT } from '../phones/align';
-import { BADLY_SAID, type PhoneScores, TAKE_RATING } from '../phones/phoneScores';
-import type { Pronunciation } from '../sounds/dictionary';
-import { classOf, isVowel, SILENCE } from '../sounds/phones';
+import { alignWords, type PlacedWord, WORST_FIT } from '../phones/align';
+import { BADLY_SAID, MARKED, type PhoneScores, type Span, TAKE_RATING } from '../phones/phoneScores';
+import { classOf, isVowel, type Phones, SILENCE } from '../sounds/phones';
 
 /** How well the frames of a word bear out its phones. Log-probabilities, so 0 is best. */
 export interface PhoneFit {
@@ -15,6 +14,8 @@ export interface PhoneFit {
   vowels: number;
   /** The phone model's own log-odds that the word was badly said. */
   badlySaid: number;
+  /** Its log-odds that experts would mark the word's worst sound. */
+  marked: number;
   logFramesAPhone: number;
 }
 
@@ -24,12 +25,18 @@ const NO_FIT: PhoneFit = {
   worstPhone: WORST_FIT,
   vowels: WORST_FIT,
   badlySaid: 0,
+  marked: 0,
   logFramesAPhone: 0,
 };
 
 /** A phone's log-probability in each frame of a span. */
 export function phoneTrack(scores: PhoneScores, phone: string, { start, end }: Span): number[] {
   return range(start, end).map((frame) => Math.max(WORST_FIT, scores.logProbability(frame, classOf(phone))));
+}
+
+/** The mean of one of the phone model's outputs over a span. */
+export function meanOutput(scores: PhoneScores, output: number, { start, end }: Span): number {
+  return average(range(start, end), (frame) => scores.output(frame, output));
 }
 
 /** Measures a word where it was placed. */
@@ -44,17 +51,20 @@ export function measureFit(scores: PhoneScores, place: PlacedWord | null): Phone
     overPhones: sum(peaks) / peaks.length,
     worstPhone: Math.min(...peaks),
     vowels: average(vowelTracks.flat(), (value) => value),
-    badlySaid: average(frames, (frame) => scores.output(frame, BADLY_SAID)),
+    badlySaid: meanOutput(scores, BADLY_SAID, place),
+    marked: Math.max(...place.phones.map((span) => meanOutput(scores, MARKED, span))),
     logFramesAPhone: Math.log(frames.length / peaks.length),
   };
 }
 
-/** The frames of a span, or of the whole take, that are likelier speech than not. */
+/** The frames of a span, or of the whole take, in which the nearest voice is likely to be speaking. */
 export function speechFrames(
   scores: PhoneScores,
   span: Span = { start: 0, end: scores.frameCount },
 ): number[] {
-  return range(span.start, span.end).filter((frame) => scores.logProbability(frame, SILENCE) < -Math.LN2);
+  return range(span.start, span.end).filter(
+    (frame) => !scores.faint[frame] && scores.logProbability(frame, SILENCE) < -Math.LN2,
+  );
 }
 
 /** The phone model's own rating of a whole take, as log-odds. */
@@ -64,15 +74,18 @@ export function takeRating(scores: PhoneScores): number {
 
 /** A word with its pronunciations and, if it was found, its place. */
 interface Neighbour {
-  sounds: Pronunciation[];
+  sounds: Phones[];
   place: PlacedWord | null;
 }
+
+/** The words before and after some place in a line. */
+export type Sides = [Neighbour[], Neighbour[]];
 
 /** Aligns some words in the room between the nearest placed words of `before` and `after`, which may give way. */
 export function tryBetween(
   scores: PhoneScores,
-  [before, after]: [Neighbour[], Neighbour[]],
-  words: Pronunciation[][],
+  [before, after]: Sides,
+  words: Phones[][],
   strayCost?: number,
 ): { score: number; places: (PlacedWord | null)[] } {
   const previous = before.filter(({ place }) => place).slice(-1);

@@ -1,59 +1,90 @@
 import { range, sumBy } from 'es-toolkit';
 
 import type { Features } from '../judges/judge';
-import type { Listening } from '../listening';
+import type { Analysis } from '../analysis';
 import { average, squash } from '../maths';
 import type { DictatedWord } from '../moonshine';
-import { alignWords } from '../phones/align';
-import { measureFit, speechFrames, tryBetween } from './fit';
+import { alignWords, LEAST_PAUSE_FRAMES } from '../phones/align';
+import type { PhoneScores } from '../phones/phoneScores';
+import type { Dictionary } from '../sounds/dictionary';
+import { ADDED_VOWELS } from '../sounds/edits';
+import { isVowel } from '../sounds/phones';
+import { measureFit, type Sides, speechFrames, tryBetween } from './fit';
 import { dictatedIn, type Examination, overallFeatures } from './words';
 
 /** Stray speech is looked for twice: where it fits a little better than the line, and where it fits far better. */
 const STRAY_COSTS = { loose: 1, strict: 2.5 };
+/** In frames. A longer one is a hesitation, and an extra. */
+const LONGEST_ADDED_VOWEL = 12;
+/** In nats. A worse fit leaves other sounds unexplained. */
+const LEAST_ADDED_VOWEL_SCORE = -25;
+const SPLIT_WORDS =
+  /^to(day|morrow|night)$|^(any|every|some)(one|body|thing|where|time)|.sel(f|ves)$|^goodbye?$/;
 /** What an extra sound is called when Moonshine made no word of it. */
 const FILLER: DictatedWord = { text: 'uh', logProbability: -10 };
 
 /** The gap before one of the line's words, or after the last. */
 export interface Gap {
-  /** What was said there, if anything was. */
+  /** What was said there, if anything was. A vowel added to the word before is that word's fault. */
   words: string[];
   features: Features;
 }
 
 /** Dictated words that may belong in a gap: those that match nothing, or else the near edge of a poor match. */
 function findSpareWords(
-  listening: Listening,
+  analysis: Analysis,
   { pairings }: Examination,
   at: number,
 ): { unmatched: DictatedWord[]; spare: DictatedWord[] } {
   const unmatched = pairings
     .filter(({ lineAt, lineCount }) => lineAt === at && lineCount === 0)
-    .flatMap((pairing) => dictatedIn(listening, pairing));
+    .flatMap((pairing) => dictatedIn(analysis, pairing));
   const edges = pairings
     .filter(
       ({ lineAt, lineCount, likeness }) =>
         lineCount > 0 && likeness < 1 && [lineAt, lineAt + lineCount].includes(at),
     )
     .sort((a, b) => b.dictatedCount - a.dictatedCount || a.likeness - b.likeness)
-    .flatMap((pairing) => dictatedIn(listening, pairing).at(pairing.lineAt === at ? 0 : -1) ?? []);
+    .flatMap((pairing) => dictatedIn(analysis, pairing).at(pairing.lineAt === at ? 0 : -1) ?? []);
   return { unmatched, spare: unmatched.length > 0 ? unmatched : [edges[0] ?? FILLER] };
 }
 
+/** Moonshine writes some words in the old way, as "to day" and "any one". Each is one word, and one extra. */
+function rejoin(spare: DictatedWord[], dictionary: Dictionary): string[] {
+  return spare.reduce<string[]>((words, { text }) => {
+    const whole = words.length > 0 ? words[words.length - 1] + text : '';
+    const isOneWord = SPLIT_WORDS.test(whole) && dictionary.lookUp(whole).length > 0;
+    return isOneWord ? [...words.slice(0, -1), whole] : [...words, text];
+  }, []);
+}
+
+/** How well a gap aligns as a short vowel that runs on from the consonant before it, as in "desk-uh". */
+function addedVowelScore(phones: PhoneScores, sides: Sides): number {
+  const last = sides[0].at(-1)?.place?.phones.at(-1);
+  if (!last || isVowel(last.phone)) return -Infinity;
+  const {
+    score,
+    places: [vowel],
+  } = tryBetween(phones, sides, [ADDED_VOWELS.map((phone) => [phone])]);
+  const runsOn = vowel && vowel.start - last.end < LEAST_PAUSE_FRAMES;
+  return runsOn && vowel.end - vowel.start <= LONGEST_ADDED_VOWEL ? score : -Infinity;
+}
+
 /** The evidence that something was added in each gap of a run of words. */
-export function examineGaps(listening: Listening, examination: Examination): Gap[] {
-  const { phones, dictionary } = listening;
+export function examineGaps(analysis: Analysis, examination: Examination): Gap[] {
+  const { phones, dictionary } = analysis;
   const { words } = examination;
-  const overall = overallFeatures(listening, words);
+  const overall = overallFeatures(analysis, words);
   const sounds = words.map((word) => word.sounds);
   const [loose, strict] = [STRAY_COSTS.loose, STRAY_COSTS.strict].map((strayCost) => {
     const { strays } = alignWords(phones, sounds, { strayCost });
     return (at: number): number =>
-      Math.log1p(sumBy(strays, (stray) => (stray.node === at ? stray.end - stray.start : 0)));
+      Math.log1p(sumBy(strays, (stray) => (stray.node === at ? speechFrames(phones, stray).length : 0)));
   });
 
   return range(words.length + 1).map((at) => {
-    const { unmatched, spare } = findSpareWords(listening, examination, at);
-    const sides: Parameters<typeof tryBetween>[1] = [words.slice(0, at), words.slice(at)];
+    const { unmatched, spare } = findSpareWords(analysis, examination, at);
+    const sides: Sides = [words.slice(0, at), words.slice(at)];
     const spareSounds = spare.map(({ text }) => dictionary.soundsOf(text));
     const filled = tryBetween(phones, sides, spareSounds);
     const empty = tryBetween(phones, sides, []);
@@ -69,15 +100,15 @@ export function examineGaps(listening: Listening, examination: Examination): Gap
       speechBetween: Math.log1p(speechFrames(phones, room).length),
       unmatched: Math.min(2, unmatched.length),
       isFiller: Number(spare[0] === FILLER),
-      spareWeight: average(spare, ({ logProbability }) => squash(logProbability)),
+      spareForced: average(spare, ({ logProbability }) => squash(logProbability)),
       spareGain: squash(filled.score - empty.score || 0),
       spareFit: average(spareFits, (fit) => fit.overPhones),
       sparePace: average(spareFits, (fit) => fit.logFramesAPhone),
       logSparePhones: Math.log(sumBy(spareSounds, ([first]) => first.length)),
       misfit: squash(empty.score),
-      nextWeight: squash(next?.weight ?? 0),
+      nextForced: squash(next?.forced ?? 0),
       nextPrior: squash(next?.prior ?? 0),
-      previousWeight: squash(previous?.weight ?? 0),
+      previousForced: squash(previous?.forced ?? 0),
       neighbourLikeness: Math.min(1, ...neighbours.map(({ likeness }) => likeness)),
       neighbourFit: Math.min(0, ...neighbours.map(({ fit }) => fit.overPhones)),
       neighbourFrameFit: Math.min(0, ...neighbours.map(({ fit }) => fit.overFrames)),
@@ -86,6 +117,7 @@ export function examineGaps(listening: Listening, examination: Examination): Gap
       isFirst: Number(!previous),
       isLast: Number(!next),
     };
-    return { words: spare.map(({ text }) => text), features };
+    const isAddedVowel = addedVowelScore(phones, sides) >= Math.max(filled.score, LEAST_ADDED_VOWEL_SCORE);
+    return { words: isAddedVowel ? [] : rejoin(spare, dictionary), features };
   });
 }

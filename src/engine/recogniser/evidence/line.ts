@@ -1,22 +1,24 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Features } from '../judges/judge';
-import type { Listening } from '../listening';
+import type { Analysis } from '../analysis';
 import { average, squash } from '../maths';
 import { speechFrames } from './fit';
-import { overallFeatures, type WordEvidence } from './words';
+import { examine, overallFeatures, type WordEvidence } from './words';
 
-const gain = (words: WordEvidence[]): number => squash(average(words, ({ weight, prior }) => weight - prior));
+const gain = (words: WordEvidence[]): number => squash(average(words, ({ forced, prior }) => forced - prior));
 
-/** The evidence that a take is an attempt at this line, from all of its words and those that were not missing. */
-export function lineFeatures(listening: Listening, line: WordEvidence[], said: WordEvidence[]): Features {
-  const { phones, dictated } = listening;
+/** The evidence that a take is an attempt at this line. */
+export async function lineFeatures(analysis: Analysis, line: WordEvidence[]): Promise<Features> {
+  const placed = line.filter(({ place }) => place);
+  const said = placed.length < line.length ? (await examine(analysis, placed, true)).words : line;
+  const { phones, dictated } = analysis;
   const speech = speechFrames(phones).length;
   const covered = sumBy(said, ({ place }) => (place ? speechFrames(phones, place).length : 0));
   const wellFitted = said.filter(({ fit }) => fit.overPhones > -1.5);
   const phonesIn = (words: WordEvidence[]): number => sumBy(words, ({ sounds }) => sounds[0].length);
   return {
-    ...overallFeatures(listening, said),
+    ...overallFeatures(analysis, said),
     lineGain: gain(line),
     saidGain: gain(said),
     lineLikeness: average(line, ({ likeness }) => likeness),
@@ -29,8 +31,9 @@ export function lineFeatures(listening: Listening, line: WordEvidence[], said: W
     shareSaid: said.length / line.length,
     shareOfSpeech: covered / (1 + speech),
     shareNames: average(line, ({ isName }) => Number(isName)),
+    logLineWords: Math.log(line.length),
     logSpeech: Math.log1p(speech),
     logDictatedRatio: Math.log((1 + dictated.length) / (1 + line.length)),
-    dictatedWeight: average(dictated, ({ logProbability }) => squash(logProbability)),
+    dictatedForced: average(dictated, ({ logProbability }) => squash(logProbability)),
   };
 }

@@ -1,110 +1,94 @@
-import { mean, uniq, uniqBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-import type { Features } from '../judges/judge';
-import type { Listening, WeighText } from '../listening';
-import { squash } from '../maths';
-import { type PlacedWord, STRAY_COST } from '../phones/align';
-import { isAudible } from '../sounds/context';
-import { isVowel, likeness } from '../sounds/phones';
-import { type Rival, rivalsOf, spellRival, SWAP_RULES, type SwapRule } from '../sounds/swaps';
-import { around, measureFit, phoneTrack, tryBetween } from './fit';
-import type { WordEvidence } from './words';
+import { LEAST_PAUSE_FRAMES, type PlacedWord } from '../phones/align';
+import { type Likelihood, likelihoodIn } from '../phones/likelihood';
+import type { PhoneScores, Span } from '../phones/phoneScores';
+import { applyEdit, type Edit, editsOf } from '../sounds/edits';
+import { isNativeVariant } from '../sounds/nativeVariants';
+import { bare, type Phones } from '../sounds/phones';
 
-/** A rival is worth Moonshine's time only if its phones fit nearly as well as the word's, in nats. */
-const LEAST_CONTRAST = -3;
-const WORDS_A_SUSPECT = 3;
-const LEAST_PAUSE_FRAMES = 4;
-const FAMILIES = uniq(SWAP_RULES.map(({ family }) => family));
+/** Room for an added vowel, in a pause or at the end of the take. */
+const REACH_FRAMES = 12;
+/** A rival that fits this much worse than the word itself, in nats, is not worth a second look. */
+const HOPELESS = -6;
 
-/** A swap that may have been made in the word at `at`. */
-export interface SuspectedSwap {
-  at: number;
-  soundedLike: string;
-  rule: SwapRule;
-  features: Features;
+/** A word that has been found in a take. */
+export interface FoundWord {
+  text: string;
+  sounds: Phones[];
+  place: PlacedWord | null;
 }
 
-interface Suspect {
-  at: number;
-  rival: Rival;
-  place: PlacedWord;
-  /** How much better the take aligns with the rival than with the word. */
+/** The frames that a word may take up, with the neighbours' phones that bound them. */
+export interface Room {
+  span: Span;
+  before: Phones;
+  after: Phones;
+  isAfterPause: boolean;
+  isBeforePause: boolean;
+}
+
+/** A word's pronunciation with one sound wrong. */
+export interface Rival {
+  phones: Phones;
+  edit: Edit;
+  /** How much likelier the take is with it than with any native way to say that sound, in nats. */
   contrast: number;
 }
 
-/** The first phone of the next word, unless a pause comes between. */
-function phoneAfter(words: WordEvidence[], at: number): string | undefined {
-  const [place, next] = [words[at].place, words[at + 1]?.place];
-  return place && next && next.start - place.end < LEAST_PAUSE_FRAMES ? next.phones[0].phone : undefined;
-}
-
-function findSuspects({ phones, dictionary }: Listening, words: WordEvidence[]): Suspect[] {
-  const suspects = words.flatMap((word, at) => {
-    if (word.isName || word.written === null || !word.place) return [];
-    const rivals = word.sounds.flatMap((sounds) =>
-      rivalsOf(word.text, sounds, dictionary).filter((rival) =>
-        isAudible(rival, sounds, phoneAfter(words, at)),
-      ),
-    );
-    const own = tryBetween(phones, around(words, at), [word.sounds], STRAY_COST);
-    return rivals.flatMap((rival) => {
-      const { score, places } = tryBetween(phones, around(words, at), [[rival.phones]], STRAY_COST);
-      const contrast = score - own.score;
-      return places[0] && contrast > LEAST_CONTRAST ? { at, rival, place: places[0], contrast } : [];
-    });
-  });
-  suspects.sort((a, b) => b.contrast - a.contrast);
-  return uniqBy(suspects, ({ at, rival }) => `${at} ${rival.respelled}`).slice(
-    0,
-    1 + Math.ceil(words.length / WORDS_A_SUSPECT),
-  );
-}
-
-/** How the swapped sound's own frames fit the sound that was made, and the one that was due. */
-function soundFeatures({ phones }: Listening, { rival, place }: Suspect): Features {
-  if (!rival.rule.phones) return { madeFit: 0, dueFit: 0, duePeak: 0, logSoundFrames: 0 };
-  const span = place.phones[rival.at];
-  const [due, made] = rival.rule.phones.map((phone) => phoneTrack(phones, phone, span));
+/** The room around a word that lies at `place` among the others. */
+export function roomAround(place: PlacedWord, words: FoundWord[], frameCount: number): Room {
+  const others = words.flatMap((word) => (word.place === place ? [] : (word.place?.phones ?? [])));
+  const before = others.filter(({ end }) => end <= place.start && end > place.start - REACH_FRAMES).slice(-2);
+  const after = others
+    .filter(({ start }) => start >= place.end && start < place.end + REACH_FRAMES)
+    .slice(0, 2);
   return {
-    madeFit: mean(made),
-    dueFit: mean(due),
-    duePeak: Math.max(...due),
-    logSoundFrames: Math.log(made.length),
+    span: {
+      start: before.at(0)?.start ?? Math.max(0, place.start - LEAST_PAUSE_FRAMES),
+      end: after.at(-1)?.end ?? Math.min(frameCount, place.end + REACH_FRAMES),
+    },
+    before: before.map(({ phone }) => phone),
+    after: after.map(({ phone }) => phone),
+    isAfterPause: before.every(({ end }) => place.start - end >= LEAST_PAUSE_FRAMES),
+    isBeforePause: after.every(({ start }) => start - place.end >= LEAST_PAUSE_FRAMES),
   };
 }
 
-/** The evidence for each swap that the phone model finds plausible. */
-export async function examineRivals(listening: Listening, words: WordEvidence[]): Promise<SuspectedSwap[]> {
-  const { phones, dictionary } = listening;
-  const swaps: SuspectedSwap[] = [];
-  for (const suspect of findSuspects(listening, words)) {
-    const { at, rival, place, contrast } = suspect;
-    const word = words[at];
-    const soundedLike = spellRival(rival, dictionary);
-    const text = [...words.slice(0, at).map(({ spelling }) => spelling), soundedLike];
-    const weighRival = async (weigh: WeighText): Promise<number> => (await weigh(text))[at];
-    const weight = await weighRival(listening.weigh);
-    const dictatedSounds = word.dictated.flatMap((it) => dictionary.soundsOf(it.text));
-    const following = rival.phones[rival.at + 1] ?? phoneAfter(words, at);
-    const features = {
-      ...Object.fromEntries(FAMILIES.map((family) => [family, Number(family === rival.rule.family)])),
-      ...soundFeatures(listening, suspect),
-      isInitial: Number(rival.at === 0),
-      isBeforeConsonant: Number(following !== undefined && !isVowel(following)),
-      contrast: squash(contrast),
-      weightContrast: squash(weight - word.weight),
-      rivalWeight: squash(weight),
-      rivalPrior: squash(await weighRival(listening.expect)),
-      weight: squash(word.weight),
-      prior: squash(word.prior),
-      likeness: word.likeness,
-      rivalLikeness: Math.max(0, likeness([rival.phones], dictatedSounds)),
-      rivalFit: measureFit(phones, place).overPhones,
-      worstPhone: word.fit.worstPhone,
-      logPhones: Math.log(rival.phones.length),
-      pace: word.fit.logFramesAPhone,
-    };
-    swaps.push({ at, soundedLike, rule: rival.rule, features });
-  }
-  return swaps;
+/** Scores pronunciations in a word's room. */
+export function likelihoodInRoom(scores: PhoneScores, { span, before, after }: Room): Likelihood {
+  const likelihood = likelihoodIn(scores, span);
+  return (phones) => likelihood([...before, ...phones, ...after]);
+}
+
+/** The log-odds of a rival, before any judge has seen it. */
+export const oddsOf = ({ contrast, edit }: Rival): number => contrast + Math.log(edit.prior);
+
+/** Tries every wrong sound in a word, and gives those that could have been made, likeliest first. */
+export function searchRivals({ text, sounds }: FoundWord, room: Room, likelihood: Likelihood): Rival[] {
+  const listed = new Set(sounds.map((phones) => phones.map(bare).join()));
+  const own = Math.max(...sounds.map(likelihood));
+  const touching = {
+    before: room.isAfterPause ? undefined : room.before.at(-1),
+    after: room.isBeforePause ? undefined : room.after[0],
+  };
+  const tried = sounds.flatMap((phones) =>
+    editsOf(phones).flatMap((edit) => {
+      const edited = applyEdit(phones, edit);
+      const gain = likelihood(edited) - own;
+      if (!(gain > HOPELESS && gain < Infinity)) return [];
+      const isNative =
+        listed.has(edited.map(bare).join()) || isNativeVariant(edit, { text, phones, ...touching });
+      return { phones, edit, gain, isNative };
+    }),
+  );
+  return tried
+    .filter(({ isNative }) => !isNative)
+    .map(({ phones, edit, gain }): Rival => {
+      const excuses = tried.filter(
+        (other) => other.isNative && other.edit.at === edit.at && !other.edit.expected === !edit.expected,
+      );
+      return { phones, edit, contrast: gain - Math.max(0, maxBy(excuses, (other) => other.gain)?.gain ?? 0) };
+    })
+    .sort((a, b) => oddsOf(b) - oddsOf(a));
 }

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { pairBySound, type Pairing } from '../compare';
 import type { Features } from '../judges/judge';
-import type { Listening } from '../listening';
+import type { Analysis } from '../analysis';
 import { average, squash } from '../maths';
 import { type DictatedWord, tokenise } from '../moonshine';
 import { alignWords, type PlacedWord, SKIP_COST, STRAY_COST } from '../phones/align';
@@ -17,7 +17,7 @@ export interface ExpectedWord extends SpokenWord {
 /** What each model makes of one word. */
 export interface WordEvidence extends ExpectedWord {
   /** Moonshine's log-probability of the word. */
-  weight: number;
+  forced: number;
   /** What the dictation holds in its place, and how alike that sounds. */
   dictated: DictatedWord[];
   likeness: number;
@@ -34,22 +34,22 @@ export interface Examination {
 }
 
 /** The dictated words of a pairing. */
-export function dictatedIn({ dictated }: Listening, { dictatedAt, dictatedCount }: Pairing): DictatedWord[] {
+export function dictatedIn({ dictated }: Analysis, { dictatedAt, dictatedCount }: Pairing): DictatedWord[] {
   return dictated.slice(dictatedAt, dictatedAt + dictatedCount);
 }
 
 /** Holds a run of words against the take. Unless all `wereSaid`, the alignment leaves out those that do not fit. */
 export async function examine(
-  listening: Listening,
+  analysis: Analysis,
   words: ExpectedWord[],
   wereSaid: boolean,
 ): Promise<Examination> {
-  const { phones, dictionary } = listening;
+  const { phones, dictionary } = analysis;
   const sounds = words.map((word) => word.sounds);
-  const weights = await listening.weigh(words.map(({ spelling }) => spelling));
+  const forcedScores = await analysis.forcedScores(words.map(({ spelling }) => spelling));
   const pairings = pairBySound(
     sounds,
-    listening.dictated.map(({ text }) => dictionary.soundsOf(text)),
+    analysis.dictated.map(({ text }) => dictionary.soundsOf(text)),
   );
   // Even words that were said may be left out as a last resort, when the take is too short to hold them.
   const skipCost = wereSaid ? 100 * SKIP_COST : SKIP_COST;
@@ -59,27 +59,27 @@ export async function examine(
   const pairingOf = pairings.flatMap((pairing) => new Array<Pairing>(pairing.lineCount).fill(pairing));
   const evidence = placed.map((word, at): WordEvidence => {
     const { likeness } = pairingOf[at];
-    const dictated = dictatedIn(listening, pairingOf[at]);
+    const dictated = dictatedIn(analysis, pairingOf[at]);
     // A homophone or another spelling ("FBI", "icecream") is as good as the word itself.
     const asDictated = likeness === 1 ? sumBy(dictated, (it) => it.logProbability) : -Infinity;
     const present = tryBetween(phones, around(placed, at), [word.sounds], STRAY_COST);
     const absent = tryBetween(phones, around(placed, at), [], STRAY_COST);
     return {
       ...word,
-      weight: Math.max(weights[at], asDictated),
+      forced: Math.max(forcedScores[at], asDictated),
       dictated,
       likeness,
       fit: measureFit(phones, word.place ?? present.places[0]),
-      need: present.score - absent.score,
+      need: present.score - absent.score || 0,
     };
   });
   return { words: evidence, pairings };
 }
 
 /** How a run of words went as a whole. */
-export function overallFeatures({ phones }: Listening, words: WordEvidence[]): Features {
+export function overallFeatures({ phones }: Analysis, words: WordEvidence[]): Features {
   return {
-    meanWeight: average(words, ({ weight }) => squash(weight)),
+    meanForced: average(words, ({ forced }) => squash(forced)),
     meanLikeness: average(words, ({ likeness }) => likeness),
     meanFit: average(words, ({ fit }) => fit.overPhones),
     meanBadlySaid: average(words, ({ fit }) => fit.badlySaid),
@@ -90,19 +90,19 @@ export function overallFeatures({ phones }: Listening, words: WordEvidence[]): F
 }
 
 /** What the judges of missing words and of pronunciation are told of each word. */
-export function wordFeatures(listening: Listening, words: WordEvidence[]): Features[] {
-  const overall = overallFeatures(listening, words);
+export function wordFeatures(analysis: Analysis, words: WordEvidence[]): Features[] {
+  const overall = overallFeatures(analysis, words);
   return words.map((word, at) => {
     const neighbours = [words[at - 1], words[at + 1]].filter(Boolean);
     return {
       ...overall,
       ...word.fit,
-      weight: squash(word.weight),
+      forced: squash(word.forced),
       prior: squash(word.prior),
       likeness: word.likeness,
       isDictated: Number(word.likeness === 1),
       isUndictated: Number(word.dictated.length === 0),
-      dictatedWeight: squash(sumBy(word.dictated, (it) => it.logProbability)),
+      dictatedForced: squash(sumBy(word.dictated, (it) => it.logProbability)),
       need: squash(word.need),
       isUnplaced: Number(!word.place),
       logPhones: Math.log(word.sounds[0].length),
@@ -110,8 +110,8 @@ export function wordFeatures(listening: Listening, words: WordEvidence[]): Featu
       isName: Number(word.isName),
       isFirst: Number(at === 0),
       isLast: Number(at === words.length - 1),
-      nextWeight: squash(words[at + 1]?.weight ?? 0),
-      previousWeight: squash(words[at - 1]?.weight ?? 0),
+      nextForced: squash(words[at + 1]?.forced ?? 0),
+      previousForced: squash(words[at - 1]?.forced ?? 0),
       neighbourFit: average(neighbours, ({ fit }) => fit.overPhones),
       neighbourLikeness: average(neighbours, ({ likeness }) => likeness),
       neighboursUnplaced: average(neighbours, ({ place }) => Number(!place)),

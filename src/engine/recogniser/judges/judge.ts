@@ -9,14 +9,21 @@ export interface JudgeWeights {
 }
 
 /** The questions that are each put to a fitted judge. */
-export type Question = 'isMissing' | 'isExtra' | 'isThisLine' | 'isSwapped' | 'isWellSaid';
+export type Question = 'isMissing' | 'isExtra' | 'isThisLine' | 'isWrongSound' | 'isWellSaid';
 
 /** One judge for each question. */
 export type Judges = Record<Question, JudgeWeights>;
 
-/** A judge's answer as log-odds: above 0 is yes. */
-export function ask(judge: JudgeWeights, features: Features): number {
-  const values = judge.features.map((name) => features[name]);
+/** The named features, in order. A judge that lacked one would answer no to everything, so that is an error. */
+export function valuesOf(features: Features, names: string[]): number[] {
+  return names.map((name) => {
+    if (!Number.isFinite(features[name])) throw new Error(`The feature "${name}" is ${features[name]}.`);
+    return features[name];
+  });
+}
+
+/** Runs a judge on the values of its features. */
+export function logOddsOf(judge: JudgeWeights, values: number[]): number {
   let logOdds = judge.bias;
   for (const { weights, bias, output } of judge.units) {
     const activation = weights.reduce((total, weight, at) => total + weight * values[at], bias);
@@ -24,3 +31,7 @@ export function ask(judge: JudgeWeights, features: Features): number {
   }
   return logOdds;
 }
+
+/** A judge's answer as log-odds: above 0 is yes. */
+export const ask = (judge: JudgeWeights, features: Features): number =>
+  logOddsOf(judge, valuesOf(features, judge.features));

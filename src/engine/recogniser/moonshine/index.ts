@@ -1,5 +1,5 @@
-export type { Decoding } from './decoding';
-export { force } from './force';
-export { type Encoding, FIRST_FRAME_MS, FRAME_MS, LAYER_SIZE, loadMoonshine, type Moonshine } from './model';
-export { type DictatedWord, transcribe } from './transcribe';
+export { FIRST_FRAME_MS, FRAME_MS, LAYER_SIZE } from './encoding';
+export { loadMoonshine, type Moonshine, openSession } from './model';
+export type { DictatedWord } from './transcribe';
 export { tokenise } from './vocabulary';
+export { openWordDecoder, type WordDecoder } from './wordDecoder';

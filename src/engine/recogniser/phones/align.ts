@@ -1,6 +1,5 @@
-import type { Pronunciation } from '../sounds/dictionary';
-import { classOf, SILENCE } from '../sounds/phones';
-import type { PhoneScores } from './phoneScores';
+import { classOf, type Phones } from '../sounds/phones';
+import type { PhoneScores, Span } from './phoneScores';
 
 /** One frame can count only so much against a phone, so that a badly said word still finds its place. */
 export const WORST_FIT = -8;
@@ -8,20 +7,16 @@ export const WORST_FIT = -8;
 export const SKIP_COST = 4;
 /** The usual cost of each frame of speech that belongs to no word. */
 export const STRAY_COST = 3;
+/** Words that lie closer than this run on to each other. */
+export const LEAST_PAUSE_FRAMES = 4;
 /** Speech that belongs to no word is charged this once, so that it is not used for one stray frame. */
 const STRAY_SPEECH_ENTRY = 3;
-
-/** Frames from `start` up to, but not including, `end`. */
-export interface Span {
-  start: number;
-  end: number;
-}
 
 /** A word that may be said between two nodes of a lattice. Paths start at node 0. */
 export interface Arc {
   from: number;
   to: number;
-  sounds: Pronunciation[];
+  sounds: Phones[];
   /** Added to the score of any path through this word. */
   bonus?: number;
   /** What it costs to leave the word out. It must be said when there is none. */
@@ -140,7 +135,7 @@ export function alignLattice(
     nodes.forEach(({ reached, pause, stray }, node) => {
       if (pause.adopt(reached)) pause.mark('pause', frame, node);
       if (stray.adopt(reached, -STRAY_SPEECH_ENTRY)) stray.mark('stray', frame, node);
-      pause.score += Math.max(WORST_FIT, scores.fit(frame, SILENCE));
+      pause.score += Math.max(WORST_FIT, scores.pauseFit(frame));
       stray.score += scores.speechFit(frame) - strayCost;
       reached.score = -Infinity;
       reached.adopt(pause);
@@ -156,7 +151,7 @@ export function alignLattice(
 /** Aligns words that are said in one fixed order, each in any of its pronunciations. */
 export function alignWords(
   scores: PhoneScores,
-  words: Pronunciation[][],
+  words: Phones[][],
   options: AlignOptions & Pick<Arc, 'skipCost'> = {},
 ): Alignment {
   const arcs = words.map((sounds, at) => ({ from: at, to: at + 1, sounds, skipCost: options.skipCost }));

@@ -1,36 +1,30 @@
-import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import { Tensor } from 'onnxruntime-web/wasm';
 
-import { type Encoding, LAYER_SIZE } from '../moonshine';
+import type { Frames } from '../frames';
+import { openSession } from '../moonshine';
+import { FEATURE_COUNT } from './frameFeatures';
 import { PhoneScores } from './phoneScores';
 
-/** How many numbers the phone model reads for each frame. */
-export const INPUT_SIZE = 3 * LAYER_SIZE;
-
-/** Tells which phone each frame of an encoding holds. */
-export type PhoneModel = (encoding: Encoding) => Promise<PhoneScores>;
-
-/** Lays the encoder's layers side by side, each frame of each scaled to the same size. */
-export function phoneModelInput(encoding: Encoding): Float32Array {
-  const input = new Float32Array(encoding.length * encoding[0].length);
-  encoding.forEach((layer, layerIndex) => {
-    for (let frame = 0; frame * LAYER_SIZE < layer.length; frame++) {
-      const row = layer.subarray(frame * LAYER_SIZE, (frame + 1) * LAYER_SIZE);
-      const start = frame * INPUT_SIZE + layerIndex * LAYER_SIZE;
-      let energy = 1e-6;
-      for (let at = 0; at < row.length; at++) energy += row[at] * row[at];
-      const scale = Math.sqrt(row.length / energy);
-      for (let at = 0; at < row.length; at++) input[start + at] = row[at] * scale;
-    }
-  });
-  return input;
+/** Two opinions of which phone each frame holds. */
+export interface PhonePosteriors {
+  /** From networks that were fitted on learners too. They find words through an accent, and so overlook it. */
+  tolerant: PhoneScores;
+  /** From a network that knows only native speech, and hears a wrong sound for what it is. */
+  native: PhoneScores;
 }
+
+/** Tells which phone each frame holds. */
+export type PhoneModel = (frames: Omit<Frames, 'encoded'>) => Promise<PhonePosteriors>;
 
 /** Loads a phone model that `npm run fit` wrote. The ONNX runtime must have been started. */
 export async function loadPhoneModel(file: Uint8Array): Promise<PhoneModel> {
-  const session = await InferenceSession.create(file);
-  return async (encoding) => {
-    const input = phoneModelInput(encoding);
-    const frames = new Tensor('float32', input, [1, input.length / INPUT_SIZE, INPUT_SIZE]);
-    return new PhoneScores((await session.run({ frames })).scores.data as Float32Array);
+  const session = await openSession(file);
+  return async ({ features, faint }) => {
+    const frames = new Tensor('int8', features, [features.length / FEATURE_COUNT, FEATURE_COUNT]);
+    const { tolerant, native } = await session.run({ frames });
+    return {
+      tolerant: new PhoneScores(tolerant.data as Float32Array, faint),
+      native: new PhoneScores(native.data as Float32Array, faint),
+    };
   };
 }

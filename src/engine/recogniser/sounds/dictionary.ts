@@ -1,32 +1,28 @@
 import { uniq } from 'es-toolkit';
 
 import type { ReadModelFile } from '../../types';
+import { MANNERS, type Phones } from './phones';
 import { soundOut } from './spelling';
 
-/** One way to say a word, in the CMU dictionary's phones. */
-export type Pronunciation = string[];
-
-const SIBILANTS = ['S', 'Z', 'SH', 'ZH', 'CH', 'JH'];
-const VOICELESS = ['P', 'T', 'K', 'F', 'TH'];
-const CLITICS: Record<string, Pronunciation> = {
-  "'ll": ['AH', 'L'],
+const CLITICS: Record<string, Phones> = {
+  "'ll": ['AH0', 'L'],
   "'d": ['D'],
-  "'ve": ['AH', 'V'],
-  "'re": ['ER'],
-  "n't": ['AH', 'N', 'T'],
+  "'ve": ['AH0', 'V'],
+  "'re": ['ER0'],
+  "n't": ['AH0', 'N', 'T'],
 };
 
 /** "Isn't" and its kin are as often said with no vowel before the n, which the dictionary seldom lists. */
-function withSyllabicN(listed: Pronunciation[]): Pronunciation[] {
+function withSyllabicN(listed: Phones[]): Phones[] {
   const written = listed.map((phones) => phones.join(' '));
-  const clipped = written.map((phones) => phones.replace(/AH N T$/, 'N T'));
+  const clipped = written.map((phones) => phones.replace(/AH0 N T$/, 'N T'));
   return uniq([...written, ...clipped]).map((phones) => phones.split(' '));
 }
 
-function withFinalS(stem: Pronunciation): Pronunciation {
+function withFinalS(stem: Phones): Phones {
   const last = stem[stem.length - 1];
-  if (SIBILANTS.includes(last)) return [...stem, 'IH', 'Z'];
-  return [...stem, VOICELESS.includes(last) ? 'S' : 'Z'];
+  if (MANNERS.Sibilant.includes(last)) return [...stem, 'IH0', 'Z'];
+  return [...stem, MANNERS.Voiceless.includes(last) ? 'S' : 'Z'];
 }
 
 /** The CMU pronouncing dictionary, searched in place: a table of its 135,000 words would cost 30 MB. */
@@ -34,15 +30,15 @@ export class Dictionary {
   /** The file's lines, grouped by their first two characters. */
   private readonly sections = new Map<string, string>();
 
-  constructor(private readonly text: string) {
+  constructor(readonly text: string) {
     for (const [section, prefix] of text.matchAll(/\n([a-z'][a-z' (]).*(?:\n\1.*)*/g)) {
       this.sections.set(prefix, (this.sections.get(prefix) ?? '') + section);
     }
   }
 
   /** The listed pronunciations of a lower-case word; none when it is not listed. */
-  lookUp(word: string): Pronunciation[] {
-    const found: Pronunciation[] = [];
+  lookUp(word: string): Phones[] {
+    const found: Phones[] = [];
     for (;;) {
       const heading = found.length === 0 ? `${word} ` : `${word}(${found.length + 1}) `;
       const section = this.sections.get(heading.slice(0, 2)) ?? '';
@@ -53,20 +49,8 @@ export class Dictionary {
     }
   }
 
-  /** Every listed word that is said with exactly these phones. */
-  wordsSaid(phones: Pronunciation): string[] {
-    const ending = `${phones.join(' ')}\n`;
-    const words: string[] = [];
-    for (let at = this.text.indexOf(ending); at >= 0; at = this.text.indexOf(ending, at + 1)) {
-      const heading = this.text.slice(this.text.lastIndexOf('\n', at) + 1, at);
-      const word = /^([a-z']+)(\(\d\))? $/.exec(heading)?.[1];
-      if (word) words.push(word);
-    }
-    return words;
-  }
-
   /** How a word may be said: as listed, or else built from its stem or its spelling. Never empty. */
-  soundsOf(word: string): Pronunciation[] {
+  soundsOf(word: string): Phones[] {
     const listed = this.lookUp(word);
     if (listed.length > 0) return word.endsWith("n't") ? withSyllabicN(listed) : listed;
     if (word.endsWith("in'")) {

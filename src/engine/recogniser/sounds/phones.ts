@@ -1,33 +1,53 @@
-import { distance } from 'fastest-levenshtein';
+import { phoneDistance } from '../../../features/scoring/sounds';
+import type { Phone } from '../../../types/sounds';
 
-import type { Pronunciation } from './dictionary';
+/** One way to say a word, in the CMU dictionary's phones. A listed word's vowels end in a stress digit. */
+export type Phones = string[];
 
-/** Silence, then the CMU dictionary's phones. A phone's place here is its class in the phone model. */
-export const PHONES = (
-  'SIL AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW ' +
-  'B CH D DH F G HH JH K L M N NG P R S SH T TH V W Y Z ZH'
-).split(' ');
+export const VOWELS: Phone[] = 'AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW'.split(' ');
+export const CONSONANTS: Phone[] = 'B CH D DH F G HH JH K L M N NG P R S SH T TH V W Y Z ZH'.split(' ');
+/** The dictionary writes it as an unstressed "uh", but it sounds different enough for a class of its own. */
+export const SCHWA = 'AH0';
 
-/** The class of silence, and of any sound that is not speech. */
+/** What the phone model tells apart. Silence takes in any sound that is not speech. */
+export const PHONE_CLASSES = ['SIL', SCHWA, ...VOWELS, ...CONSONANTS];
 export const SILENCE = 0;
 
-const CLASSES = new Map(PHONES.map((phone, index) => [phone, index]));
+/** A phone without its stress digit. */
+export const bare = (phone: string): Phone => (phone.length > 2 ? phone.slice(0, 2) : phone);
+
+const CLASSES = new Map(PHONE_CLASSES.map((phone, index) => [phone, index]));
 
 /** A phone's class in the phone model. */
 export function classOf(phone: string): number {
-  return CLASSES.get(phone) ?? SILENCE;
+  return CLASSES.get(phone) ?? CLASSES.get(bare(phone)) ?? SILENCE;
 }
 
 /** Whether a phone is a vowel. */
-export function isVowel(phone: string): boolean {
-  return /^[AEIOU]/.test(phone);
+export const isVowel = (phone: string): boolean => 'AEIOU'.includes(phone[0]);
+
+/** How alike two words can sound, from 0 to 1. */
+export function likeness(first: Phones[], second: Phones[]): number {
+  return 1 - Math.min(...first.flatMap((a) => second.map((b) => phoneDistance(a.map(bare), b.map(bare)))));
 }
 
-/** How alike two words can sound, from 0 to 1, by the edit distance between their phones. */
-export function likeness(first: Pronunciation[], second: Pronunciation[]): number {
-  const asText = (phones: Pronunciation): string => String.fromCharCode(...phones.map(classOf));
-  const scores = first.flatMap((a) =>
-    second.map((b) => 1 - distance(asText(a), asText(b)) / Math.max(a.length, b.length)),
+/** Phones by how they are made. */
+export const MANNERS = {
+  Vowel: VOWELS,
+  Stop: 'P B T D K G'.split(' '),
+  Sibilant: 'S Z SH ZH CH JH'.split(' '),
+  WeakFricative: 'F V TH DH HH'.split(' '),
+  Nasal: 'M N NG'.split(' '),
+  Approximant: 'L R W Y'.split(' '),
+  Voiceless: 'P T K S SH CH F TH HH'.split(' '),
+};
+
+/** How a phone is made, as a judge's features whose names begin with `role`. */
+export function mannerFeatures(role: string, phone: string | null): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(MANNERS).map(([manner, phones]) => [
+      role + manner,
+      Number(phones.includes(bare(phone ?? ''))),
+    ]),
   );
-  return Math.max(...scores);
 }

@@ -1,0 +1,75 @@
+import { range } from 'es-toolkit';
+
+import { SPECTRUM_SIZE } from '../../../src/engine/recogniser/phones/frameFeatures';
+import { bare, PHONE_CLASSES } from '../../../src/engine/recogniser/sounds/phones';
+import { type Clip, encode } from '../corpus/encode';
+import { FOLDS, HELD_OUT_FOLD } from '../corpus/manifest';
+import type { Context, Stage } from '../stage';
+import { align, type ClipAlignment, labelled, layerColumns } from './alignment';
+import { ctc } from './ctc';
+import { type FittedNetwork, phoneModelFile } from './network';
+import { type FrameTarget, framewise, type Recipe, trainPhoneNetwork } from './training';
+
+const NATIVE: Recipe = {
+  columns: [...range(SPECTRUM_SIZE), ...layerColumns(1, 3, 5, 6)],
+  width: 192,
+  dilations: [1, 2, 3],
+  objective: ctc,
+  dropout: 0.15,
+  steps: 14000,
+  peakRate: 0.0025,
+  weightDecay: 0.1,
+};
+
+const TOLERANT: Recipe = {
+  columns: layerColumns(2, 4, 6),
+  width: 96,
+  dilations: [1, 3],
+  objective: framewise,
+  dropout: 0.2,
+  steps: 2000,
+  peakRate: 0.003,
+  weightDecay: 0.1,
+};
+/** Learners have a sixth of the frames, and are what the tolerant networks are for. */
+const LEARNER_REPEATS = 6;
+
+/** Only well-said words teach what a phone sounds like. A native speaker's words all are. */
+function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
+  const [phone, word] = [classes[frame], words[frame]];
+  if (phone === 0) return { phone };
+  if (!ratings) return { phone, ratings: [0, 1, 0] };
+  const rating = ratings.wordAccuracy[word];
+  const isMarked = ratings.faults[word]?.some(({ expected }) => expected === bare(PHONE_CLASSES[phone]));
+  return {
+    phone: rating === 10 ? phone : null,
+    ratings: [Number(rating <= 6), ratings.accuracy / 10, isMarked === undefined ? null : Number(isMarked)],
+  };
+}
+
+/** Trains the native network, and then for each fold a tolerant one that has not heard it. */
+export const trainNetworks: Stage<FittedNetwork> = {
+  name: 'networks',
+  source: __filename,
+  jobs: 1 + FOLDS,
+  run(job, context) {
+    const [recipe, leftOut] = job === 0 ? [NATIVE, HELD_OUT_FOLD] : [TOLERANT, job - 1];
+    const [alignments] = context.resultsOf(align);
+    const examples = context
+      .resultsOf(encode)
+      .flat()
+      .flatMap((clip) => {
+        const alignment = alignments.get(clip.id);
+        if (!alignment || clip.fold === leftOut) return [];
+        const repeats = !clip.ratings ? 1 : recipe === TOLERANT ? LEARNER_REPEATS : 0;
+        return range(repeats).map(() => labelled(clip, context, (frame) => targetOf(clip, alignment, frame)));
+      });
+    return trainPhoneNetwork(examples, recipe, `network ${job}`);
+  },
+};
+
+/** The phone model that ships or, given a fold, one that has not heard that fold's judged clips. */
+export function assemblePhoneModel(context: Pick<Context, 'resultsOf'>, fold?: number): Uint8Array {
+  const [native, ...tolerant] = context.resultsOf(trainNetworks);
+  return phoneModelFile({ native: [native], tolerant: fold === undefined ? tolerant : [tolerant[fold]] });
+}
