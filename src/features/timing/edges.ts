@@ -10,11 +10,21 @@ const UNPLACED_WORD_MS = 250;
 /** How far a word's edge may be misjudged. A well-timed file gets the benefit of it, and a faulty one does not. */
 const DOUBT_MS = 80;
 const LONGEST_RUN_ON_MS = 2000;
-/** The room that a mended line keeps beside its speech. It is least where a neighbour is close. */
-const ROOM_MS = { least: 70, most: 250 };
+const ROOM_MS = { least: 70, inAPause: 250, most: 330 };
+
+/**
+ * The room that a mended line keeps on one side of its speech. It is least where a neighbour is close, unless
+ * the corrected cue reaches further: music can hide a faint sound from the recogniser and not from a subtitler.
+ */
+const roomFor = (pauseMs: number, cueReachMs: number): number =>
+  clamp(
+    Math.max(Math.min(pauseMs - LINE_MARGIN_MS, ROOM_MS.inAPause), cueReachMs),
+    ROOM_MS.least,
+    ROOM_MS.most,
+  );
 
 /** From the first word that was placed to the last. */
-export function placedSpeech(words: ActorWord[]): TimeRange {
+function placedSpeech(words: ActorWord[]): TimeRange {
   const windows = words.flatMap(({ window }) => window ?? []);
   return { startMs: windows[0].startMs, endMs: windows[windows.length - 1].endMs + FADE_MS };
 }
@@ -44,9 +54,11 @@ export function mendEdges(
   const runOnMs = Math.max(speech.startMs - cue.startMs, cue.endMs - speech.endMs);
   if (isHeld && runOnMs <= LONGEST_RUN_ON_MS) return { startMs: cue.startMs, endMs: cue.endMs };
 
-  const roomIn = (pauseMs: number): number => clamp(pauseMs - LINE_MARGIN_MS, ROOM_MS.least, ROOM_MS.most);
   return {
-    startMs: speech.startMs - roomIn(speech.startMs - (before?.endMs ?? -Infinity)),
-    endMs: speech.endMs + roomIn((after?.startMs ?? Infinity) - speech.endMs),
+    startMs:
+      speech.startMs -
+      roomFor(speech.startMs - (before?.endMs ?? -Infinity), speech.startMs - cue.startMs - shiftMs),
+    endMs:
+      speech.endMs + roomFor((after?.startMs ?? Infinity) - speech.endMs, cue.endMs + shiftMs - speech.endMs),
   };
 }

@@ -1,6 +1,6 @@
-import { compact, minBy, pick } from 'es-toolkit';
+import { compact, minBy, orderBy, pick } from 'es-toolkit';
 
-import { linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
+import { lengthOf, linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
 import { agreesWith, isPinned, likelyPlaces, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
 import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
 import type { Anchor, Cue } from '../../types/timing';
@@ -120,11 +120,12 @@ export class LineStudy {
     const earlier = this.looks.find((look) => distanceMs(look.times, times) < SAME_PLACE_MS);
     if (earlier) return earlier.words;
 
-    const first = await this.studyAt(times);
+    let words = await this.studyAt(times);
     // Speech that spills out of the times may have been heard only in part.
-    const spills = first && !loopHolds(times, wholeSpeech(first), 0);
-    const second = spills ? await this.studyAt(wholeSpeech(first)) : null;
-    const words = placedCount(second) >= placedCount(first) ? second : first;
+    if (words && !loopHolds(times, wholeSpeech(words), 0)) {
+      const readings = compact([words, await this.studyAt(wholeSpeech(words))]);
+      [words] = orderBy(readings, [placedCount, (it) => lengthOf(wholeSpeech(it))], ['desc']);
+    }
     this.looks.push({ times, words });
     return words;
   }

@@ -26,6 +26,7 @@ export function createSync(needs: SyncNeeds): Sync {
 
   async function showSearch(signal: AbortSignal, search: () => Promise<void>): Promise<void> {
     const hide = (): void => {
+      signal.removeEventListener('abort', hide);
       if (searching === signal) searching = null;
       onChange();
     };
