@@ -1,14 +1,13 @@
 import { quantile } from 'd3-array';
-import { takeRightWhile } from 'es-toolkit';
+import { mean, takeRightWhile } from 'es-toolkit';
 
 import type { PitchContour, WordProsody } from '../../types/delivery';
 import { endsPhrase } from './timing';
 import type { Fault, SharedWord } from './types';
 
 // These are in semitones.
-/** An ending rises from this lift up, and does not below the next. Between them, listeners would disagree. */
-const RISING_LIFT = 2.5;
-const LEVEL_LIFT = 2;
+const RISING_LIFT = 2.2;
+/** Two endings just either side of that sound alike. */
 const NOTICED_LIFT_GAP = 3;
 /** Music or a last consonant can hide the end of a tune, so one that goes against the words must be plain. */
 const PLAIN_LIFT = 6;
@@ -18,15 +17,18 @@ const QUESTION_WORD = /^(?:who|whom|whose|what|which|when|where|why|how)\b/i;
 
 const endsSentence = ({ mark }: SharedWord): boolean => /[.!?]/.test(mark);
 
-const descentOf = (pitch: PitchContour): number => Math.max(...pitch) - pitch.at(-1)!;
+/** The throat closing for a last consonant can throw the very last point up or down. */
+const endOf = (pitch: PitchContour): number => mean(pitch.slice(-2));
+
+const descentOf = (pitch: PitchContour): number => Math.max(...pitch) - endOf(pitch);
 
 /**
  * How much a word sounds like the end of a question, which climbs out of a dip, often to no great height,
  * and does not come down again. Creak has no lift, and an unknown pitch gives null.
  */
 function liftOf({ pitch, creaky }: WordProsody): number | null {
-  const end = pitch.at(-1);
-  if (end === undefined) return creaky ? 0 : null;
+  if (pitch.length === 0) return creaky ? 0 : null;
+  const end = endOf(pitch);
   const climb = end - quantile(pitch, 0.2)!;
   return climb + (end - descentOf(pitch)) / 2;
 }
@@ -55,8 +57,8 @@ export function endingFaults(words: SharedWord[]): Fault[] {
 
     const usuallyRises = asksYesOrNo(words.slice(0, index + 1));
     const actorRises = expected >= (usuallyRises ? RISING_LIFT : PLAIN_LIFT);
-    const actorFalls = expected < LEVEL_LIFT && (!usuallyRises || descentOf(actor.pitch) >= PLAIN_DESCENT);
-    const differs = actorRises ? said < LEVEL_LIFT : actorFalls && said >= RISING_LIFT;
+    const actorFalls = expected < RISING_LIFT && (!usuallyRises || descentOf(actor.pitch) >= PLAIN_DESCENT);
+    const differs = actorRises ? said < RISING_LIFT : actorFalls && said >= RISING_LIFT;
     const audibility = Math.abs(expected - said) / NOTICED_LIFT_GAP;
     return differs ? [{ tip: { kind: 'ending', at, needs: actorRises ? 'rise' : 'fall' }, audibility }] : [];
   });

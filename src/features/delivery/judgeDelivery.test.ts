@@ -47,10 +47,17 @@ const tips = (...take) => judge(...take).tips.map((tip) => Object.values(tip).jo
 describe('against an actor', () => {
   it.each([
     ['a stressed little word', STRESSED_IN, PLAIN, ['stress 2 less']],
+    [
+      'a stress that spills into the word before',
+      withWord(1, word([1, 0, 0, 5, 5], 700, 0), withWord(2, word([5, 5], 100, 0))),
+      PLAIN,
+      ['stress 2 less'],
+    ],
     ['a stress left out', PLAIN, STRESSED_IN, ['stress 2 more']],
     ['a word that is only longer', withWord(0, { lengthMs: 900 }), PLAIN, []],
     ['a flat voice', FLAT, PLAIN, ['flat']],
     ['a statement said as a question', RISING, PLAIN, ['ending 4 fall']],
+    ['a blip before a last consonant', withWord(4, { pitch: [...glide(-1, -4), 0] }), PLAIN, []],
     ['a rise where the actor sinks into creak', RISING, CREAKY, ['ending 4 fall']],
     ['a pause', PAUSED, PLAIN, ['pause 2']],
     ['a longer pause than the actor’s', PAUSED, withWord(1, { pauseAfterMs: 240 }), []],

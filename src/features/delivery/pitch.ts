@@ -10,9 +10,9 @@ import { butterworth, trackLevels } from './signal';
 const LOW_BAND_HZ = 500;
 /** How far below its loudest a voice still carries the melody, and how far its vowels lie. */
 const VOICE_RANGE_DB = 30;
-const VOWEL_RANGE_DB = 15;
+const VOWEL_RANGE_DB = 20;
 /** With less of the voice than this in the clear, what is left of its melody is scraps, and often wrong. */
-const LEAST_CLEAR_RANGE_DB = 8;
+const LEAST_CLEAR_RANGE_DB = 6;
 const LEAST_PITCHED_SHARE = 0.2;
 
 // These three are on the scale of a candidate's strength.

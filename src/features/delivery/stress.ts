@@ -1,5 +1,5 @@
 import { max, median, quantile } from 'd3-array';
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, maxBy, sumBy } from 'es-toolkit';
 
 import type { WordProsody } from '../../types/delivery';
 import { rises } from './ending';
@@ -15,7 +15,7 @@ const MOST_FROM_ONE_CUE = 0.65;
 /** A word's edges are known no better than this, which matters for a short word. */
 const EDGE_DOUBT_MS = 30;
 /** A stressed word is at least this far above the speaker's middle, and this near to the loudest. */
-const STRESSED = { semitones: 3, decibels: -4 };
+const STRESSED = { semitones: 3, decibels: -5 };
 
 /** Words that are hardly ever stressed. A pronoun, a modal or a question word may be, for its meaning. */
 const LITTLE_WORDS = new Set(
@@ -41,27 +41,46 @@ const stretchOf = ({ user, actor }: SharedWord): number =>
 
 const gainOf = ({ user, actor }: SharedWord): number => user.loudnessDb - actor.loudnessDb;
 
-/** The words that one speaker stresses, and the other makes lower, shorter and softer. */
-export function stressFaults(words: SharedWord[]): Fault[] {
-  const pitched = words.filter(({ user, actor }) => user.pitch.length > 0 && actor.pitch.length > 0);
-  if (pitched.length < LEAST_WORDS) return [];
+/** How much more the learner stresses each word than the actor does, where 1 is just noticed. */
+function excessStress(words: SharedWord[]): number[] {
   const [usualStretch, usualGain] = [median(words, stretchOf)!, median(words, gainOf)!];
-
-  return words.flatMap((word): Fault[] => {
-    const { at, user, actor } = word;
+  return words.map((word) => {
+    const { user, actor } = word;
+    if ([user, actor].some(isLoudWithoutPitch)) return 0;
     // The end of a phrase draws a word out, and may lift it, without stressing it.
-    if ([user, actor].some((said) => endsPhrase(said) && rises(said))) return [];
-    if ([user, actor].some(isLoudWithoutPitch)) return [];
+    if ([user, actor].some((said) => endsPhrase(said) && rises(said))) return 0;
     const cues = [
       (heightOf(user) - heightOf(actor)) / HALF_STRESS.semitones,
       endsPhrase(user) === endsPhrase(actor) ? (stretchOf(word) - usualStretch) / HALF_STRESS.doublings : 0,
       (gainOf(word) - usualGain) / HALF_STRESS.decibels,
     ];
-    const excess = sumBy(cues, (cue) => clamp(cue / 2, -MOST_FROM_ONE_CUE, MOST_FROM_ONE_CUE));
-    if (!isStressed(excess > 0 ? user : actor)) return [];
-    return [
-      { tip: { kind: 'stress', at, needs: excess > 0 ? 'less' : 'more' }, audibility: Math.abs(excess) },
-    ];
+    return sumBy(cues, (cue) => clamp(cue / 2, -MOST_FROM_ONE_CUE, MOST_FROM_ONE_CUE));
+  });
+}
+
+/** How much higher even the low part of the learner's word is than the actor's. */
+const baseRiseOf = ({ user, actor }: SharedWord): number =>
+  (quantile(user.pitch, 0.25) ?? 0) - (quantile(actor.pitch, 0.25) ?? 0);
+
+/** The words that one speaker stresses, and the other makes lower, shorter and softer. */
+export function stressFaults(words: SharedWord[]): Fault[] {
+  const pitched = words.filter(({ user, actor }) => user.pitch.length > 0 && actor.pitch.length > 0);
+  if (pitched.length < LEAST_WORDS) return [];
+  const suspects = excessStress(words)
+    .map((excess, index) => ({ ...words[index], excess }))
+    .filter(
+      ({ excess, user, actor }) =>
+        Math.abs(excess) > MOST_FROM_ONE_CUE && isStressed(excess > 0 ? user : actor),
+    );
+
+  return suspects.map(({ at, excess }) => {
+    // Between two vowels a stress spills into the next word's window. It is on the word that is high throughout.
+    const rivals = suspects.filter((other) => Math.abs(other.at - at) <= 1 && other.excess * excess > 0);
+    const stressed = maxBy(rivals, (rival) => Math.sign(excess) * baseRiseOf(rival))!;
+    return {
+      tip: { kind: 'stress', at: stressed.at, needs: excess > 0 ? 'less' : 'more' },
+      audibility: Math.abs(excess),
+    };
   });
 }
 

@@ -38,6 +38,10 @@ function isMainVerb(verb: TaggedWord, previous?: TaggedWord, next?: TaggedWord):
   return !hasTag(next, 'Verb');
 }
 
+/** "Like" is a preposition in "crushed like an egg", and a verb in "I did like it". */
+const leadsToComparison = (word?: TaggedWord): boolean =>
+  hasTag(word, 'PastTense', 'Gerund', 'Adjective') && !DO_OR_HAVE.test(word?.word ?? '');
+
 /** `previous` and `next` are the word's neighbours within its clause. */
 function isContentWord(tagged: TaggedWord, previous?: TaggedWord, next?: TaggedWord): boolean {
   const { word } = tagged;
@@ -51,12 +55,7 @@ function isContentWord(tagged: TaggedWord, previous?: TaggedWord, next?: TaggedW
   if (hasTag(tagged, 'Modal') && followsArticle) return true;
   if (word.includes('-') && !hasTag(tagged, 'Pronoun')) return true;
   if (canBePreposition(word)) return followsArticle || !isPreposition(tagged, previous, next);
-  if (
-    word === 'like' &&
-    hasTag(previous, 'PastTense', 'Gerund', 'Adjective') &&
-    !DO_OR_HAVE.test(previous!.word)
-  )
-    return false;
+  if (word === 'like' && leadsToComparison(previous)) return false;
   return !hasTag(tagged, ...FUNCTION_TAGS);
 }
 
