@@ -3,9 +3,9 @@ import { expect, test } from './fixtures';
 
 test('check 1: a fresh install shows the three start buttons and nothing else', async ({ app }) => {
   await expect(app.page.getByRole('button')).toHaveText([
-    /Import Movie/,
+    /Load Sample Movie/,
+    'Import Movie',
     'Enter Lines Manually',
-    'Load Sample Movie',
   ]);
   await expect(app.text('Continue Learning')).toBeHidden();
 });
