@@ -30,10 +30,23 @@ export function scoreOf(
 ) {
   const written = findWrittenWords(line);
   const extrasAt = (at) =>
-    (extras[at] ?? []).map((heard) => ({ expected: null, heard, status: 'extra', finding: null }));
+    (extras[at] ?? []).map((heard) => ({
+      expected: null,
+      heard,
+      status: 'extra',
+      confidence: 1,
+      finding: null,
+    }));
   const words = written.flatMap(({ text }, at) => [
     ...extrasAt(at),
-    { expected: text, heard: text, status: 'correct', finding: null, ...faults[at] },
+    {
+      expected: text,
+      heard: text,
+      status: 'correct',
+      confidence: faults[at] ? 0 : 1,
+      finding: null,
+      ...faults[at],
+    },
   ]);
   const points = written.map((_, at) => ({
     expected: Number(expected[at] ?? 0),

@@ -38,6 +38,16 @@ test('a habit leads by its strong word, and does not take both places', () => {
   ]);
 });
 
+test('a sure fault comes before a doubtful one, and a typical one before an odd one', () => {
+  const five = misspoken('five', 'F>P AY1 V');
+  for (const train of [
+    { ...misspoken('train', 'T R>W EY1 N'), confidence: 0.4 },
+    misspoken('train', 'T>K R EY1 N'),
+  ]) {
+    expect(fixesFor({ faults: { 2: train, 5: five } })[0]).toBe('five: The f sounded like p');
+  }
+});
+
 test('words that were run together share one fault', () => {
   const fault = { ...misspoken("i'll", 'AY1 L>'), heard: "i'll" };
   expect(fixesFor({ faults: { 0: fault, 1: fault } }, 'I will go.')).toEqual(['I will: The l was not heard']);

@@ -2,7 +2,7 @@ import { countBy, isEqual, orderBy, uniqBy } from 'es-toolkit';
 
 import type { Score, WordResult } from '../../types/scoring';
 import type { Finding } from '../../types/sounds';
-import { adviseOnDelivery, markLetters, type MarkedText } from '../coaching';
+import { adviseOnDelivery, isTypicalFault, markLetters, type MarkedText } from '../coaching';
 import { scoredWords, type ScoredWord } from './lineWords';
 
 /** One thing to do better in the next take. */
@@ -25,8 +25,8 @@ const WORTH: Record<Finding['kind'] | 'missing' | 'extra', number> = {
   unclear: 2,
   extra: 1,
 };
-/** Listeners go by the strong words, and a fault that recurs is a habit. */
-const BONUS = { strongWord: 0.4, recurring: 0.8 };
+/** Listeners go by the strong words, a typical fault is likelier to be real, and one that recurs is a habit. */
+const BONUS = { strongWord: 0.2, typical: 0.5, recurring: 0.8 };
 
 /** Neighbours share a fault when both are missing, both are extra, or both were said as one word ("I'll"). */
 function shareFault(first: WordResult, second: WordResult): boolean {
@@ -51,17 +51,20 @@ function faultsOf(words: ScoredWord[]): ScoredWord[][] {
 /** A fix for a fault, with what it is worth and a key that is shared by faults of one habit. */
 function rate(fault: ScoredWord[], index: number): { fix: Fix; worth: number; habit: string } {
   const [word] = fault;
-  const { status, finding } = word.result;
+  const { status, finding, confidence } = word.result;
   const kind = status === 'missing' || status === 'extra' ? status : (finding?.kind ?? 'unclear');
   const sound = finding?.kind === 'sounds' ? finding.sounds[0] : null;
   const size = status === 'mispronounced' ? 1 : fault.length;
+  const bonus =
+    (word.stress?.expected ? BONUS.strongWord : 0) + (sound && isTypicalFault(sound) ? BONUS.typical : 0);
   return {
     fix: {
       title: markLetters(fault.map(({ text }) => text).join(' '), word.result),
       detail: word.advice[0].heard,
       word,
     },
-    worth: WORTH[kind] * size + (word.stress?.expected ? BONUS.strongWord : 0),
+    // The likelier that the word was said well after all, the less there is to tell.
+    worth: WORTH[kind] * size + bonus - confidence,
     habit: sound ? `${sound.kind} ${sound.expected} ${sound.heard}` : String(index),
   };
 }

@@ -45,6 +45,7 @@ export const HOW_TO_SAY: Record<Phone, string> = {
 
 /** What tells a sound from the one that Korean speakers most often say for it, by "expected heard". */
 export const CONTRASTS: Record<string, string | undefined> = {
+  'R L': HOW_TO_SAY.R,
   'L R':
     'Hold your tongue tip on the ridge behind your top teeth, as in 빨리, rather than flicking it as in 바람.',
   'L N': 'Hold your tongue tip up and let the air pass its sides, as in 빨리, rather than through your nose.',

@@ -116,3 +116,8 @@ export function mouthTip(word: Pronunciation, sound: WrongSound): string {
   }
   return (sound.kind === 'dropped' && tipForDropped(word, at)) || howToSay(word, at);
 }
+
+/** Whether a wrong sound is one that Korean speakers are known for: an added vowel, or one of the usual swaps. */
+export function isTypicalFault({ kind, expected, heard }: WrongSound): boolean {
+  return kind === 'added' ? isVowel(heard) : `${expected} ${heard}` in CONTRASTS;
+}
