@@ -7,6 +7,8 @@ import { COLOURS, SPACE, TARGET } from '../../../constants/theme';
 import { FRAME_MS, type TakeBuilder } from '../../../features/recording';
 
 const HEIGHT = TARGET;
+/** Wider than the button ever is. It is cut off at the left, so the first bars need not wait for a layout. */
+const WIDTH = 240;
 const BAR_PITCH = 5;
 const FRAMES_PER_BAR = 2;
 const QUIET_DB = -60;
@@ -15,10 +17,10 @@ const LOUD_DB = -8;
 const MAX_LAG_FRAMES = 6;
 
 /** Bars for the frames up to `cursor`, the newest at the right edge. */
-function drawBars(levels: readonly number[], cursor: number, width: number): string {
+function drawBars(levels: readonly number[], cursor: number): string {
   let path = '';
   for (let bar = Math.ceil(cursor / FRAMES_PER_BAR) - 1; bar >= 0; bar--) {
-    const x = width - BAR_PITCH / 2 - (cursor / FRAMES_PER_BAR - bar) * BAR_PITCH;
+    const x = WIDTH - BAR_PITCH / 2 - (cursor / FRAMES_PER_BAR - bar) * BAR_PITCH;
     if (x < 0) break;
     const level = Math.max(...levels.slice(bar * FRAMES_PER_BAR, (bar + 1) * FRAMES_PER_BAR));
     const loudness = Math.min(1, Math.max(0, (level - QUIET_DB) / (LOUD_DB - QUIET_DB)));
@@ -30,9 +32,9 @@ function drawBars(levels: readonly number[], cursor: number, width: number): str
 
 /** How many frames to show: it moves with the clock, and never passes the sound received. */
 function useCursor(levels: readonly number[]): number {
-  const [cursor, setCursor] = useState(0);
+  const [cursor, setCursor] = useState(levels.length);
   useEffect(() => {
-    let position = 0;
+    let position = levels.length;
     let before: number | undefined;
     let frame = requestAnimationFrame(function step(now) {
       const elapsed = (now - (before ?? now)) / FRAME_MS;
@@ -48,16 +50,15 @@ function useCursor(levels: readonly number[]): number {
 
 /** The learner's voice as it arrives, and the seconds left, drawn on the main button. */
 export function Waveform({ take }: { take: TakeBuilder }): ReactElement {
-  const [width, setWidth] = useState(0);
   const cursor = useCursor(take.levels);
   const secondsLeft = Math.max(0, Math.ceil((take.limitMs - cursor * FRAME_MS) / 1000));
 
   return (
     <View accessible role="img" aria-label="Live waveform" style={[shared.row, shared.fill, styles.close]}>
-      <View style={shared.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg width="100%" height={HEIGHT}>
+      <View style={styles.window}>
+        <Svg width={WIDTH} height={HEIGHT} style={styles.bars}>
           <Path
-            d={drawBars(take.levels, cursor, width)}
+            d={drawBars(take.levels, cursor)}
             stroke={COLOURS.onFill}
             strokeWidth={3}
             strokeLinecap="round"
@@ -72,6 +73,8 @@ export function Waveform({ take }: { take: TakeBuilder }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  window: { flex: 1, height: HEIGHT, overflow: 'hidden' },
+  bars: { position: 'absolute', right: 0 },
   close: { gap: SPACE.s },
   timeLeft: { fontVariant: ['tabular-nums'] },
 });
