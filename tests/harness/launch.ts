@@ -6,7 +6,12 @@ import os from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 
+import { SAMPLE_RATE } from '../../src/constants/audio';
+import { decodeWav, encodeWav } from '../../src/features/recording/wav';
 import { quietChromium } from '../browser';
+
+/** A learner waits for the red button. The file does not, and on a busy machine would lose its first word. */
+const LEAD_IN_SAMPLES = 0.75 * SAMPLE_RATE;
 
 /** Serves the exported web build on a free loopback port. */
 export async function serveApp() {
@@ -31,9 +36,13 @@ export function createDevice({ args = [], ...options } = {}) {
 
   return {
     folder,
-    /** The next take hears this file, and then silence. */
-    willHear: (wav) =>
-      typeof wav === 'string' ? fs.copyFileSync(wav, microphone) : fs.writeFileSync(microphone, wav),
+    /** The next take hears a moment's silence, this file, and then silence again. */
+    willHear(wav) {
+      const spoken = decodeWav(typeof wav === 'string' ? fs.readFileSync(wav) : wav);
+      const samples = new Int16Array(LEAD_IN_SAMPLES + spoken.length);
+      samples.set(spoken, LEAD_IN_SAMPLES);
+      fs.writeFileSync(microphone, encodeWav(samples));
+    },
 
     async launch() {
       await context?.close();
