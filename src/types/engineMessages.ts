@@ -31,7 +31,7 @@ export type PageMessage =
   /** The request's audio is at fault. The engine is well, and asking again would not help. */
   | { type: 'refused'; cause: string }
   /** The engine is at fault, and cannot be trusted until the page is loaded again. `detail` is for developers. */
-  | { type: 'failed'; cause: string; detail: string };
+  | { type: 'failed'; cause: string; detail?: string };
 
 /** The page's global function, through which a phone's web view passes it a request. */
 export const PAGE_INBOX = 'receiveFromApp';

@@ -10,9 +10,6 @@ import type { EngineWorker } from './worker';
 
 /** A library's own message, such as "ERROR_CODE: 7", tells a learner nothing. */
 function causeOf(failed: EngineRequest['type']): string {
-  if (typeof WebAssembly === 'undefined') {
-    return 'WebAssembly is switched off on this device, as it is in Lockdown Mode.';
-  }
   return failed === 'start'
     ? 'The speech model could not be loaded. Reinstall the app if this goes on.'
     : 'The recogniser stopped unexpectedly.';
@@ -29,6 +26,12 @@ thread.onerror = ({ message }) => report('start', message);
 const worker = wrap<EngineWorker>(thread);
 
 listenToApp((request) => {
+  if (typeof WebAssembly === 'undefined') {
+    return tellApp({
+      type: 'failed',
+      cause: 'WebAssembly is switched off on this device, as it is in Lockdown Mode.',
+    });
+  }
   // The page has a heap of its own, which fills with the text of each take.
   void answer(worker, request)
     .then(
