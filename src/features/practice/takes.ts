@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import type { Reference, TakeResult } from '../../types/scoring';
 import { describeFailure } from '../format';
 import { createEarlyScoring, createTakeBuilder, MIN_TAKE_MS, onEachPause, type Take } from '../recording';
@@ -59,8 +61,13 @@ export async function makeTake(turn: Turn, results: Results): Promise<TakeResult
   // The app may be closed before the take ends. A failure here will recur, and be told, at the last save.
   const saveSoFar = onEachPause((take) => void save(take).catch(() => undefined));
 
+  const onLive = once(() => {
+    if (!turn.signal.aborted) results.expect(attemptId);
+    turn.report({ phase: { name: 'recording', take: builder } });
+  });
+
   function onProgress(take: Take): void {
-    if (turn.state().phase.name === 'opening') turn.report({ phase: { name: 'recording', take: builder } });
+    onLive();
     scoring.onProgress(take);
     saveSoFar(take);
   }
@@ -90,7 +97,6 @@ export async function makeTake(turn: Turn, results: Results): Promise<TakeResult
     return null;
   }
 
-  results.expect(attemptId);
   const releaseEngine = devices.reserveEngine();
   turn.signal.addEventListener('abort', () => stop.abort());
   const take = await record().catch((failure: unknown) => devices.fail(failure));

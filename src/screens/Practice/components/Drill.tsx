@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../../components/basics';
@@ -49,20 +49,31 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const { landscape } = useWindowShape();
   const { player, controls, running } = useMoviePlayer(uri, movie);
   const practice = usePractice(lines, line, uri ? movie : null, controls);
-  const { session, target, results, onShow } = practice;
+  const { session, target, results, onShow, awaitsActor } = practice;
   const guides = useWordGuides(target.text);
   const [tapped, setTapped] = useState<TappedWord | null>(null);
   const [attemptsOpen, setAttemptsOpen] = useState(false);
 
-  function openWord(word: LineWord): void {
-    // A finger that follows the words must not end the take that reads them.
-    if (results.awaited && !results.awaited.early && isTaking(practice.phase)) return;
-    session.stop();
-    setTapped({ word, attemptId: onShow.kind === 'score' && onShow.hasRecording ? onShow.attemptId : null });
-  }
+  // These two are kept stable, since redrawing every word and its melody would hold up the microphone.
+  const attemptId = onShow.kind === 'score' && onShow.hasRecording ? onShow.attemptId : null;
+  const openWord = useCallback(
+    (word: LineWord) => {
+      const now = session.view.current();
+      // A finger that follows the words must not end the take that reads them.
+      if (isTaking(now.phase) && !now.results.awaited?.early) return;
+      session.stop();
+      setTapped({ word, attemptId });
+    },
+    [session, attemptId],
+  );
+  const expectedStress = useMemo(
+    () =>
+      target.actor?.map(({ stress }) => stress) ??
+      (awaitsActor ? null : guides?.map(({ typicalStress }) => typicalStress)),
+    [target.actor, awaitsActor, guides],
+  );
 
   const result = shownResult(practice);
-  const typical = practice.awaitsActor ? null : guides?.map(({ typicalStress }) => typicalStress);
   const words = { text: target.text, lit: session.litWord, onWord: openWord };
   const prompt = <Prompt practice={practice} line={line} />;
   const notices = (
@@ -95,7 +106,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
               {...words}
               picture={uri && <Picture player={player} passes={result && !landscape ? 0 : practice.passes} />}
               translation={practice.translation}
-              expectedStress={target.actor?.map(({ stress }) => stress) ?? typical}
+              expectedStress={expectedStress}
               hidden={practice.textHidden}
               result={landscape ? null : result}
             >

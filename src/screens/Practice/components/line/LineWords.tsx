@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE, type TYPE } from '../../../../constants/theme';
@@ -29,7 +29,7 @@ interface LineWordsProps {
 const KEPT_TOGETHER = 2;
 
 /** A line's words, wrapping: over their expected dots before a take, and carrying its result after. */
-export function LineWords({
+export const LineWords = memo(function LineWords({
   text,
   score,
   type,
@@ -80,7 +80,7 @@ export function LineWords({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'center' },
