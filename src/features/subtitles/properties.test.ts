@@ -75,7 +75,9 @@ test('so does a good file with damaged bytes or a lost end', () => {
 });
 
 test('any dialogue without OCR faults and any times come back as they were written', () => {
-  const english = fc.stringMatching(/^[A-Za-z]{1,9}( [\w'",.!?;%é-]{1,9}){0,6}$/).filter((text) => mendOcr(text) === text);
+  const english = fc
+    .stringMatching(/^[A-Za-z]{1,9}( [\w'",.!?;%é-]{1,9}){0,6}$/)
+    .filter((text) => mendOcr(text) === text);
   const spans = fc.array(fc.tuple(fc.nat(60_000), fc.integer({ min: 1, max: 9000 }), english), {
     minLength: 1,
   });

@@ -38,7 +38,9 @@ function parseTracks(text: string): (ParsedFile & { format: Format }) | Refusal 
     return { error: isRecognised && skippedCues === 0 ? 'empty' : 'unparseable' };
   }
 
-  const long = tracks.flatMap(({ cues }) => cues).find(({ rows }) => rows.join(' ').length > MAX_LINE_CHARACTERS);
+  const long = tracks
+    .flatMap(({ cues }) => cues)
+    .find(({ rows }) => rows.join(' ').length > MAX_LINE_CHARACTERS);
   return long ? { error: 'too-large', longCueAtMs: long.startMs } : { format, tracks, skippedCues };
 }
 

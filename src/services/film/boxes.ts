@@ -32,7 +32,7 @@ export const bodyOf = (file: RangeReader, box: Box): Promise<DataView> =>
 export async function boxesIn(file: RangeReader, parent: Box | null, lastType?: string): Promise<Box[]> {
   const limit = Math.min(parent?.end ?? Infinity, file.size);
   const boxes: Box[] = [];
-  for (let start = parent?.bodyStart ?? 0; start + HEADER_BYTES <= limit; ) {
+  for (let start = parent?.bodyStart ?? 0; start + HEADER_BYTES <= limit;) {
     const header = await viewOf(file, start, start + LARGE_HEADER_BYTES);
     const type = String.fromCharCode(...new Uint8Array(header.buffer, header.byteOffset + TYPE_OFFSET, 4));
     const isLarge = header.getUint32(0) === LARGE && header.byteLength === LARGE_HEADER_BYTES;

@@ -6,15 +6,14 @@ import { createMemoryFileStore } from '../../../tests/fakes/memoryFileStore';
 import { cutAudio, listSoundTracks, probeFilm } from '.';
 
 const pathOf = (name) =>
-  ['films', 'film-cases'].map((folder) => path.join(__dirname, '../../../tests/fixtures', folder, name)).find(existsSync);
+  ['films', 'film-cases']
+    .map((folder) => path.join(__dirname, '../../../tests/fixtures', folder, name))
+    .find(existsSync);
 
 async function storing(...names) {
   const files = createMemoryFileStore();
   for (const name of names) {
-    await files.write(
-      name,
-      new Uint8Array(readFileSync(pathOf(name))),
-    );
+    await files.write(name, new Uint8Array(readFileSync(pathOf(name))));
   }
   return files;
 }

@@ -17,7 +17,11 @@ export async function probeFilm(files: FileStore, videoPath: string, platform: s
 }
 
 /** Lists a stored film's sound tracks for a platform, and those that its tags leave in the running. */
-export async function listSoundTracks(files: FileStore, videoPath: string, platform: string): Promise<SoundTracks> {
+export async function listSoundTracks(
+  files: FileStore,
+  videoPath: string,
+  platform: string,
+): Promise<SoundTracks> {
   return (await reading()).listSoundTracks(files, videoPath, platform);
 }
 
@@ -25,6 +29,11 @@ export async function listSoundTracks(files: FileStore, videoPath: string, platf
  * Copies what a player plays in a range, still compressed, into a small file of its own. With no `audioTrack`,
  * it is the best by its tags.
  */
-export async function cutAudio(files: FileStore, videoPath: string, range: TimeRange, audioTrack: number | null = null): Promise<AudioCut> {
+export async function cutAudio(
+  files: FileStore,
+  videoPath: string,
+  range: TimeRange,
+  audioTrack: number | null = null,
+): Promise<AudioCut> {
   return (await reading()).cutAudio(files, videoPath, range, audioTrack);
 }

@@ -71,5 +71,7 @@ async function probe(film: Film, file: RangeReader, platform: string): Promise<P
 
 /** Reads a film's index, and one packet, to judge whether a platform can play it. */
 export function probeFilm(files: FileStore, videoPath: string, platform: string): Promise<Probe> {
-  return withFilm(files, videoPath, (film, file) => probe(film, file, platform)).catch(() => ({ fault: 'unreadable' }));
+  return withFilm(files, videoPath, (film, file) => probe(film, file, platform)).catch(() => ({
+    fault: 'unreadable',
+  }));
 }

@@ -12,8 +12,7 @@ const EXTENSION = /\.([^.]*)$/;
 const extensionOf = (name: string): string => EXTENSION.exec(name)?.[1].toLowerCase() ?? '';
 
 /** A film's format by its name, when it is one that can be imported. */
-export const videoFormatOf = (name: string): VideoFormat | undefined =>
-  VIDEO_FORMATS.get(extensionOf(name));
+export const videoFormatOf = (name: string): VideoFormat | undefined => VIDEO_FORMATS.get(extensionOf(name));
 
 /** The message for a film with an unsupported extension. */
 export const unsupportedVideo = (name: string): string =>
