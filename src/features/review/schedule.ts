@@ -12,7 +12,7 @@ export interface ReviewRecord extends Review {
 const INTERVAL_DAYS = [1, 2, 4, 7, 14, 30];
 
 /** Stages run from 0 to this. */
-export const LAST_STAGE = INTERVAL_DAYS.length - 1;
+const LAST_STAGE = INTERVAL_DAYS.length - 1;
 
 /** The schedule of a line that was starred on `day`. */
 export const firstReview = (lineId: string, day: Day): ReviewRecord => ({

@@ -1,4 +1,5 @@
 import type { TimeRange } from '../../types/scoring';
+import { overlapMs } from '../looping/ranges';
 import type { TimedLine } from './types';
 
 /** A Korean cue, with its own times. */
@@ -8,9 +9,6 @@ export interface Translation extends TimeRange {
 
 /** How many cues on each side are compared, which keeps pairing quick however many overlap. */
 const NEIGHBOURS = 8;
-
-const overlapMs = (a: TimeRange, b: TimeRange): number =>
-  Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs);
 
 /** Gives a function that finds, for ranges asked in order of start, the candidate that overlaps most. */
 function overlapFinder<Candidate extends TimeRange>(

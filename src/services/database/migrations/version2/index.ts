@@ -1,5 +1,4 @@
 import type { Sql } from '../../connection';
-import { LIBRARY } from './library';
 import { RESULTS } from './results';
 import { REVIEW } from './review';
 import { TARGETS } from './targets';
@@ -8,6 +7,6 @@ import { TIMING } from './timing';
 
 /** Takes a library from the first release's format to the second's. */
 export async function toVersion2(sql: Sql): Promise<void> {
-  await sql.execAsync([RESULTS, TARGETS, TIMING, REVIEW, LIBRARY].join('\n'));
+  await sql.execAsync([RESULTS, TARGETS, TIMING, REVIEW].join('\n'));
   await mendImportedLines(sql);
 }
