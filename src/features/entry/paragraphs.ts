@@ -1,4 +1,5 @@
 import type { LineDraft } from '../../types/library';
+import { isKorean } from './typedLines';
 
 /** Past this many words, a take's 30 s leave a learner less than a second for each. */
 const PARAGRAPH_WORDS = 30;
@@ -28,7 +29,8 @@ export function splitParagraph(line: LineDraft): LineDraft[] {
   if (!isParagraph(line)) return [line];
   const english = splitSentences(line.textEn);
   const korean = splitSentences(line.textKo ?? '');
-  const translations =
-    korean.length === english.length ? korean : [...english.slice(1).map(() => null), line.textKo];
+  // A translation that is only "OK." would be read as a line of its own when the movie is edited.
+  const pairsUp = korean.length === english.length && korean.every(isKorean);
+  const translations = pairsUp ? korean : [...english.slice(1).map(() => null), line.textKo];
   return english.map((textEn, at) => ({ ...line, textEn, textKo: translations[at] }));
 }

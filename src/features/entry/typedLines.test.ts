@@ -58,6 +58,11 @@ describe('a paragraph', () => {
     expect(korean('하나. 둘.')).toEqual([null, null, null, null, '하나. 둘.']);
   });
 
+  test('gains no line from an English word in its translation when it is edited', () => {
+    const lines = parseTypedLines(`${SENTENCES.join(' ')}\nOK. 둘? 셋! 넷. 다섯.`).flatMap(splitParagraph);
+    expect(parseTypedLines(formatTypedLines(lines))).toEqual(lines);
+  });
+
   test('is neither a short line of two sentences nor one long sentence', () => {
     expect(
       parseTypedLines(`I know. I wish we had more time.\n${'and on '.repeat(40)}`).some(isParagraph),

@@ -8,7 +8,7 @@ const HANGUL = /[가-힣ㄱ-ㅣ]/;
 const QUOTED_CHARACTERS = 30;
 
 /** By its words, so that "I love 김치" is English and "OK, 알았어" is Korean. */
-function isKorean(row: string): boolean {
+export function isKorean(row: string): boolean {
   const [korean, others] = partition(row.split(' '), (word) => HANGUL.test(word));
   const english = others.filter((word) => /[a-z]/i.test(word));
   return korean.length > (english.length < 2 ? 0 : english.length);
