@@ -1,6 +1,7 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { withFilmTimes } from '../features/timing';
 import type { OutsideFile } from '../services/files/types';
 import type { Library, Revision } from '../services/library';
 import type { Services } from '../services/openServices';
@@ -51,7 +52,10 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
 
     /** Gives the number of lines that now have Korean. */
     async addKorean(movieId: string, file: OutsideFile) {
-      const lines = await importer.withKorean(await database.lines.list(movieId), file);
+      const parsed = await database.lines.list(movieId);
+      const offsetMs = (await database.movies.find(movieId))?.subtitleOffsetMs ?? 0;
+      const filmLines = withFilmTimes(parsed, offsetMs, await database.timings.find(movieId));
+      const lines = await importer.withKorean(parsed, file, filmLines);
       await thenRefresh(database.movies.setLines(movieId, lines), ...lineReads(movieId));
       return lines.filter(({ textKo }) => textKo !== null).length;
     },

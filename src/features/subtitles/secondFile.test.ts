@@ -48,6 +48,27 @@ test('a short clip is paired by its times as written', () => {
   expect(paired.map(({ textKo }) => textKo)).toEqual(['대사 0', null, '대사 2']);
 });
 
+describe.each([
+  ['is 3 s late in a short clip', 3, () => 3000],
+  ['jumps in mid-film', 400, (id) => (id < 200 ? 0 : 9000)],
+])('beside English that %s, and has been corrected', (_, count, faultMs) => {
+  const cues = film(1, count);
+  const faulty = cues.map((cue, id) => ({
+    ...cue,
+    startMs: cue.startMs + faultMs(id),
+    endMs: cue.endMs + faultMs(id),
+  }));
+
+  test.each([
+    ['fits the film', cues],
+    ['has the same fault', faulty],
+  ])('Korean that %s goes to its own lines, which keep their parsed times', (_, korean) => {
+    expect(withTranslations(linesOf(faulty), koreanFile(korean), linesOf(cues))).toEqual(
+      linesOf(faulty).map((line) => ({ ...line, textKo: `대사 ${line.id}` })),
+    );
+  });
+});
+
 test("another film's Korean is not paired", () => {
   expect(withTranslations(linesOf(film(1)), koreanFile(film(2)))).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { maxBy, meanBy, sum } from 'es-toolkit';
+import { compact, maxBy, meanBy, minBy, sortBy, sum } from 'es-toolkit';
 
 import type { LineDraft } from '../../types/library';
 import { attachTranslations, type Translation } from './translations';
@@ -16,12 +16,20 @@ const MIN_CUES = 50;
 const SAME_FILM_FROM = 7;
 /** A file's own times stand unless others fit this many times better. */
 const CLEARLY_BETTER = 1.5;
+/** Cues that start this far apart are not of the same speech, however much further it is. */
+const UNRELATED_MS = 1000;
 
 /** A way to retime one file, and how many of its cues then start with one of the other's. */
 interface Fit {
   rate: number;
   offsetMs: number;
   meetings: number;
+}
+
+/** Each line's Korean, and how far a translation starts from the nearest line, on average. */
+interface Pairing {
+  korean: (string | null)[];
+  apartMs: number;
 }
 
 /** The fit of every offset at one rate. Both lists are in order. */
@@ -60,16 +68,35 @@ function inStepWith(lines: TimedLine[], translations: Translation[]): Translatio
 
 const isTimed = (line: LineDraft): line is TimedLine => line.startMs !== null && line.endMs !== null;
 
+/** Both lists are in order. */
+function meanApartMs(lines: TimedLine[], translations: Translation[]): number {
+  let at = 0;
+  return meanBy(translations, ({ startMs }) => {
+    while (lines[at + 1]?.startMs <= startMs) at += 1;
+    return Math.min(UNRELATED_MS, ...lines.slice(at, at + 2).map((line) => Math.abs(line.startMs - startMs)));
+  });
+}
+
+/** Null when no line gets any Korean. */
+function pairUp(lines: LineDraft[], translations: Translation[]): Pairing | null {
+  const translated = lines.map((line): LineDraft => ({ ...line, textKo: null }));
+  const timed = sortBy(translated.filter(isTimed), ['startMs']);
+  const moved = inStepWith(timed, translations) ?? [];
+  attachTranslations(timed, moved);
+  if (!timed.some(({ textKo }) => textKo)) return null;
+  return { korean: translated.map(({ textKo }) => textKo), apartMs: meanApartMs(timed, moved) };
+}
+
 /**
- * Lines with their Korean taken from a second file, which may have been timed for another copy of the film.
- * Null when it is not this film's.
+ * Lines with their Korean taken from a second file, which may have been timed for another copy of the film, or
+ * for this one: `filmLines` are the same lines with their corrected times. Null when it is not this film's.
  */
 export function withTranslations<Line extends LineDraft>(
   lines: Line[],
   translations: Translation[],
+  filmLines: LineDraft[] = [],
 ): Line[] | null {
-  const translated = lines.map((line): Line => ({ ...line, textKo: null }));
-  const timed = (translated as LineDraft[]).filter(isTimed);
-  attachTranslations(timed, inStepWith(timed, translations) ?? []);
-  return translated.some(({ textKo }) => textKo) ? translated : null;
+  const pairings = compact([pairUp(lines, translations), pairUp(filmLines, translations)]);
+  const best = minBy(pairings, ({ apartMs }) => apartMs);
+  return best ? lines.map((line, at) => ({ ...line, textKo: best.korean[at] })) : null;
 }

@@ -32,7 +32,11 @@ export interface Importer {
   /** Reads subtitles to replace a movie's own. Stores nothing. */
   readSubtitles(file: OutsideFile): Promise<SubtitleFile>;
   /** The same lines, with a second file's Korean in place of any that they had. Stores nothing. */
-  withKorean<Line extends LineDraft>(lines: Line[], file: OutsideFile): Promise<Line[]>;
+  withKorean<Line extends LineDraft>(
+    lines: Line[],
+    file: OutsideFile,
+    filmLines?: LineDraft[],
+  ): Promise<Line[]>;
 }
 
 interface ImporterParts {
@@ -110,6 +114,6 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
     },
 
     readSubtitles: (file) => loadSubtitles(files, file),
-    withKorean: (lines, file) => loadKorean(files, lines, file),
+    withKorean: (lines, file, filmLines) => loadKorean(files, lines, file, filmLines),
   };
 }

@@ -49,12 +49,13 @@ export async function loadKorean<Line extends LineDraft>(
   files: FileStore,
   lines: Line[],
   file: OutsideFile,
+  filmLines?: LineDraft[],
 ): Promise<Line[]> {
   const bytes = await bytesOf(files, file);
   const { readKorean, withTranslations } = await parsers();
   const result = readKorean(bytes);
   if ('error' in result) throw refuse(result);
-  const translated = withTranslations(lines, result.translations);
+  const translated = withTranslations(lines, result.translations, filmLines);
   if (!translated) throw new Error(KOREAN_MISFIT_MESSAGE);
   return translated;
 }
