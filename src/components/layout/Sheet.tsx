@@ -48,7 +48,8 @@ export function Sheet({ title, heading, busy, onClose, children }: SheetProps): 
             </View>
             <IconButton icon="close" label="Close" disabled={busy} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {/* The key starts each step of a sheet at its top. */}
+          <ScrollView key={title} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         </View>
