@@ -5,17 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOURS, RADIUS, SHADOW, SPACE } from '../../constants/theme';
 import type { ToastViewProps } from '../../context/toast';
 import { announceOnIos, shared, Tappable, Words } from '../basics';
+import { useWindowShape } from '../layout';
 
 /** The current toast. Its live region stays mounted, or screen readers would miss the change. */
 export function ToastView({ message, onClose }: ToastViewProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
+  const { landscape, short } = useWindowShape();
   const action = message?.action;
   useEffect(() => announceOnIos(message?.text), [message]);
 
   return (
     <View
       aria-live="polite"
-      style={[shared.column, styles.place, action && styles.tappable, { top: top + 60 }]}
+      style={[
+        shared.column,
+        styles.place,
+        landscape && short && [styles.aside, { paddingRight: right + SPACE.s }],
+        action && styles.tappable,
+        { top: top + 60 },
+      ]}
     >
       {message && (
         <View style={[styles.toast, message.failed && styles.failed]}>
@@ -43,6 +51,8 @@ export function ToastView({ message, onClose }: ToastViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   place: { pointerEvents: 'none', position: 'absolute' },
+  // A phone on its side has Practice's line at the top left, where it must stay readable.
+  aside: { paddingLeft: SPACE.s, right: 0, width: '50%' },
   tappable: { pointerEvents: 'box-none' },
   toast: {
     alignItems: 'center',
