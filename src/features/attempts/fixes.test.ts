@@ -68,6 +68,14 @@ test.each([
   expect(praiseFor(scoreOf(LINE, take))).toBe(praise);
 });
 
+test.each([
+  [33, 'Every word was clear'],
+  [50, 'Every word was clear, and close to the actor'],
+])('praise does not contradict a stress match of %i', (match, praise) => {
+  const score = scoreOf(LINE);
+  expect(praiseFor({ ...score, stress: { ...score.stress, match } })).toBe(praise);
+});
+
 test('one word is praised as one', () => {
   expect(praiseFor(scoreOf('train'))).toBe('That was clear, and close to the actor');
 });

@@ -97,11 +97,15 @@ export function listFixes(line: string, score: Score): Fix[] {
   return [...inWords.slice(0, 1), ...inDelivery, ...inWords.slice(1)];
 }
 
+/** Under this stress match, most of the dots on show would contradict "close to the actor". */
+const LEAST_CLOSE_MATCH = 50;
+
 /** What went well, claiming only what was measured. Null when there is nothing to say. */
 export function praiseFor({ words, stress, delivery }: Score): string | null {
   const clear = words.every(({ status }) => status === 'correct');
   const whole = words.every(({ status }) => status !== 'missing');
-  const close = whole && stress.source === 'actor' && delivery?.tips.length === 0;
+  const stressAgrees = stress.match === null || stress.match >= LEAST_CLOSE_MATCH;
+  const close = whole && stressAgrees && stress.source === 'actor' && delivery?.tips.length === 0;
   const subject = words.length > 1 ? 'Every word' : 'That';
   if (clear) return `${subject} was clear${close ? ', and close to the actor' : ''}`;
   return close ? 'Your delivery was close to the actor' : null;
