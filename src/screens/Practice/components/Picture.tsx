@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '../../../components/basics';
 import { FilmView } from '../../../components/movie';
-import { SPACE } from '../../../constants/theme';
 import { countOf } from '../../../features/format';
 
 /** The film, and how many times the line has played. */
@@ -21,4 +20,5 @@ export function Picture({ player, passes }: { player: VideoPlayer; passes: numbe
   );
 }
 
-const styles = StyleSheet.create({ passes: { bottom: SPACE.s, left: SPACE.s, position: 'absolute' } });
+// The inset shrinks with the picture, so that the count stays in a thumbnail's corner.
+const styles = StyleSheet.create({ passes: { bottom: '4%', left: '2.25%', position: 'absolute' } });
