@@ -84,7 +84,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   );
   const feedback = (
     <>
-      <SyncStatus movie={movie} />
+      <SyncStatus movie={movie} lineFound={!!target.actor} />
       <Feedback
         practice={practice}
         attemptsOpen={attemptsOpen}

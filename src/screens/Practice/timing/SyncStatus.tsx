@@ -31,8 +31,14 @@ const MISFITS: Record<Misfit, { title: string; detail: string; replace: ('subtit
   },
 };
 
+interface SyncStatusProps {
+  movie: Movie;
+  /** The actor has been heard saying the line, so a search is only making sure. */
+  lineFound: boolean;
+}
+
 /** What listening to the film is doing, or has found wrong. Draws nothing when all is well. */
-export function SyncStatus({ movie }: { movie: Movie }): ReactElement | null {
+export function SyncStatus({ movie, lineFound }: SyncStatusProps): ReactElement | null {
   const { sync } = useServices();
   const navigation = useStack();
   const isSearching = useSyncExternalStore(sync.subscribe, sync.isSearching);
@@ -55,7 +61,7 @@ export function SyncStatus({ movie }: { movie: Movie }): ReactElement | null {
       </Banner>
     );
   }
-  if (!isSearching) return null;
+  if (!isSearching || lineFound) return null;
   return (
     <View aria-live="polite" style={[shared.row, shared.centred]}>
       <ActivityIndicator color={COLOURS.blueMark} aria-hidden />
