@@ -1,4 +1,4 @@
-import { film, speech, srt } from '../harness/learner';
+import { film, filmCase, speech, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
 
 /** Runs in the page. Follows the next tap with a slow second one, and lists the controls that taps reach meanwhile. */
@@ -26,12 +26,14 @@ function tapAgainSlowly() {
 
 /** A learner who follows each tap with one at once and another 300 ms later. Neither may reach any control. */
 function clumsy(app) {
+  async function tapControl(control) {
+    await app.page.evaluate(tapAgainSlowly);
+    await control.dblclick();
+    expect(await app.page.evaluate(() => window.controlsReached), String(control)).toHaveLength(1);
+  }
+
   async function tap(...names) {
-    for (const name of names) {
-      await app.page.evaluate(tapAgainSlowly);
-      await app.button(name).dblclick();
-      expect(await app.page.evaluate(() => window.controlsReached), String(name)).toHaveLength(1);
-    }
+    for (const name of names) await tapControl(app.button(name));
   }
 
   async function choose(name, file) {
@@ -39,7 +41,7 @@ function clumsy(app) {
     await tap(name);
     await (await chooser).setFiles(file);
   }
-  return { tap, choose };
+  return { tapControl, tap, choose };
 }
 
 const cues = (...texts) => srt(texts.map((text, at) => [3000 * at + 1000, 3000 * at + 2500, text]));
@@ -80,6 +82,20 @@ test('double taps on adding, replacing and deleting a movie do each thing once',
   await expect(app.button(/\d lines?/)).toHaveText([/Typed/, /10 lines/]);
 });
 
+test('double taps on a search, a sound track and the offer to replace a film act once', async ({ app }) => {
+  const { tapControl, tap, choose } = clumsy(app);
+  await app.importMovie(filmCase('silent.mp4'), filmCase('lines.srt'));
+  await app.page.getByRole('searchbox').fill('train');
+  await tap('Clear search', /blue umbrella/, 'Replace video');
+  await choose('Choose video', filmCase('untagged.mp4'));
+
+  const secondTrack = app.page.getByRole('radio', { name: /Track 2/ });
+  await tap('Movie menu', /Sound track/);
+  await tapControl(secondTrack);
+  await tap('Movie menu', /Sound track/);
+  await expect(secondTrack).toBeChecked();
+});
+
 test('in Practice, double taps open and reset once, while steps and nudges all count', async ({ app }) => {
   const { tap } = clumsy(app);
   await app.tap('Load Sample Movie');
@@ -113,13 +129,15 @@ test('double taps in a review, in Settings and on a star lose nothing', async ({
   await expect(app.button('Unstar line 6')).toBeVisible();
 
   app = await launch((context) => context.clock.setSystemTime('2027-03-09T12:00:00Z'));
-  const { tap } = clumsy(app);
+  const { tapControl, tap } = clumsy(app);
   await app.tab('Favourites');
   await tap(/be back.*Due since/);
   await app.say(speech('i-will-be-back.slt'));
   await tap('Again', 'Change to Got it');
   await app.say(speech('different-line.rms'));
-  await tap('Got it', 'Done');
+  await tap('Got it');
+  await tapControl(app.button('Change to Again').first());
+  await tap('Change to Got it', 'Done');
   await expect(app.button(/Stage 1.*Due in 2 days/)).toHaveCount(2);
 
   await app.tab('Settings');

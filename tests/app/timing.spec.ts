@@ -1,10 +1,9 @@
 import fs from 'node:fs';
 
 import { readSubtitles } from '../../src/features/subtitles';
-import { srt } from '../harness/learner';
+import { filmCase, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
 
-const filmCase = (name) => `tests/fixtures/film-cases/${name}`;
 const RIGHT = filmCase('lines.srt');
 const { lines: LINES } = readSubtitles(fs.readFileSync(RIGHT));
 const [FIRST] = LINES;

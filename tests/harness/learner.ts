@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 export const speech = (name) => `tests/fixtures/speech/${name}.wav`;
 export const film = (name) => `tests/fixtures/films/${name}`;
+export const filmCase = (name) => `tests/fixtures/film-cases/${name}`;
 export const textFile = (name, text) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 
 /** Practice's main button, before and after a take. */
