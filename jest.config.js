@@ -5,6 +5,8 @@ const [babel, babelOptions] = preset.transform[SOURCE];
 
 module.exports = {
   preset: 'jest-expo',
+  // Some tests play minutes of simulated audio, and none is a test of speed.
+  testTimeout: 60_000,
   roots: ['<rootDir>/src'],
   setupFiles: ['<rootDir>/tests/jestSetup.js'],
   moduleNameMapper: { '^mediabunny$': '<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs' },
