@@ -5,6 +5,7 @@ import { fixAttentionShapes } from './fixAttentionShapes';
 import { fuseNodes, RUNTIME_OPERATORS } from './fuseNodes';
 import { type Graph, onnx } from './onnxGraph';
 import { quantiseLogits } from './quantiseLogits';
+import { splitAttention } from './splitAttention';
 import { keepProjection, keepStep } from './splitDecoder';
 
 type Rewrite = (bytes: Uint8Array) => Uint8Array;
@@ -36,7 +37,7 @@ const rewriting =
   };
 
 /** Moonshine's encoder, with fewer nodes, and with the inner layers that the phone model reads as outputs. */
-export const slimEncoder: Rewrite = rewriting(fixAttentionShapes, fuseNodes, exposeLayers);
+export const slimEncoder: Rewrite = rewriting(fixAttentionShapes, fuseNodes, splitAttention, exposeLayers);
 
 /** The part of Moonshine's decoder that runs once for a piece of audio. */
 export const slimProjector: Rewrite = rewriting(keepProjection, fixAttentionShapes, fuseNodes);

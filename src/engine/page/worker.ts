@@ -2,9 +2,9 @@
 import { expose } from 'comlink';
 
 import { createEngine } from '..';
+import { nudgeCollector } from '../nudgeCollector';
 import type { Engine, ReadModelFile } from '../types';
 import { capWasmMemory } from './capWasmMemory';
-import { nudgeCollector } from './nudgeCollector';
 
 /** What the worker offers the page. `start` comes first. */
 export interface EngineWorker extends Engine {

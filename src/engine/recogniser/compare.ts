@@ -1,4 +1,5 @@
-import { likeness, type Phones } from './sounds/phones';
+import { packPhones } from '../../features/scoring/sounds';
+import { packedLikeness, type Phones } from './sounds/phones';
 
 /** Words of the line and dictated words that stand for each other. Either side may be empty. */
 export interface Pairing {
@@ -21,12 +22,19 @@ const SHAPES = [
   [0, 1],
 ];
 
+const LONGEST_RUN = Math.max(...SHAPES.flat());
 const MOST_JOINED_PRONUNCIATIONS = 6;
 
-function joined(words: Phones[][]): Phones[] {
-  return words.reduce((heads, tails) =>
-    heads.flatMap((head) => tails.map((tail) => [...head, ...tail])).slice(0, MOST_JOINED_PRONUNCIATIONS),
-  );
+/** The packed pronunciations of every run of words, by where it starts and how many words it has. */
+function joinRuns(words: Phones[][]): string[][][] {
+  return words.map((_, start) => {
+    const runs = [['']];
+    for (const tails of words.slice(start, start + LONGEST_RUN)) {
+      const joined = runs[runs.length - 1].flatMap((head) => tails.map((tail) => head + packPhones(tail)));
+      runs.push(joined.slice(0, MOST_JOINED_PRONUNCIATIONS));
+    }
+    return runs;
+  });
 }
 
 function costOf({ lineCount, dictatedCount, likeness: alike }: Pairing): number {
@@ -38,6 +46,7 @@ function costOf({ lineCount, dictatedCount, likeness: alike }: Pairing): number 
 
 /** Pairs the words of a line with the words of a dictation, in order, by how alike they sound. */
 export function pairBySound(line: Phones[][], dictated: Phones[][]): Pairing[] {
+  const [lineRuns, dictatedRuns] = [line, dictated].map(joinRuns);
   const width = dictated.length + 1;
   const costs = new Float64Array((line.length + 1) * width).fill(Infinity).fill(0, 0, 1);
   const lastPairings: Pairing[] = [];
@@ -48,9 +57,9 @@ export function pairBySound(line: Phones[][], dictated: Phones[][]): Pairing[] {
       if (lineAt < 0 || dictatedAt < 0) continue;
       const pairing = { lineAt, lineCount, dictatedAt, dictatedCount, likeness: 0 };
       if (lineCount > 0 && dictatedCount > 0) {
-        pairing.likeness = likeness(
-          joined(line.slice(lineAt, lineAt + lineCount)),
-          joined(dictated.slice(dictatedAt, dictatedAt + dictatedCount)),
+        pairing.likeness = packedLikeness(
+          lineRuns[lineAt][lineCount],
+          dictatedRuns[dictatedAt][dictatedCount],
         );
       }
       const cost = costs[lineAt * width + dictatedAt] + costOf(pairing);

@@ -11,13 +11,13 @@ export interface Sounds {
   gap(a: string, b: string): number;
 }
 
-/** A phone has one or two letters, which fit in one character. */
-const packed = (phones: string[]): string =>
+/** Phones as text, a character each, for `phoneDistance`. A phone's two letters fit, and a stress digit is left out. */
+export const packPhones = (phones: string[]): string =>
   String.fromCharCode(...phones.map((phone) => (phone.charCodeAt(0) << 7) | phone.charCodeAt(1)));
 
-/** The edit distance between two runs of phones, as a share of the longer. */
-export function phoneDistance(a: string[], b: string[]): number {
-  return distance(packed(a), packed(b)) / Math.max(a.length, b.length, 1);
+/** The edit distance between two runs of packed phones, as a share of the longer. */
+export function phoneDistance(a: string, b: string): number {
+  return distance(a, b) / Math.max(a.length, b.length, 1);
 }
 
 /** Makes the comparisons for one take, looking each word up once. */
@@ -30,7 +30,7 @@ export function compareSounds(pronounce: Pronounce): Sounds {
     same: (a, b) => a === b || canSoundLike(a, b) || canSoundLike(b, a),
     gap(a, b) {
       const [left, right] = [a, b].map((word) => pronunciations(word).at(0)?.split(' '));
-      return left && right ? phoneDistance(left, right) : phoneDistance([...a], [...b]);
+      return left && right ? phoneDistance(packPhones(left), packPhones(right)) : phoneDistance(a, b);
     },
   };
 }

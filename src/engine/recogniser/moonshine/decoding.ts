@@ -1,6 +1,7 @@
 import { mapKeys, range } from 'es-toolkit';
 import { type InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
+import { nudgeCollector } from '../../nudgeCollector';
 import { Prediction } from './prediction';
 import { START_TOKEN, VOCABULARY_SIZE } from './vocabulary';
 
@@ -9,6 +10,8 @@ const HEADS = 8;
 const HEAD_SIZE = 36;
 /** Each token of a pass costs 128 KB of scores in a heap that never shrinks. */
 const MOST_TOKENS_A_PASS = 24;
+/** A usual take is done sooner than this. A long one would pile up 400 MB of garbage before its end. */
+const COLLECT_EVERY_MS = 400;
 
 type Cache = Record<string, Tensor>;
 
@@ -41,6 +44,7 @@ function truncate(cached: Tensor, length: number): Tensor {
 /** Runs the decoder over one piece of audio. Texts that begin alike share the work of their beginning. */
 export class Decoding {
   private readonly first = new Map<number, Step>();
+  private collectedAt = performance.now();
 
   constructor(
     private readonly decoder: InferenceSession,
@@ -52,6 +56,10 @@ export class Decoding {
    * so any pass that is needed also works out those that are `likelyNext`, for a later call to find.
    */
   async predict(tokens: number[], likelyNext: number[] = []): Promise<Prediction[]> {
+    if (performance.now() - this.collectedAt > COLLECT_EVERY_MS) {
+      nudgeCollector();
+      this.collectedAt = performance.now();
+    }
     const text = [START_TOKEN, ...tokens, ...likelyNext];
     const steps: Step[] = [];
     while (steps.length <= tokens.length) {

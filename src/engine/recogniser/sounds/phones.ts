@@ -1,4 +1,4 @@
-import { phoneDistance } from '../../../features/scoring/sounds';
+import { packPhones, phoneDistance } from '../../../features/scoring/sounds';
 import type { Phone } from '../../../types/sounds';
 
 /** One way to say a word, in the CMU dictionary's phones. A listed word's vowels end in a stress digit. */
@@ -26,10 +26,16 @@ export function classOf(phone: string): number {
 /** Whether a phone is a vowel. */
 export const isVowel = (phone: string): boolean => 'AEIOU'.includes(phone[0]);
 
-/** How alike two words can sound, from 0 to 1. */
-export function likeness(first: Phones[], second: Phones[]): number {
-  return 1 - Math.min(...first.flatMap((a) => second.map((b) => phoneDistance(a.map(bare), b.map(bare)))));
+/** How alike two words can sound, from 0 to 1, given their packed pronunciations. */
+export function packedLikeness(first: string[], second: string[]): number {
+  let nearest = 1;
+  for (const a of first) for (const b of second) nearest = Math.min(nearest, phoneDistance(a, b));
+  return 1 - nearest;
 }
+
+/** How alike two words can sound, from 0 to 1. */
+export const likeness = (first: Phones[], second: Phones[]): number =>
+  packedLikeness(first.map(packPhones), second.map(packPhones));
 
 /** Phones by how they are made. */
 export const MANNERS = {
