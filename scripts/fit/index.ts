@@ -44,7 +44,7 @@ async function runStage(stage: Stage<unknown>, cache: Cache): Promise<void> {
 
 async function main(...files: string[]): Promise<void> {
   if (files.length === 0) throw new Error('Usage: npm run fit -- MANIFEST.jsonl...');
-  const manifests = files.sort().flatMap(readManifest);
+  const manifests = files.flatMap(readManifest);
   const cache = openCache(({ name, source }) =>
     path.join(CACHE, `${name}-${fingerprint(source, manifests)}`),
   );

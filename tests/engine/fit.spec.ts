@@ -65,7 +65,8 @@ test('the exported phone model computes what the trained network does', async ()
     );
 });
 
-test('the cache is keyed on the code that a stage imports, and on the recordings', ({}, { outputDir }) => {
+test('the cache is keyed on the code that a stage imports, and on the recordings', () => {
+  const { outputDir } = test.info();
   fs.mkdirSync(outputDir, { recursive: true });
   const keyOf = (steps: number, text: string) => {
     fs.writeFileSync(`${outputDir}/stage.ts`, "export * from './recipe';");

@@ -14,13 +14,14 @@ import type { Trial, TrialWord } from './trials';
 /** Takes one thing to judge, at a word or gap of the trial's line, and the right answer from 0 to 1. */
 export type AddExample = (question: Question, features: Features, answer: number, at: number) => void;
 
-/** A word's rating is the median of five, so a 10 hides more dissent the worse its take was rated. */
-const certaintyOf = (accuracy: number): number => 1 - 0.03 * Math.max(0, 8 - accuracy);
-
-/** How well a word was said, from 0 to 1. Experts seldom use their scale below 3. */
+/** How well a word was said, from 0 to 1. */
 function qualityOf({ clip: { ratings } }: Trial, { source, isReplaced }: TrialWord): number {
   if (source === null || isReplaced) return 0;
-  return ratings ? clamp((ratings.wordAccuracy[source] - 3) / 7, 0, 1) * certaintyOf(ratings.accuracy) : 1;
+  if (!ratings) return 1;
+  // A rating is the median of five, so a 10 hides more dissent the worse its take was rated.
+  const agreement = (1 - 0.05 * Math.max(0, 9 - ratings.accuracy)) * (ratings.faults[source] ? 1 : 0.9);
+  // Experts seldom use their scale below 3.
+  return clamp((ratings.wordAccuracy[source] - 3) / 7, 0, 1) * agreement;
 }
 
 /** Whether each suspect really was wrong, or null where that is not known. */

@@ -25,7 +25,7 @@ export const fitJudges: Stage<FittedJudge> = {
       .resultsOf(gather)
       .flat()
       .filter((example) => example.question === question);
-    const { judge, scored } = await crossValidate(examples, point.weightOf ?? (() => 1));
+    const { judge, scored } = await crossValidate(examples);
     const threshold = chooseThreshold(scored, point);
     return {
       question,

@@ -3,13 +3,12 @@ import { max, quantile, rollups } from 'd3-array';
 import type { Question } from '../../../src/engine/recogniser/judges/judge';
 import { share } from '../../benchmarks/share';
 import type { Example } from './gather';
-import type { Scored, Weighting } from './training';
+import type { Scored } from './training';
 
 /** A judge's threshold is set so that it says yes to `share` of the learners' words, gaps or takes of one kind. */
 interface OperatingPoint extends Pick<Example, 'kind'> {
   isYes: boolean;
   share: number;
-  weightOf?: Weighting;
 }
 
 /** These are chosen, not fitted: each trades false alarms against misses. */
@@ -17,12 +16,12 @@ export const OPERATING_POINTS: Record<Question, OperatingPoint> = {
   isThisLine: { kind: 'own', isYes: true, share: 0.993 },
   isMissing: { kind: 'own', isYes: false, share: 0.008 },
   isExtra: { kind: 'extra', isYes: true, share: 0.88 },
-  isWellSaid: { kind: 'own', isYes: true, share: 0.9 },
-  isWrongSound: { kind: 'own', isYes: false, share: 0.04 },
+  isWellSaid: { kind: 'own', isYes: true, share: 0.97 },
+  isWrongSound: { kind: 'own', isYes: false, share: 0.055 },
 };
 
 /** Between these, experts' ratings of a word are neither a yes nor a no. */
-const [SURELY_NO, SURELY_YES] = [0.45, 0.75];
+const [SURELY_NO, SURELY_YES] = [0.45, 0.85];
 
 /** The log-odds of each word, gap or take among some examples. A word's are those of its most suspect sound. */
 function logOddsOf(scored: Scored[], isYes: boolean): number[] {

@@ -8,6 +8,7 @@ import { startBackend } from '../learning/backend';
 import { Dense, descend } from '../learning/descent';
 import { Random } from '../random';
 import type { Example } from './gather';
+import { weightOf } from './weighting';
 
 const HIDDEN_UNITS = 16;
 const BATCH_SIZE = 512;
@@ -15,10 +16,7 @@ const SCHEDULE = { steps: 1500, peakRate: 0.01, weightDecay: 0.15 };
 
 const rounded = (value: number): number => Number(value.toFixed(4));
 
-/** How much an example counts in training. */
-export type Weighting = (example: Example) => number;
-
-function trainJudge(examples: Example[], weightOf: Weighting, random: Random): JudgeWeights {
+function trainJudge(examples: Example[], random: Random): JudgeWeights {
   const { features } = examples[0];
   const means = features.map((_, at) => mean(examples, ({ values }) => values[at]) ?? 0);
   const spreads = features.map((_, at) => deviation(examples, ({ values }) => values[at]) || 1);
@@ -58,15 +56,11 @@ export interface Scored extends Example {
 }
 
 /** Trains a judge for each fold on the other folds' examples. Gives their mean, and every example scored. */
-export async function crossValidate(
-  examples: Example[],
-  weightOf: Weighting,
-): Promise<{ judge: JudgeWeights; scored: Scored[] }> {
+export async function crossValidate(examples: Example[]): Promise<{ judge: JudgeWeights; scored: Scored[] }> {
   await startBackend();
   const judges = range(FOLDS).map((fold) =>
     trainJudge(
       examples.filter((example) => example.fold !== fold),
-      weightOf,
       new Random(`${examples[0].question} ${fold}`),
     ),
   );

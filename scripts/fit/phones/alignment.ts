@@ -2,9 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { range } from 'es-toolkit';
 
-import { LAYER_SIZE } from '../../../src/engine/recogniser/moonshine/encoding';
 import { alignWords } from '../../../src/engine/recogniser/phones/align';
-import { SPECTRUM_SIZE } from '../../../src/engine/recogniser/phones/frameFeatures';
+import { FEATURE_COUNT, SPECTRUM_SIZE } from '../../../src/engine/recogniser/phones/frameFeatures';
 import { loadPhoneModel, type PhoneModel } from '../../../src/engine/recogniser/phones/phoneModel';
 import { classOf } from '../../../src/engine/recogniser/sounds/phones';
 import { type Clip, encode } from '../corpus/encode';
@@ -12,13 +11,12 @@ import type { Context, Stage } from '../stage';
 import { type FittedNetwork, phoneModelFile } from './network';
 import { framewise, type LabelledClip, type Recipe, trainPhoneNetwork } from './training';
 
-/** The columns of some of the encoder's layers, by their places in `ENCODER_LAYERS`. */
-export const layerColumns = (...layers: number[]): number[] =>
-  layers.flatMap((layer) => range(LAYER_SIZE).map((at) => SPECTRUM_SIZE + layer * LAYER_SIZE + at));
+/** The features that come from the encoder, without the spectrum. */
+export const ENCODER_COLUMNS = range(SPECTRUM_SIZE, FEATURE_COUNT);
 
 /** It sees no neighbouring frames, so that boundaries cannot drift from one round to the next. */
 const ALIGNER: Recipe = {
-  columns: layerColumns(1, 3, 5),
+  columns: ENCODER_COLUMNS,
   width: 128,
   dilations: [],
   objective: framewise,

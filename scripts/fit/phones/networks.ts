@@ -1,38 +1,43 @@
 import { range } from 'es-toolkit';
 
-import { SPECTRUM_SIZE } from '../../../src/engine/recogniser/phones/frameFeatures';
+import { FEATURE_COUNT } from '../../../src/engine/recogniser/phones/frameFeatures';
 import { bare, PHONE_CLASSES } from '../../../src/engine/recogniser/sounds/phones';
 import { type Clip, encode } from '../corpus/encode';
 import { FOLDS, HELD_OUT_FOLD } from '../corpus/manifest';
 import type { Context, Stage } from '../stage';
-import { align, type ClipAlignment, labelled, layerColumns } from './alignment';
+import { align, type ClipAlignment, ENCODER_COLUMNS, labelled } from './alignment';
 import { ctc } from './ctc';
 import { type FittedNetwork, phoneModelFile } from './network';
 import { type FrameTarget, framewise, type Recipe, trainPhoneNetwork } from './training';
 
+/** More context, width or training teaches it whole words, and it starts to hear what should have been said. */
 const NATIVE: Recipe = {
-  columns: [...range(SPECTRUM_SIZE), ...layerColumns(1, 3, 5, 6)],
-  width: 192,
-  dilations: [1, 2, 3],
+  columns: range(FEATURE_COUNT),
+  width: 160,
+  dilations: [1, 1],
   objective: ctc,
-  dropout: 0.15,
-  steps: 14000,
-  peakRate: 0.0025,
-  weightDecay: 0.1,
+  dropout: 0.25,
+  steps: 6000,
+  peakRate: 0.003,
+  weightDecay: 0.05,
 };
 
 const TOLERANT: Recipe = {
-  columns: layerColumns(2, 4, 6),
+  columns: ENCODER_COLUMNS,
   width: 96,
   dilations: [1, 3],
   objective: framewise,
   dropout: 0.2,
-  steps: 2000,
+  steps: 2500,
   peakRate: 0.003,
   weightDecay: 0.1,
 };
-/** Learners have a sixth of the frames, and are what the tolerant networks are for. */
-const LEARNER_REPEATS = 6;
+
+/** Learners are what the tolerant networks are for, and garbled speech is all that the native one knows of faults. */
+function repeatsOf({ ratings, corpus }: Clip, recipe: Recipe): number {
+  if (recipe === TOLERANT) return ratings ? 6 : 1;
+  return ratings ? 0 : corpus === 'garbled' ? 3 : 1;
+}
 
 /** Only well-said words teach what a phone sounds like. A native speaker's words all are. */
 function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
@@ -61,7 +66,7 @@ export const trainNetworks: Stage<FittedNetwork> = {
       .flatMap((clip) => {
         const alignment = alignments.get(clip.id);
         if (!alignment || clip.fold === leftOut) return [];
-        const repeats = !clip.ratings ? 1 : recipe === TOLERANT ? LEARNER_REPEATS : 0;
+        const repeats = repeatsOf(clip, recipe);
         return range(repeats).map(() => labelled(clip, context, (frame) => targetOf(clip, alignment, frame)));
       });
     return trainPhoneNetwork(examples, recipe, `network ${job}`);

@@ -1,4 +1,5 @@
 import { plainSpelling, speakableText, type Wording } from '../../features/wording';
+import { joinCompounds } from './compounds';
 import { speechFrames } from './evidence/fit';
 import type { Frames } from './frames';
 import { type DictatedWord, LAYER_SIZE, type WordDecoder } from './moonshine';
@@ -55,7 +56,7 @@ export async function analyse(
     firstFrame: span.start,
     phones: tolerant.slice(span),
     nativePhones: native.slice(span),
-    dictated: await decoder.dictate(plainSpelling(speakableText(wording.text))),
+    dictated: joinCompounds(await decoder.dictate(plainSpelling(speakableText(wording.text)))),
     dictionary,
   };
 }

@@ -6,7 +6,6 @@ import { average, squash } from '../maths';
 import type { DictatedWord } from '../moonshine';
 import { alignWords, LEAST_PAUSE_FRAMES } from '../phones/align';
 import type { PhoneScores } from '../phones/phoneScores';
-import type { Dictionary } from '../sounds/dictionary';
 import { ADDED_VOWELS } from '../sounds/edits';
 import { isVowel } from '../sounds/phones';
 import { measureFit, type Sides, speechFrames, tryBetween } from './fit';
@@ -18,8 +17,6 @@ const STRAY_COSTS = { loose: 1, strict: 2.5 };
 const LONGEST_ADDED_VOWEL = 12;
 /** In nats. A worse fit leaves other sounds unexplained. */
 const LEAST_ADDED_VOWEL_SCORE = -25;
-const SPLIT_WORDS =
-  /^to(day|morrow|night)$|^(any|every|some)(one|body|thing|where|time)|.sel(f|ves)$|^goodbye?$/;
 /** What an extra sound is called when Moonshine made no word of it. */
 const FILLER: DictatedWord = { text: 'uh', logProbability: -10 };
 
@@ -47,15 +44,6 @@ function findSpareWords(
     .sort((a, b) => b.dictatedCount - a.dictatedCount || a.likeness - b.likeness)
     .flatMap((pairing) => dictatedIn(analysis, pairing).at(pairing.lineAt === at ? 0 : -1) ?? []);
   return { unmatched, spare: unmatched.length > 0 ? unmatched : [edges[0] ?? FILLER] };
-}
-
-/** Moonshine writes some words in the old way, as "to day" and "any one". Each is one word, and one extra. */
-function rejoin(spare: DictatedWord[], dictionary: Dictionary): string[] {
-  return spare.reduce<string[]>((words, { text }) => {
-    const whole = words.length > 0 ? words[words.length - 1] + text : '';
-    const isOneWord = SPLIT_WORDS.test(whole) && dictionary.lookUp(whole).length > 0;
-    return isOneWord ? [...words.slice(0, -1), whole] : [...words, text];
-  }, []);
 }
 
 /** How well a gap aligns as a short vowel that runs on from the consonant before it, as in "desk-uh". */
@@ -118,6 +106,6 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
       isLast: Number(!next),
     };
     const isAddedVowel = addedVowelScore(phones, sides) >= Math.max(filled.score, LEAST_ADDED_VOWEL_SCORE);
-    return { words: isAddedVowel ? [] : rejoin(spare, dictionary), features };
+    return { words: isAddedVowel ? [] : spare.map(({ text }) => text), features };
   });
 }

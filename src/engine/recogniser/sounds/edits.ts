@@ -56,10 +56,11 @@ function swapsAt(phones: Phones, at: number): Edit[] {
 function dropsAt(phones: Phones, at: number): Edit[] {
   const [expected, next] = [bare(phones[at]), phones.at(at + 1)];
   if (isVowel(expected) || phones.length === 1) return [];
-  const isTypical = !next || /^(W U|Y I)/.test(`${expected} ${next}`);
   const isInCluster = (next && !isVowel(next)) || (at > 0 && !isVowel(phones[at - 1]));
-  const prior = isTypical ? PRIORS.typical : isInCluster ? PRIORS.near : PRIORS.remote;
-  return [{ at, expected, heard: null, prior }];
+  const isTypical = next ? /^(W U|Y I)/.test(`${expected} ${next}`) : isInCluster || expected === 'Z';
+  // A last stop that seems to be gone is far more often just unreleased.
+  const isLikely = isInCluster || (!next && !MANNERS.Stop.includes(expected));
+  return [{ at, expected, heard: null, prior: PRIORS[isTypical ? 'typical' : isLikely ? 'near' : 'remote'] }];
 }
 
 /** Korean opens clusters and endings with a vowel: "desk-uh", "church-ee". Grammar adds an -s or an -ed. */
