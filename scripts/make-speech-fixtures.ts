@@ -15,7 +15,7 @@ const FIXTURES = [
   { name: 'back', text: 'Back', voices: ['rms'] },
   { name: 'good-night', text: 'Good night', voices: ['rms'] },
   { name: 'different-line', text: 'The weather is lovely in the mountains today', voices: ['rms'] },
-  { name: 'bowl-of-lice', text: 'I want a bowl of lice', voices: ['rms'] },
+  { name: 'bowl-of-lice', text: 'I want a bowl of lice', voices: ['slt', 'rms'] },
   { name: 'back-today', text: "I'll be back today", voices: ['slt', 'rms'] },
   { name: 'have-more-times', text: 'I wish we have more times', voices: ['rms'] },
   { name: 'desk-uh', text: 'It is on the deskka', voices: ['rms'] },

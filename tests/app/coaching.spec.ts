@@ -14,7 +14,7 @@ const highlightsIn = (part) =>
 test('a wrong sound is marked in the line and in its IPA, and taught', async ({ app }) => {
   await app.typeLines('Lunch', 'I want a bowl of rice.');
   await app.openLine('a bowl of rice');
-  await app.say(speech('bowl-of-lice.rms'));
+  await app.say(speech('bowl-of-lice.slt'));
   await expect(app.button(/^rice, mispronounced/)).toBeVisible();
   expect(await highlightsIn(app.result)).toEqual(['r']);
 

@@ -111,7 +111,7 @@ test('a swapped sound is named, and the word and the comparison can be heard', a
   );
   const heard = () => app.page.evaluate(() => window.heardSeconds);
   await openTyped(app, 'I want a bowl of rice');
-  await app.say(speech('bowl-of-lice.rms'));
+  await app.say(speech('bowl-of-lice.slt'));
   await expect(app.text(/The r sounded like l/)).toBeVisible();
   await app.page.evaluate(() => (window.spoken = []));
 

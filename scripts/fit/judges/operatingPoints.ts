@@ -13,11 +13,11 @@ interface OperatingPoint extends Pick<Example, 'kind'> {
 
 /** These are chosen, not fitted: each trades false alarms against misses. */
 export const OPERATING_POINTS: Record<Question, OperatingPoint> = {
-  isThisLine: { kind: 'own', isYes: true, share: 0.993 },
-  isMissing: { kind: 'own', isYes: false, share: 0.008 },
-  isExtra: { kind: 'extra', isYes: true, share: 0.88 },
-  isWellSaid: { kind: 'own', isYes: true, share: 0.97 },
-  isWrongSound: { kind: 'own', isYes: false, share: 0.055 },
+  isThisLine: { kind: 'own', isYes: true, share: 0.9935 },
+  isMissing: { kind: 'own', isYes: false, share: 0.009 },
+  isExtra: { kind: 'extra', isYes: true, share: 0.9 },
+  isWellSaid: { kind: 'own', isYes: true, share: 0.96 },
+  isWrongSound: { kind: 'own', isYes: false, share: 0.044 },
 };
 
 /** Between these, experts' ratings of a word are neither a yes nor a no. */

@@ -10,7 +10,7 @@ import { Random } from '../random';
 import type { Example } from './gather';
 import { weightOf } from './weighting';
 
-const HIDDEN_UNITS = 16;
+const HIDDEN_UNITS = 24;
 const BATCH_SIZE = 512;
 const SCHEDULE = { steps: 1500, peakRate: 0.01, weightDecay: 0.15 };
 

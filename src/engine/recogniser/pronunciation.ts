@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { HeardWord } from '../../features/scoring/types';
 import type { WrongSound } from '../../types/sounds';
 import type { Analysis } from './analysis';
+import { oddsOf } from './evidence/rivals';
 import { examineSounds, type SoundEvidence, type SuspectSound } from './evidence/sounds';
 import { wordFeatures } from './evidence/words';
 import { ask, type Judges } from './judges/judge';
@@ -11,7 +12,9 @@ import type { SaidWord } from './presence';
 import { bare } from './sounds/phones';
 
 /** In a word that is surely wrong somewhere, a sound is named on this much less evidence, as log-odds. */
-const NAMING_ALLOWANCE = 2;
+const NAMING_ALLOWANCE = 4;
+/** The judge knows which faults are common, but none is told unless the audio also favours it, by this many nats. */
+const LEAST_ODDS = 0.5;
 /** What a sound became is said only if that is this certain. */
 const LEAST_CERTAINTY = 0.6;
 /** Other words were clearly said when Moonshine is this sure of them, and their phones fit this much better. */
@@ -43,7 +46,10 @@ export function judgePronunciation(
   { isWrongSound, isWellSaid }: Judges,
 ): Verdict {
   const ranked = suspects
-    .map((suspect) => ({ ...suspect, logOdds: ask(isWrongSound, suspect.features) }))
+    .map((suspect) => ({
+      ...suspect,
+      logOdds: Math.min(ask(isWrongSound, suspect.features), oddsOf(suspect) - LEAST_ODDS),
+    }))
     .sort((a, b) => b.logOdds - a.logOdds);
   const surest = ranked.at(0);
   const wellSaid = sigmoid(ask(isWellSaid, features));

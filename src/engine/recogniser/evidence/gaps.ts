@@ -6,17 +6,14 @@ import { average, squash } from '../maths';
 import type { DictatedWord } from '../moonshine';
 import { alignWords, LEAST_PAUSE_FRAMES } from '../phones/align';
 import type { PhoneScores } from '../phones/phoneScores';
-import { ADDED_VOWELS } from '../sounds/edits';
-import { isVowel } from '../sounds/phones';
+import { editsOf } from '../sounds/edits';
 import { measureFit, type Sides, speechFrames, tryBetween } from './fit';
 import { dictatedIn, type Examination, overallFeatures } from './words';
 
 /** Stray speech is looked for twice: where it fits a little better than the line, and where it fits far better. */
 const STRAY_COSTS = { loose: 1, strict: 2.5 };
 /** In frames. A longer one is a hesitation, and an extra. */
-const LONGEST_ADDED_VOWEL = 12;
-/** In nats. A worse fit leaves other sounds unexplained. */
-const LEAST_ADDED_VOWEL_SCORE = -25;
+const LONGEST_ADDED_SOUND = 12;
 /** What an extra sound is called when Moonshine made no word of it. */
 const FILLER: DictatedWord = { text: 'uh', logProbability: -10 };
 
@@ -46,16 +43,19 @@ function findSpareWords(
   return { unmatched, spare: unmatched.length > 0 ? unmatched : [edges[0] ?? FILLER] };
 }
 
-/** How well a gap aligns as a short vowel that runs on from the consonant before it, as in "desk-uh". */
-function addedVowelScore(phones: PhoneScores, sides: Sides): number {
-  const last = sides[0].at(-1)?.place?.phones.at(-1);
-  if (!last || isVowel(last.phone)) return -Infinity;
+/** How well a gap aligns as one short sound that runs on from the word before it: "desk-uh", "time-s". */
+function addedSoundScore(phones: PhoneScores, sides: Sides): number {
+  const word = sides[0].at(-1)?.place;
+  if (!word) return -Infinity;
+  const endings = editsOf([word.phones[word.phones.length - 1].phone]).flatMap(({ expected, heard }) =>
+    !expected && heard ? [[heard]] : [],
+  );
   const {
     score,
-    places: [vowel],
-  } = tryBetween(phones, sides, [ADDED_VOWELS.map((phone) => [phone])]);
-  const runsOn = vowel && vowel.start - last.end < LEAST_PAUSE_FRAMES;
-  return runsOn && vowel.end - vowel.start <= LONGEST_ADDED_VOWEL ? score : -Infinity;
+    places: [sound],
+  } = tryBetween(phones, sides, [endings]);
+  const runsOn = sound && sound.start - word.end < LEAST_PAUSE_FRAMES;
+  return runsOn && sound.end - sound.start <= LONGEST_ADDED_SOUND ? score : -Infinity;
 }
 
 /** The evidence that something was added in each gap of a run of words. */
@@ -69,6 +69,10 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
     return (at: number): number =>
       Math.log1p(sumBy(strays, (stray) => (stray.node === at ? speechFrames(phones, stray).length : 0)));
   });
+  // Talk that goes on faintly elsewhere in the take is likely to be what fills a gap too.
+  const takeFaint = Math.log1p(
+    phones.faint.filter((isFaint, frame) => isFaint && phones.speechFit(frame) === 0).length,
+  );
 
   return range(words.length + 1).map((at) => {
     const { unmatched, spare } = findSpareWords(analysis, examination, at);
@@ -77,6 +81,9 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
     const filled = tryBetween(phones, sides, spareSounds);
     const empty = tryBetween(phones, sides, []);
     const spareFits = filled.places.map((place) => measureFit(phones, place));
+    const spareFrames = filled.places.flatMap((place) =>
+      place ? phones.faint.slice(place.start, place.end) : [],
+    );
     const [previous, next] = [words.at(at > 0 ? at - 1 : Infinity), words.at(at)];
     const neighbours = [previous, next].flatMap((word) => word ?? []);
     const room = { start: previous?.place?.end ?? 0, end: next?.place?.start ?? phones.frameCount };
@@ -91,6 +98,8 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
       spareForced: average(spare, ({ logProbability }) => squash(logProbability)),
       spareGain: squash(filled.score - empty.score || 0),
       spareFit: average(spareFits, (fit) => fit.overPhones),
+      spareFaint: average(spareFrames, Number),
+      takeFaint,
       sparePace: average(spareFits, (fit) => fit.logFramesAPhone),
       logSparePhones: Math.log(sumBy(spareSounds, ([first]) => first.length)),
       misfit: squash(empty.score),
@@ -105,7 +114,8 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
       isFirst: Number(!previous),
       isLast: Number(!next),
     };
-    const isAddedVowel = addedVowelScore(phones, sides) >= Math.max(filled.score, LEAST_ADDED_VOWEL_SCORE);
-    return { words: isAddedVowel ? [] : spare.map(({ text }) => text), features };
+    const anySpeech = tryBetween(phones, sides, [], STRAY_COSTS.loose);
+    const isAddedSound = addedSoundScore(phones, sides) >= Math.max(filled.score, anySpeech.score);
+    return { words: isAddedSound ? [] : spare.map(({ text }) => text), features };
   });
 }

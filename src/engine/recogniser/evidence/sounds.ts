@@ -50,6 +50,14 @@ function peakOf(scores: PhoneScores, phone: string, { start, end }: Span): numbe
   return Math.max(...phoneTrack(scores, phone, reach));
 }
 
+/** The likeliest of the ways in which one sound may have gone wrong, and its share of their odds. */
+function likeliestOf(rivals: Rival[]): { rival: Rival; certainty: number } {
+  // The network is overconfident about sounds that lie between English ones, so the prior counts twice.
+  const chanceOf = (rival: Rival): number => Math.exp(oddsOf(rival) - oddsOf(rivals[0])) * rival.edit.prior;
+  const ways = uniqBy(rivals, ({ edit }) => edit.heard).sort((a, b) => chanceOf(b) - chanceOf(a));
+  return { rival: ways[0], certainty: chanceOf(ways[0]) / sumBy(ways, chanceOf) };
+}
+
 function kindFeatures({ edit, phones }: Rival): Features {
   const { at, expected, heard, prior } = edit;
   const next = phones.at(expected ? at + 1 : at);
@@ -99,13 +107,7 @@ function examineWord(analysis: Analysis, words: WordEvidence[], at: number): Sou
     groupBy(searchRivals(word, room, native), ({ edit }) => `${edit.at} ${!edit.expected}`),
   );
   const suspects = slots.slice(0, SUSPECTS_A_WORD).flatMap((rivals): SuspectSound[] => {
-    const [rival] = rivals;
-    const certainty =
-      1 /
-      sumBy(
-        uniqBy(rivals, ({ edit }) => edit.heard),
-        (other) => Math.exp(oddsOf(other) - oddsOf(rival)),
-      );
+    const { rival, certainty } = likeliestOf(rivals);
     const { expected, heard } = rival.edit;
     const edited = applyEdit(rival.phones, rival.edit);
     const place = placeOf([edited]);

@@ -35,7 +35,7 @@ const SWAP_PRIORS = new Map([
 ]);
 
 /** How the vowel that opens a consonant can sound to an English ear. */
-export const ADDED_VOWELS = [SCHWA, 'IH', 'UH', 'IY'];
+const ADDED_VOWELS = [SCHWA, 'IH', 'UH', 'IY'];
 const PALATALS = ['SH', 'ZH', 'CH', 'JH'];
 /** The consonants that may end a Korean syllable unchanged, and so draw no vowel. */
 const SONORANTS = ['M', 'N', 'NG', 'L', 'R'];
