@@ -13,7 +13,7 @@ const PHOTOS_REASON =
 const config: ExpoConfig = {
   name: 'Shadowing Coach',
   slug: 'shadowing-coach',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE,

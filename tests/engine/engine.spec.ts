@@ -36,7 +36,7 @@ for (const voice of ['slt', 'rms', 'awb']) {
 }
 
 test('a relaxed b is not taken for a v, wherever in a frame the take begins', async () => {
-  for (let delay = 0; delay < 20 * SAMPLES_PER_MS; delay += 27) {
+  for (let delay = 0; delay < 20 * SAMPLES_PER_MS; delay += 10) {
     const samples = new Float32Array(2.5 * SAMPLE_RATE);
     samples.set(speech('be-back.slt'), delay);
     expect(await take(samples, "I'll be back.")).toMatchObject({ overall: 67 });

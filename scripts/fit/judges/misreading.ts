@@ -1,7 +1,8 @@
+import { isVowel, withoutStress } from '../../../src/features/phones';
 import { Dictionary } from '../../../src/engine/recogniser/sounds/dictionary';
 import { applyEdit, type Edit, editsOf } from '../../../src/engine/recogniser/sounds/edits';
 import { isNativeVariant, type WordInContext } from '../../../src/engine/recogniser/sounds/nativeVariants';
-import { bare, CONSONANTS, isVowel, type Phones, VOWELS } from '../../../src/engine/recogniser/sounds/phones';
+import { CONSONANTS, type Phones, VOWELS } from '../../../src/engine/recogniser/sounds/phones';
 import type { Random } from '../random';
 
 const KIND_CHANCES = { swapped: 0.6, dropped: 0.12, added: 0.28 };
@@ -15,7 +16,7 @@ export interface Misreading {
 
 /** The fault by which `due` comes out as the word that was said, unless natives do the same. */
 export function explain(due: Phones, said: WordInContext): Misreading[] {
-  const spelled = (phones: Phones): string => phones.map(bare).join();
+  const spelled = (phones: Phones): string => phones.map(withoutStress).join();
   const edit = editsOf(due).find((it) => spelled(applyEdit(due, it)) === spelled(said.phones));
   return edit && !isNativeVariant(edit, { ...said, phones: due }) ? [{ due, edit }] : [];
 }

@@ -1,10 +1,11 @@
 import { groupBy, uniq } from 'es-toolkit';
 
+import { withoutStress } from '../../../src/features/phones';
 import { tokenise } from '../../../src/engine/recogniser/moonshine/vocabulary';
 import type { Dictionary } from '../../../src/engine/recogniser/sounds/dictionary';
 import { applyEdit, editsOf } from '../../../src/engine/recogniser/sounds/edits';
 import type { WordInContext } from '../../../src/engine/recogniser/sounds/nativeVariants';
-import { bare, likeness, type Phones } from '../../../src/engine/recogniser/sounds/phones';
+import { likeness, type Phones } from '../../../src/engine/recogniser/sounds/phones';
 import type { Clip } from '../corpus/encode';
 import { rareWord, vocabularyOf } from '../corpus/words';
 import { Random } from '../random';
@@ -57,7 +58,10 @@ export class TrialMaker {
     const common = vocabularyOf(dictionary).filter((word) => word.length > 2 && tokenise(word).length === 1);
     const edited = uniq([...this.lines.flat(), ...common]).flatMap((word) => {
       const [phones] = dictionary.soundsOf(word);
-      return editsOf(phones).map((edit) => ({ word, said: applyEdit(phones, edit).map(bare).join() }));
+      return editsOf(phones).map((edit) => ({
+        word,
+        said: applyEdit(phones, edit).map(withoutStress).join(),
+      }));
     });
     this.nearWords = groupBy(edited, ({ said }) => said);
   }
@@ -120,7 +124,7 @@ export class TrialMaker {
     const options = words.flatMap((_, source) => {
       const said = this.asSaid(words, source, clip);
       if (!said) return [];
-      return (this.nearWords[said.phones.map(bare).join()] ?? [])
+      return (this.nearWords[said.phones.map(withoutStress).join()] ?? [])
         .filter(({ word }) => likeness(this.dictionary.soundsOf(word), [said.phones]) < 1)
         .flatMap(({ word: text }) =>
           explain(this.dictionary.soundsOf(text)[0], { ...said, text }).map((misreading) => ({

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { withoutStress } from '../../../src/features/phones';
 import { FEATURE_COUNT } from '../../../src/engine/recogniser/phones/frameFeatures';
-import { bare, PHONE_CLASSES } from '../../../src/engine/recogniser/sounds/phones';
+import { PHONE_CLASSES } from '../../../src/engine/recogniser/sounds/phones';
 import { type Clip, encode } from '../corpus/encode';
 import { FOLDS, HELD_OUT_FOLD } from '../corpus/manifest';
 import type { Context, Stage } from '../stage';
@@ -45,7 +46,9 @@ function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: n
   if (phone === 0) return { phone };
   if (!ratings) return { phone, ratings: [0, 1, 0] };
   const rating = ratings.wordAccuracy[word];
-  const isMarked = ratings.faults[word]?.some(({ expected }) => expected === bare(PHONE_CLASSES[phone]));
+  const isMarked = ratings.faults[word]?.some(
+    ({ expected }) => expected === withoutStress(PHONE_CLASSES[phone]),
+  );
   return {
     phone: rating === 10 ? phone : null,
     ratings: [Number(rating <= 6), ratings.accuracy / 10, isMarked === undefined ? null : Number(isMarked)],

@@ -1,10 +1,10 @@
+import { withoutStress } from '../../features/phones';
 import type { ReadModelFile, Recogniser } from '../types';
 import judges from './judges/weights.json';
 import { loadMoonshine, openWordDecoder } from './moonshine';
 import { loadPhoneModel } from './phones/phoneModel';
 import { dictate, type Models, recognise } from './recognise';
 import { loadDictionary } from './sounds/dictionary';
-import { bare } from './sounds/phones';
 
 /** Loads the speech models. The same code runs in Node and in the engine page's worker. */
 export async function createRecogniser(readFile: ReadModelFile): Promise<Recogniser> {
@@ -26,6 +26,6 @@ export async function createRecogniser(readFile: ReadModelFile): Promise<Recogni
       const phones = dictionary.lookUp(spelling).at(0);
       return phones ? { spelling, phones } : null;
     },
-    pronounce: (word) => dictionary.soundsOf(word).map((phones) => phones.map(bare).join(' ')),
+    pronounce: (word) => dictionary.soundsOf(word).map((phones) => phones.map(withoutStress).join(' ')),
   };
 }

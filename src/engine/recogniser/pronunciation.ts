@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { withoutStress } from '../../features/phones';
 import type { HeardWord } from '../../features/scoring/types';
 import type { WrongSound } from '../../types/sounds';
 import type { Analysis } from './analysis';
@@ -9,7 +10,6 @@ import { wordFeatures } from './evidence/words';
 import { ask, type Judges } from './judges/judge';
 import { sigmoid } from './maths';
 import type { SaidWord } from './presence';
-import { bare } from './sounds/phones';
 
 /** In a word that is surely wrong somewhere, a sound is named on this much less evidence, as log-odds. */
 const NAMING_ALLOWANCE = 4;
@@ -33,10 +33,10 @@ export function examinePronunciation(analysis: Analysis, words: SaidWord[]): Sou
 }
 
 function toWrongSound({ edit: { at, expected, heard }, certainty }: SuspectSound): WrongSound[] {
-  if (!expected) return heard ? [{ kind: 'added', at, expected: null, heard: bare(heard) }] : [];
+  if (!expected) return heard ? [{ kind: 'added', at, expected: null, heard: withoutStress(heard) }] : [];
   if (certainty < LEAST_CERTAINTY) return [{ kind: 'unclear', at, expected, heard: null }];
   if (!heard) return [{ kind: 'dropped', at, expected, heard: null }];
-  return [{ kind: 'swapped', at, expected, heard: bare(heard) }];
+  return [{ kind: 'swapped', at, expected, heard: withoutStress(heard) }];
 }
 
 /** Judges one word of the line. A wrong sound brings its confidence below a half. */

@@ -78,10 +78,8 @@ export async function recognise(
   const transcript = analysis.dictated.map(({ text }) => text).join(' ');
 
   const line = await examineLine(analysis, wording);
-  const said =
-    ask(judges.isThisLine, await lineFeatures(analysis, line)) > 0 &&
-    (await dropMissing(analysis, line, judges));
-  if (!said || said.words.length === 0) return { outcome: 'different-line', transcript };
+  const said = await dropMissing(analysis, line, judges);
+  if (said.words.length === 0) return { outcome: 'different-line', transcript };
 
   const words = await addExtras(analysis, said.words, examineGaps(analysis, said), judges);
   const heard = examinePronunciation(analysis, words).map((evidence, at): HeardWord => {
@@ -92,5 +90,13 @@ export async function recognise(
     const confidence = extraChance ?? sigmoid(ask(judges.isWellSaid, evidence.features));
     return { ...word, confidence, soundedLike: null, wrongSounds: null };
   });
-  return { outcome: 'heard', transcript, words: heard };
+
+  // A short line gives its judge little to go on, but one whose words were mostly said well is not another line.
+  const wellSaid = heard.filter(({ confidence }, at) => confidence >= 0.5 && !words[at].extraChance);
+  const isThisLine =
+    wellSaid.length > Math.max(1, line.length / 2, heard.length / 2) ||
+    ask(judges.isThisLine, await lineFeatures(analysis, line)) > 0;
+  return isThisLine
+    ? { outcome: 'heard', transcript, words: heard }
+    : { outcome: 'different-line', transcript };
 }

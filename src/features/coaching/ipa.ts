@@ -1,5 +1,6 @@
+import { isVowel } from '../phones';
 import { joinRuns, type MarkedText } from './marks';
-import { isVowel, symbolOf } from './phones';
+import { symbolOf } from './phones';
 
 /** The consonants that may open an English syllable together. */
 const ONSET =

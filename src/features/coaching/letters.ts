@@ -1,10 +1,10 @@
 import { deburr, groupBy, minBy, range } from 'es-toolkit';
 
+import { withoutStress } from '../phones';
 import type { Pronunciation } from '../../types/sounds';
 import type { Span } from '../wording/unspoken';
 import { GRAPHEMES } from './graphemes';
 import { joinRuns, type MarkedText } from './marks';
-import { withoutStress } from './phones';
 
 interface Alignment {
   cost: number;

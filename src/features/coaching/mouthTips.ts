@@ -1,6 +1,7 @@
+import { isVowel, withoutStress } from '../phones';
 import type { Phone, Pronunciation, WrongSound } from '../../types/sounds';
 import { CONTRASTS, HOW_TO_END, HOW_TO_SAY } from './articulation';
-import { isVowel, symbolOf, withoutStress } from './phones';
+import { symbolOf } from './phones';
 
 const VOICELESS_TWINS: Record<Phone, Phone | undefined> = {
   B: 'P',

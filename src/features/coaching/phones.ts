@@ -1,3 +1,4 @@
+import { isVowel, withoutStress } from '../phones';
 import type { Phone } from '../../types/sounds';
 
 /** Each vowel as learners' dictionaries write it, with a word that everyone knows it from. */
@@ -32,12 +33,6 @@ const CONSONANTS: Record<Phone, { ipa: string; name: string } | undefined> = {
   Y: { ipa: 'j', name: 'y' },
   ZH: { ipa: 'ʒ', name: 'zh' },
 };
-
-/** "EY" for "EY1". */
-export const withoutStress = (phone: string): Phone => phone.replace(/\d$/, '');
-
-/** Whether a phone, with or without its stress digit, is a vowel. */
-export const isVowel = (phone: string | undefined): boolean => withoutStress(phone ?? '') in VOWELS;
 
 /** What people call a consonant: "th", "sh", "r". */
 export const consonantName = (phone: Phone): string => CONSONANTS[phone]?.name ?? phone.toLowerCase();

@@ -1,6 +1,7 @@
+import { isVowel } from '../phones';
 import type { Pronunciation, WrongSound } from '../../types/sounds';
 import { spellPhones } from './letters';
-import { consonantName, isVowel, symbolOf, VOWELS } from './phones';
+import { consonantName, symbolOf, VOWELS } from './phones';
 
 const ADDED_VOWELS: Record<string, string | undefined> = { IY: 'ee', IH: 'ih', UW: 'oo' };
 

@@ -2,14 +2,14 @@ import { partition } from 'es-toolkit';
 
 import { MAX_CUES, MAX_LINE_CHARACTERS } from '../../constants/subtitles';
 import type { LineDraft } from '../../types/library';
+import { hasHangul } from '../subtitles/languages';
 import { findWrittenWords } from '../wording/writtenWords';
 
-const HANGUL = /[가-힣ㄱ-ㅣ]/;
 const QUOTED_CHARACTERS = 30;
 
 /** By its words, so that "I love 김치" is English and "OK, 알았어" is Korean. */
 export function isKorean(row: string): boolean {
-  const [korean, others] = partition(row.split(' '), (word) => HANGUL.test(word));
+  const [korean, others] = partition(row.split(' '), (word) => hasHangul(word));
   const english = others.filter((word) => /[a-z]/i.test(word));
   return korean.length > (english.length < 2 ? 0 : english.length);
 }

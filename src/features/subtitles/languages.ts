@@ -20,7 +20,8 @@ const countOf = (text: string, letter: RegExp): number => text.split(letter).len
 const isMostlyLatin = (row: string): boolean =>
   LATIN.test(row) && (!OTHER_SCRIPT.test(row) || countOf(row, LATIN) > 3 * countOf(row, OTHER_SCRIPT));
 
-const hasHangul = (row: string): boolean => HANGUL.test(row);
+/** Whether a text has any Korean letter. */
+export const hasHangul = (row: string): boolean => HANGUL.test(row);
 
 /** The share of a track's worded cues that have a row of some kind, judged by an even spread of them. */
 function shareOf({ cues }: Track, isOfKind: (row: string) => boolean): number {

@@ -1,9 +1,10 @@
 import { range, sum } from 'es-toolkit';
 
+import { isVowel } from '../../../features/phones';
 import { average } from '../maths';
 import { alignWords, type PlacedWord, WORST_FIT } from '../phones/align';
 import { BADLY_SAID, MARKED, type PhoneScores, type Span, TAKE_RATING } from '../phones/phoneScores';
-import { classOf, isVowel, type Phones, SILENCE } from '../sounds/phones';
+import { classOf, type Phones, SILENCE } from '../sounds/phones';
 
 /** How well the frames of a word bear out its phones. Log-probabilities, so 0 is best. */
 export interface PhoneFit {

@@ -1,11 +1,12 @@
 import { maxBy } from 'es-toolkit';
 
+import { withoutStress } from '../../../features/phones';
 import { LEAST_PAUSE_FRAMES, type PlacedWord } from '../phones/align';
 import { type Likelihood, likelihoodIn } from '../phones/likelihood';
 import type { PhoneScores, Span } from '../phones/phoneScores';
 import { applyEdit, type Edit, editsOf } from '../sounds/edits';
 import { isNativeVariant } from '../sounds/nativeVariants';
-import { bare, type Phones } from '../sounds/phones';
+import { type Phones } from '../sounds/phones';
 
 /** Room for an added vowel, in a pause or at the end of the take. */
 const REACH_FRAMES = 12;
@@ -66,7 +67,7 @@ export const oddsOf = ({ contrast, edit }: Rival): number => contrast + Math.log
 
 /** Tries every wrong sound in a word, and gives those that could have been made, likeliest first. */
 export function searchRivals({ text, sounds }: FoundWord, room: Room, likelihood: Likelihood): Rival[] {
-  const listed = new Set(sounds.map((phones) => phones.map(bare).join()));
+  const listed = new Set(sounds.map((phones) => phones.map(withoutStress).join()));
   const own = Math.max(...sounds.map(likelihood));
   const touching = {
     before: room.isAfterPause ? undefined : room.before.at(-1),
@@ -78,7 +79,7 @@ export function searchRivals({ text, sounds }: FoundWord, room: Room, likelihood
       const gain = likelihood(edited) - own;
       if (!(gain > HOPELESS && gain < Infinity)) return [];
       const isNative =
-        listed.has(edited.map(bare).join()) || isNativeVariant(edit, { text, phones, ...touching });
+        listed.has(edited.map(withoutStress).join()) || isNativeVariant(edit, { text, phones, ...touching });
       return { phones, edit, gain, isNative };
     }),
   );

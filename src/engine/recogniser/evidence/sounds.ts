@@ -1,5 +1,6 @@
 import { groupBy, mean, sumBy, uniqBy } from 'es-toolkit';
 
+import { isVowel } from '../../../features/phones';
 import type { Analysis } from '../analysis';
 import type { Features } from '../judges/judge';
 import { average, squash } from '../maths';
@@ -7,7 +8,7 @@ import { type PlacedWord, WORST_FIT } from '../phones/align';
 import { SLACK_FRAMES } from '../phones/likelihood';
 import { MARKED, type PhoneScores, type Span } from '../phones/phoneScores';
 import { applyEdit } from '../sounds/edits';
-import { isVowel, likeness, mannerFeatures, type Phones } from '../sounds/phones';
+import { likeness, mannerFeatures, type Phones } from '../sounds/phones';
 import { around, meanOutput, phoneTrack, takeRating, tryBetween } from './fit';
 import { likelihoodInRoom, oddsOf, type Rival, roomAround, searchRivals } from './rivals';
 import type { WordEvidence } from './words';

@@ -1,10 +1,10 @@
+import { withoutStress } from '../../../features/phones';
 import { applyEdit, editsOf } from './edits';
 import { isNativeVariant } from './nativeVariants';
-import { bare } from './phones';
 
 function editThatMakes(due: string, said: string) {
   const phones = due.split(' ');
-  const edit = editsOf(phones).find((it) => applyEdit(phones, it).map(bare).join(' ') === said);
+  const edit = editsOf(phones).find((it) => applyEdit(phones, it).map(withoutStress).join(' ') === said);
   return { phones, edit };
 }
 

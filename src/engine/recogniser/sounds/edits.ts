@@ -1,5 +1,6 @@
+import { isVowel, withoutStress } from '../../../features/phones';
 import type { Phone } from '../../../types/sounds';
-import { bare, CONSONANTS, isVowel, MANNERS, type Phones, SCHWA, VOWELS } from './phones';
+import { CONSONANTS, MANNERS, type Phones, SCHWA, VOWELS } from './phones';
 
 /** One change to a word's phones. An added sound has no `expected` and goes before `at`; a dropped one has no `heard`. */
 export interface Edit {
@@ -41,7 +42,7 @@ const PALATALS = ['SH', 'ZH', 'CH', 'JH'];
 const SONORANTS = ['M', 'N', 'NG', 'L', 'R'];
 
 function swapsAt(phones: Phones, at: number): Edit[] {
-  const expected = bare(phones[at]);
+  const expected = withoutStress(phones[at]);
   return (isVowel(expected) ? VOWELS : CONSONANTS)
     .filter((heard) => heard !== expected)
     .map((heard) => ({
@@ -54,7 +55,7 @@ function swapsAt(phones: Phones, at: number): Edit[] {
 
 /** Endings and clusters lose consonants, and Korean has no w before "oo", nor y before "ee". */
 function dropsAt(phones: Phones, at: number): Edit[] {
-  const [expected, next] = [bare(phones[at]), phones.at(at + 1)];
+  const [expected, next] = [withoutStress(phones[at]), phones.at(at + 1)];
   if (isVowel(expected) || phones.length === 1) return [];
   const isInCluster = (next && !isVowel(next)) || (at > 0 && !isVowel(phones[at - 1]));
   const isTypical = next ? /^(W U|Y I)/.test(`${expected} ${next}`) : isInCluster || expected === 'Z';

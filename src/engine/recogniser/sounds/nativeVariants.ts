@@ -1,5 +1,6 @@
+import { withoutStress } from '../../../features/phones';
 import type { Edit } from './edits';
-import { bare, type Phones } from './phones';
+import { type Phones } from './phones';
 
 /** Words that have weak forms in running speech. */
 const WEAK_WORDS = new Set(
@@ -95,12 +96,12 @@ export interface WordInContext {
 export function isNativeVariant(edit: Edit, { text, phones, before, after }: WordInContext): boolean {
   const { at, expected, heard } = edit;
   // A sound that merges with its like in the next word cannot be told to be there or not.
-  const sound = bare(expected ?? heard ?? '');
+  const sound = withoutStress(expected ?? heard ?? '');
   const touching = at === 0 ? before : at >= phones.length - Number(!!expected) ? after : undefined;
-  if (!(expected && heard) && touching && bare(touching) === sound) return true;
+  if (!(expected && heard) && touching && withoutStress(touching) === sound) return true;
 
-  const left = [before ?? '|', '#', ...phones.slice(0, at)].map(bare);
-  const right = [...phones.slice(expected ? at + 1 : at), '#', after ?? '|'].map(bare);
+  const left = [before ?? '|', '#', ...phones.slice(0, at)].map(withoutStress);
+  const right = [...phones.slice(expected ? at + 1 : at), '#', after ?? '|'].map(withoutStress);
   const surroundings = `${left.join(' ')} _${expected ? phones[at].slice(expected.length) : ''} ${right.join(' ')} `;
   const isWeak = WEAK_WORDS.has(text) && !!(before ?? after);
   return (isWeak ? WITH_WEAK_FORMS : ALWAYS).some((allows) => allows(edit, surroundings));

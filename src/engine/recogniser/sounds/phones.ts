@@ -1,3 +1,4 @@
+import { withoutStress } from '../../../features/phones';
 import { packPhones, phoneDistance } from '../../../features/scoring/sounds';
 import type { Phone } from '../../../types/sounds';
 
@@ -13,18 +14,12 @@ export const SCHWA = 'AH0';
 export const PHONE_CLASSES = ['SIL', SCHWA, ...VOWELS, ...CONSONANTS];
 export const SILENCE = 0;
 
-/** A phone without its stress digit. */
-export const bare = (phone: string): Phone => (phone.length > 2 ? phone.slice(0, 2) : phone);
-
 const CLASSES = new Map(PHONE_CLASSES.map((phone, index) => [phone, index]));
 
 /** A phone's class in the phone model. */
 export function classOf(phone: string): number {
-  return CLASSES.get(phone) ?? CLASSES.get(bare(phone)) ?? SILENCE;
+  return CLASSES.get(phone) ?? CLASSES.get(withoutStress(phone)) ?? SILENCE;
 }
-
-/** Whether a phone is a vowel. */
-export const isVowel = (phone: string): boolean => 'AEIOU'.includes(phone[0]);
 
 /** How alike two words can sound, from 0 to 1, given their packed pronunciations. */
 export function packedLikeness(first: string[], second: string[]): number {
@@ -53,7 +48,7 @@ export function mannerFeatures(role: string, phone: string | null): Record<strin
   return Object.fromEntries(
     Object.entries(MANNERS).map(([manner, phones]) => [
       role + manner,
-      Number(phones.includes(bare(phone ?? ''))),
+      Number(phones.includes(withoutStress(phone ?? ''))),
     ]),
   );
 }
