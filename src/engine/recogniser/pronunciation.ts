@@ -32,6 +32,11 @@ export function examinePronunciation(analysis: Analysis, words: SaidWord[]): Sou
   }));
 }
 
+/** A word said alone is misheard more often, so there an unusual fault has to overcome its prior twice. */
+function marginOf(suspect: SuspectSound): number {
+  return oddsOf(suspect) - LEAST_ODDS + suspect.features.isAlone * Math.log(suspect.edit.prior);
+}
+
 function toWrongSound({ edit: { at, expected, heard }, certainty }: SuspectSound): WrongSound[] {
   if (!expected) return heard ? [{ kind: 'added', at, expected: null, heard: withoutStress(heard) }] : [];
   if (certainty < LEAST_CERTAINTY) return [{ kind: 'unclear', at, expected, heard: null }];
@@ -48,7 +53,7 @@ export function judgePronunciation(
   const ranked = suspects
     .map((suspect) => ({
       ...suspect,
-      logOdds: Math.min(ask(isWrongSound, suspect.features), oddsOf(suspect) - LEAST_ODDS),
+      logOdds: Math.min(ask(isWrongSound, suspect.features), marginOf(suspect)),
     }))
     .sort((a, b) => b.logOdds - a.logOdds);
   const surest = ranked.at(0);
