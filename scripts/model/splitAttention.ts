@@ -1,18 +1,16 @@
 import { range } from 'es-toolkit';
 
-import { type Graph, makersIn, namesOf, type Node, nodesFor, onnx } from './onnxGraph';
+import { type Graph, HEADS, makersIn, namesOf, type Node, nodesFor, onnx } from './onnxGraph';
 
-/** More groups would save little more, and each adds nodes to load. */
-const GROUPS = 4;
 const ALONG_HEADS = [{ name: 'axis', type: onnx.AttributeProto.AttributeType.INT, i: 1 }];
 
 /**
- * Has attention work on a few heads at a time. Over 30 s of audio, the weights of all heads at once take 100 MB
+ * Has attention work on one head at a time. Over 30 s of audio, the weights of all heads at once take 100 MB
  * of a heap that never shrinks.
  */
 export function splitAttention(graph: Graph): void {
   const makerOf = makersIn(graph);
-  const partsOf = (name: string): string[] => range(GROUPS).map((group) => `${name}/${group}`);
+  const partsOf = (name: string): string[] => range(HEADS).map((head) => `${name}/${head}`);
 
   graph.node = (graph.node as Node[]).flatMap((node): onnx.INodeProto[] => {
     const softmax = makerOf.get(node.input[0]);
@@ -26,12 +24,12 @@ export function splitAttention(graph: Graph): void {
       input: [name],
       output: partsOf(name),
     }));
-    const attentions = range(GROUPS).flatMap((group) =>
+    const attentions = range(HEADS).flatMap((head) =>
       [...scalings, scores, softmax, node].map(({ opType, attribute, input, output }) => ({
         opType,
         attribute,
-        input: input.map((name) => (makerOf.has(name) ? partsOf(name)[group] : name)),
-        output: output.map((name) => partsOf(name)[group]),
+        input: input.map((name) => (makerOf.has(name) ? partsOf(name)[head] : name)),
+        output: output.map((name) => partsOf(name)[head]),
       })),
     );
     const join = {

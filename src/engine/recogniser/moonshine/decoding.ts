@@ -11,7 +11,7 @@ const HEAD_SIZE = 36;
 /** Each token of a pass costs 128 KB of scores in a heap that never shrinks. */
 const MOST_TOKENS_A_PASS = 24;
 /** A usual take is done sooner than this. A long one would pile up 400 MB of garbage before its end. */
-const COLLECT_EVERY_MS = 400;
+const COLLECT_EVERY_MS = 250;
 
 type Cache = Record<string, Tensor>;
 
