@@ -60,8 +60,10 @@ test('another word in the place of one is doubted, and named', async () => {
 test('a swap is heard only when the line has the other sound', async () => {
   const take = speech('bowl-of-lice.rms');
   expect((await hear(take, 'I want a bowl of rice'))[5]).toMatchObject({
-    soundedLike: 'lice',
-    wrongSounds: { word: { spelling: 'rice', phones: ['R', 'AY1', 'S'] } },
+    wrongSounds: {
+      word: { spelling: 'rice', phones: ['R', 'AY1', 'S'] },
+      sounds: [{ expected: 'R', heard: 'L' }],
+    },
   });
   expect(wellSaid(await hear(take, 'I want a bowl of lice'))).toBe('i want a bowl of lice');
 });

@@ -18,7 +18,7 @@ const LEAST_ODDS = 0.5;
 /** What a sound became is said only if that is this certain. */
 const LEAST_CERTAINTY = 0.6;
 /** Other words were clearly said when Moonshine is this sure of them, and their phones fit this much better. */
-const CLEARLY_SAID = { logProbability: -0.7, contrast: 12 };
+const CLEARLY_SAID = { logProbability: -1.2, contrast: 12 };
 
 /** How one word was said. */
 export type Verdict = Pick<HeardWord, 'confidence' | 'soundedLike' | 'wrongSounds'>;
