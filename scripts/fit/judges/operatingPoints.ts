@@ -15,7 +15,7 @@ interface OperatingPoint extends Pick<Example, 'kind'> {
 export const OPERATING_POINTS: Record<Question, OperatingPoint> = {
   isThisLine: { kind: 'own', isYes: true, share: 0.9935 },
   isMissing: { kind: 'own', isYes: false, share: 0.009 },
-  isExtra: { kind: 'extra', isYes: true, share: 0.9 },
+  isExtra: { kind: 'extra', isYes: true, share: 0.893 },
   isWellSaid: { kind: 'own', isYes: true, share: 0.96 },
   isWrongSound: { kind: 'own', isYes: false, share: 0.044 },
 };
