@@ -1,41 +1,26 @@
 import { useNavigationState } from '@react-navigation/native';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { clamp } from 'es-toolkit';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { Line } from '../../../types/library';
+import { followTopRow, type TopRow } from './topRow';
 
-interface KeptPlace extends Pick<FlashListProps<Line>, 'initialScrollIndex' | 'onScroll'> {
-  key: string;
-  ref: RefObject<FlashListRef<Line> | null>;
-}
-
-/** Whether the middle of a row is on screen. */
-function isInView(list: FlashListRef<Line> | null, index: number): boolean {
-  const row = list?.getLayout(index);
-  if (!list || !row) return false;
-  const middle = list.getFirstItemOffset() + row.y + row.height / 2 - list.getAbsoluteLastScrollOffset();
-  return middle >= 0 && middle <= list.getWindowSize().height;
-}
+type KeptPlace = TopRow<Line>['props'] & { key: string };
 
 /**
  * Props that keep a list at its top row when `layout` changes, and bring it to the line that Practice left
  * off at. Rows out of view keep their old heights, so the list is started afresh at that row, not scrolled.
  */
 export function useKeptPlace(lines: Line[], lastLineId: string | null, layout: string): KeptPlace {
-  const ref = useRef<FlashListRef<Line>>(null);
   const lastIndex = useMemo(() => lines.findIndex(({ id }) => id === lastLineId), [lines, lastLineId]);
-  const topIndex = useRef(lastIndex);
-  const [start, setStart] = useState({ layout, index: lastIndex, count: 0 });
+  const follow = (index: number): TopRow<Line> => followTopRow(clamp(index, 0, lines.length - 1));
+  const [start, setStart] = useState(() => ({ layout, count: 0, top: follow(lastIndex) }));
+  const startAt = (index: number): void => setStart({ layout, count: start.count + 1, top: follow(index) });
+  if (layout !== start.layout) startAt(start.top.index());
 
-  const startAt = useEffectEvent((index: number) => {
-    topIndex.current = index;
-    setStart({ layout, index, count: start.count + 1 });
+  const showLastLine = useEffectEvent(() => {
+    if (!start.top.isInView(lastIndex)) startAt(lastIndex);
   });
-
-  useLayoutEffect(() => {
-    if (layout !== start.layout) startAt(topIndex.current);
-  }, [layout, start.layout]);
-
   const practising = useNavigationState(({ routes, index }) => routes[index].name === 'Practice');
   const hasPractised = useRef(false);
   useEffect(() => {
@@ -43,19 +28,10 @@ export function useKeptPlace(lines: Line[], lastLineId: string | null, layout: s
     if (practising || !hasPractised.current) return;
     const frame = requestAnimationFrame(() => {
       hasPractised.current = false;
-      if (!isInView(ref.current, lastIndex)) startAt(lastIndex);
+      showLastLine();
     });
     return () => cancelAnimationFrame(frame);
-  }, [practising, lastIndex]);
+  }, [practising]);
 
-  const firstIndex = Math.min(start.index, lines.length - 1);
-  return {
-    ref,
-    key: `start ${start.count}`,
-    initialScrollIndex: firstIndex > 0 ? firstIndex : undefined,
-    onScroll() {
-      const first = ref.current?.getFirstVisibleIndex() ?? 0;
-      topIndex.current = first === 0 || isInView(ref.current, first) ? first : first + 1;
-    },
-  };
+  return { key: `start ${start.count}`, ...start.top.props };
 }
