@@ -96,9 +96,9 @@ async function syncFile(
     await sync.survey(movieId, signal);
   }
 
-  const { misfit, correction } = await database.timings.find(movieId);
-  const announced = correction.length > 0 ? describeCorrection(correction) : null;
-  return { file, fits: misfit === null, misfit, announced, firstMs, lines };
+  const timing = await database.timings.find(movieId);
+  const { misfit } = timing;
+  return { file, fits: misfit === null, misfit, announced: describeCorrection(timing), firstMs, lines };
 }
 
 async function main(...args: string[]): Promise<void> {

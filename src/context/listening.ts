@@ -62,8 +62,7 @@ export function useCorrectionNotice(movieId: string): void {
   const toast = useToast();
   const timing = useTiming(movieId);
   const change = useTimingChange(movieId);
-  const fault =
-    timing?.correction.length && !timing.isAnnounced ? describeCorrection(timing.correction) : null;
+  const fault = timing && !timing.isAnnounced ? describeCorrection(timing) : null;
 
   const announce = useEffectEvent(() => {
     const undo = (): void => void change(() => ({ isUndone: true })).catch(toast.fail);

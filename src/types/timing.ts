@@ -41,6 +41,8 @@ export interface Timing {
   nudged: Record<string, TimeRange>;
   /** The learner turned down `correction` and `mended`. */
   isUndone: boolean;
+  /** Enough of the film has been heard to tell an offset from drift or jumps. */
+  isDiagnosed: boolean;
   isAnnounced: boolean;
   /** Listening or the learner has settled the sound track. */
   isTrackChosen: boolean;

@@ -19,6 +19,9 @@ export const shiftRange = ({ startMs, endMs }: TimeRange, ms: number): TimeRange
 /** In milliseconds. */
 export const lengthOf = ({ startMs, endMs }: TimeRange): number => endMs - startMs;
 
+/** The time half way through a range. */
+export const middleOf = ({ startMs, endMs }: TimeRange): number => (startMs + endMs) / 2;
+
 /** How long two ranges run together. */
 export const overlapMs = (a: TimeRange, b: TimeRange): number =>
   Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));

@@ -1,6 +1,6 @@
 import { maxBy, median, minBy, range, sumBy } from 'es-toolkit';
 
-import type { Anchor, Cue, Section } from '../../types/timing';
+import type { Anchor, Cue, Section, Timing } from '../../types/timing';
 import { lengthOf, loopHolds } from '../looping/ranges';
 import { shiftAt } from './filmTimes';
 
@@ -118,9 +118,11 @@ export function correctionOf(sections: FittedSection[]): Section[] {
   });
 }
 
-/** What was wrong with subtitles that needed this correction. */
-export function describeCorrection([{ shiftMs, drift }, ...jumps]: Section[]): string {
-  if (jumps.length > 0) return 'Some of the subtitles were out of step.';
-  if (drift !== 0) return 'The subtitles drifted out of step.';
+/** What was wrong with the subtitles. Null when nothing was, or it is too soon to say what. */
+export function describeCorrection({ correction, isDiagnosed }: Timing): string | null {
+  if (!isDiagnosed || correction.length === 0) return null;
+  const [{ shiftMs, drift }, ...jumps] = correction;
+  // A film's two ends cannot tell drift from jumps, so this must be true of either.
+  if (jumps.length > 0 || drift !== 0) return 'The subtitles slipped out of step as the film went on.';
   return `The subtitles were ${(Math.abs(shiftMs) / 1000).toFixed(1)} s ${shiftMs < 0 ? 'late' : 'early'}.`;
 }

@@ -11,6 +11,13 @@ const TRUSTED_BEYOND_MS = 12_000;
 const LONGEST_UNCHECKED_MS = 600_000;
 const MOST_SEARCHES_IN_A_GAP = 3;
 const LEAST_WORDS_TO_MATCH = 3;
+const LEAST_SHARE_SPANNED = 0.8;
+
+/** Whether lines have been placed near both ends of the file. Around any one line, drift looks like an offset. */
+export function spansFile(sections: FittedSection[], cues: Cue[]): boolean {
+  const indexes = sections.flatMap(({ anchors }) => anchors.map(({ index }) => index));
+  return Math.max(...indexes) - Math.min(...indexes) >= LEAST_SHARE_SPANNED * cues.length;
+}
 
 /** Whether the anchors around a line leave no doubt where it is, even though it was not heard itself. */
 export function isPinned(sections: FittedSection[], cues: Cue[], index: number): boolean {

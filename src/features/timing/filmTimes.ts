@@ -13,6 +13,7 @@ export const UNHEARD: Timing = {
   mended: {},
   nudged: {},
   isUndone: false,
+  isDiagnosed: false,
   isAnnounced: false,
   isTrackChosen: false,
   misfit: null,

@@ -2,7 +2,7 @@ import { clamp, maxBy, range, sumBy } from 'es-toolkit';
 
 import type { TimeRange } from '../../types/scoring';
 import type { Cue, Dictation } from '../../types/timing';
-import { lengthOf, overlapMs, padRange } from '../looping/ranges';
+import { lengthOf, middleOf, overlapMs, padRange } from '../looping/ranges';
 import type { FittedSection } from './correction';
 import { correctRange, roughWordCount } from './filmTimes';
 import type { Match } from './matching';
@@ -28,8 +28,6 @@ const LEAST_WORDS_OF_SPEECH = 4;
 /** Whether somebody was plainly talking. */
 export const hasSpeech = ({ words }: Dictation): boolean =>
   new Set(words.map(({ text }) => text)).size >= LEAST_WORDS_OF_SPEECH;
-
-const middleOf = ({ startMs, endMs }: TimeRange): number => (startMs + endMs) / 2;
 
 /** The window that is likeliest to show where a line is, or null when all of the film near it has been heard. */
 export function nextWindow(

@@ -1,6 +1,13 @@
 import { compact, minBy, orderBy, pick } from 'es-toolkit';
 
-import { lengthOf, linePlayRange, loopHolds, padRange, shiftRange } from '../../features/looping/ranges';
+import {
+  lengthOf,
+  linePlayRange,
+  loopHolds,
+  middleOf,
+  padRange,
+  shiftRange,
+} from '../../features/looping/ranges';
 import { agreesWith, isPinned, likelyPlaces, mendEdges, shiftAt, wholeSpeech } from '../../features/timing';
 import type { ActorWord, CueInContext, TimeRange } from '../../types/scoring';
 import type { Anchor, Cue } from '../../types/timing';
@@ -142,7 +149,10 @@ export class LineStudy {
     const { cues, timing } = this.film;
     const own = cues[this.index];
     const neighbour = (index: number, shiftMs: number): Cue | null => {
-      const anchor = timing.anchors.find((it) => it.index === index);
+      // Where voices overlap, dictation can put a neighbour on the wrong side of the line.
+      const isInOrder = ({ speech }: Anchor): boolean =>
+        Math.sign(middleOf(speech) - middleOf({ startMs, endMs })) === index - this.index;
+      const anchor = timing.anchors.find((it) => it.index === index && isInOrder(it));
       return cues[index] ? { ...cues[index], ...(anchor?.speech ?? shiftRange(cues[index], shiftMs)) } : null;
     };
     return {

@@ -68,6 +68,11 @@ export class TimedFilm {
     return this.script.heardOn(this.movie.audioTrack);
   }
 
+  /** Nothing is known yet of whether the subtitles are in step. */
+  get isUnheard(): boolean {
+    return [this.heard, this.timing.anchors, this.timing.searched].every(({ length }) => length === 0);
+  }
+
   get isAutomatic(): boolean {
     return isAutomatic(this.movie, this.timing);
   }

@@ -1,8 +1,8 @@
-import { nextLineToSurvey } from '../../features/timing';
+import { nextLineToSurvey, spansFile } from '../../features/timing';
 import { findWrittenWords } from '../../features/wording/writtenWords';
 import { LineStudy } from './LineStudy';
 import type { Script } from './Script';
-import { searchAround } from './search';
+import { listenAround, searchAround } from './search';
 import { TimedFilm } from './TimedFilm';
 import type { Sync, SyncNeeds } from './types';
 
@@ -24,16 +24,10 @@ export function createSync(needs: SyncNeeds): Sync {
     return film;
   }
 
-  async function showSearch(signal: AbortSignal, search: () => Promise<void>): Promise<void> {
-    const hide = (): void => {
-      signal.removeEventListener('abort', hide);
-      if (searching === signal) searching = null;
-      onChange();
-    };
+  function showSearch(signal: AbortSignal | null): void {
     searching = signal;
+    signal?.addEventListener('abort', onChange);
     onChange();
-    signal.addEventListener('abort', hide);
-    await search().finally(hide);
   }
 
   const actorOf: Sync['actorOf'] = ({ id, movieId }) => {
@@ -47,20 +41,35 @@ export function createSync(needs: SyncNeeds): Sync {
     return look;
   };
 
+  const putInStep: Sync['putInStep'] = async (line, signal, onWords) => {
+    const opened = await load(line.movieId, signal);
+    if (!opened) return onWords(null);
+    const index = opened.script.indexOf(line.id);
+    // A film's first line needs a dictation anyway. Taking it first saves studying the wrong place.
+    if (opened.isUnheard && opened.isMovable(index)) {
+      showSearch(signal);
+      // The line is studied even if this fails, as it will again in the search.
+      await listenAround(opened, index).catch(() => undefined);
+      if (signal.aborted) return;
+    }
+
+    const words = await actorOf(line);
+    if (signal.aborted) return;
+    onWords(words);
+
+    const film = await load(line.movieId, signal);
+    const study = film && (await LineStudy.begin(film, index));
+    if (!study?.needsSearch) return;
+    showSearch(signal);
+    await study.settle();
+    onWords(study.words);
+  };
+
   return {
     actorOf,
 
-    async putInStep(line, signal, onWords) {
-      const words = await actorOf(line);
-      if (signal.aborted) return;
-      onWords(words);
-
-      const film = await load(line.movieId, signal);
-      const study = film && (await LineStudy.begin(film, film.script.indexOf(line.id)));
-      if (!film || !study?.needsSearch) return;
-      await showSearch(signal, () => study.settle());
-      onWords(study.words);
-    },
+    putInStep: (line, signal, onWords) =>
+      putInStep(line, signal, onWords).finally(() => searching === signal && showSearch(null)),
 
     async prepareNext({ id, movieId }, signal) {
       const film = await load(movieId, signal);
@@ -76,13 +85,16 @@ export function createSync(needs: SyncNeeds): Sync {
       const film = await load(movieId, signal);
       while (film?.isAutomatic) {
         const index = nextLineToSurvey(film.timing, film.sections, film.cues);
+        const { correction, isDiagnosed } = film.timing;
+        if (!isDiagnosed && correction.length > 0 && (index === null || spansFile(film.sections, film.cues)))
+          await film.change(() => ({ isDiagnosed: true }));
         if (index === null) return;
         const known = film.timing.anchors.length;
         await searchAround(film, index, async () => film.timing.anchors.length > known);
       }
     },
 
-    isSearching: () => searching !== null,
+    isSearching: () => searching?.aborted === false,
 
     subscribe(listener) {
       listeners.add(listener);

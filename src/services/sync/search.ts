@@ -55,13 +55,17 @@ async function learnFromDictation(film: TimedFilm): Promise<void> {
   if (anchors.length > 0) await film.learn(anchors);
 }
 
-async function listen(film: TimedFilm, window: TimeRange): Promise<void> {
-  const { movie, timing, sections } = film;
+/** Learns from one more window near a line. Gives false when all of them have been heard. */
+export async function listenAround(film: TimedFilm, index: number): Promise<boolean> {
+  const { cues, heard, movie, timing, sections } = film;
+  const window = nextWindow({ cues, sections, durationMs: movie.durationMs }, index, heard);
+  if (!window) return false;
   await takeDictation(film, window, movie.audioTrack);
   if (movie.audioTrack !== null && !timing.isTrackChosen && sections.length === 0) {
     await tryOtherTracks(film, window);
   }
   await learnFromDictation(film);
+  return true;
 }
 
 /** The line around which to take each window. It reads the film as the search changes it. */
@@ -88,15 +92,13 @@ export async function searchAround(
   // The learner may have left an earlier search just as a window came back.
   await learnFromDictation(film);
   for (const around of linesToListenAround(film, index)) {
-    const { cues, sections, movie, heard } = film;
-    const window = nextWindow({ cues, sections, durationMs: movie.durationMs }, around, heard);
-    if (!window) break;
-    await listen(film, window);
+    if (!(await listenAround(film, around))) break;
     if (!film.isAutomatic) return;
-    if ((await isFound()) || isPinned(film.sections, cues, index)) break;
+    if ((await isFound()) || isPinned(film.sections, film.cues, index)) break;
   }
 
-  const misfit = film.sections.length === 0 ? explainMisfit(film.heard) : null;
+  // A file of a few chosen lines leaves most of the speech unmatched, and still belongs.
+  const misfit = film.timing.anchors.length === 0 ? explainMisfit(film.heard) : null;
   await film.change((timing) => ({
     searched: union(timing.searched, [index]),
     // The few windows of a later search may all fall in one pause.

@@ -146,9 +146,8 @@ function MovieShift({ movie, timing, onFailure }: PartProps): ReactElement {
 function describeListening(movie: Movie, timing: Timing): string {
   if (timing.isUndone) return 'Automatic timing is off.';
   if (!isAutomatic(movie, timing)) return 'Your shift has paused automatic timing.';
-  return timing.correction.length > 0
-    ? `${describeCorrection(timing.correction)} Fixed.`
-    : 'Automatic timing is on.';
+  const fault = describeCorrection(timing);
+  return fault ? `${fault} Fixed.` : 'Automatic timing is on.';
 }
 
 interface TimingSheetProps {
