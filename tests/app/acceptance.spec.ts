@@ -20,10 +20,10 @@ test('check 2: an MP4 and an SRT of 120 cues list 120 lines with their times', a
   await expect(app.page.getByRole('heading', { name: 'plain' })).toBeVisible();
 
   const rows = new Set();
-  await app.page.mouse.move(200, 400);
   await expect(async () => {
     for (const row of await app.button(/This is cue/).allTextContents()) rows.add(row);
-    await app.page.mouse.wheel(0, 600);
+    // Never past the rows that have been read, however slowly the next ones are drawn.
+    await app.text(`This is cue ${rows.size}.`).evaluateAll(([row]) => row?.scrollIntoView());
     expect(rows.size).toBe(120);
   }).toPass({ intervals: [100] });
   const clock = (at) => `${Math.floor(at / 60)}:${String(at % 60).padStart(2, '0')}`;
@@ -65,6 +65,7 @@ for (const [loop, volumes] of [
     await app.openLine('Round again.');
     await expect(app.button('Stop Original')).toBeVisible();
     if (volumes.includes(0)) await app.tap('Loop on');
+    await expect(app.button(new RegExp(`^${loop}`, 'i'))).toBeVisible();
     const passes = await app.page.evaluate(async () => {
       Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
       document.dispatchEvent(new Event('visibilitychange'));

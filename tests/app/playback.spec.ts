@@ -21,7 +21,9 @@ test.beforeEach(async ({ app }) => {
 });
 
 const seeks = (app) => app.page.evaluate(() => window.seeks);
-const passes = (app, count) => app.page.getByRole('img', { name: `Played ${count} times` });
+/** The count, once it has reached this. Any one figure shows for less than a second. */
+const passes = (app, least) =>
+  app.page.getByRole('img', { name: new RegExp(`Played ([${least}-9]|\\d\\d) times`) });
 
 test('a line loops from the moment it opens, slows down, and stops at its end with Loop off', async ({
   app,
@@ -65,7 +67,10 @@ test('the subtitle offset moves the loop and the listed times', async ({ app }) 
 test('a pause from outside the app shows, and Play from outside loops the line again', async ({ app }) => {
   await app.openLine('The first line.');
   await expect(passes(app, 2)).toBeVisible();
-  await app.page.locator('video').evaluate((video) => video.pause());
+  // In mid-pass, since at its very end the loop would play on before it heard of the pause.
+  await app.page
+    .locator('video')
+    .evaluate((video) => video.addEventListener('seeked', () => video.pause(), { once: true }));
   await app.tap('Play Original');
   await app.tap('Stop Original');
   await expect.poll(app.video).toMatchObject({ paused: true });

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { readSubtitles } from '../../src/features/subtitles';
 import { film, srt } from '../harness/learner';
 import { expect, test } from './fixtures';
+import { tapControl } from './player';
 
 async function openPlayer(app) {
   await app.tap('Movie menu');
@@ -19,14 +20,6 @@ const noteSeeks = (app) =>
     );
   });
 const newSeeks = (app) => app.page.evaluate(() => window.seeks.splice(0));
-
-/** Taps one of the Player's controls, bringing them back first if they have hidden. */
-async function tapControl(app, name) {
-  const picture = app.button('Show controls');
-  await app.page.addLocatorHandler(picture, () => picture.click());
-  await app.tap(name);
-  await app.page.removeLocatorHandler(picture);
-}
 
 async function adjust(app, ...controls) {
   await tapControl(app, 'Player settings');
@@ -67,19 +60,19 @@ test('the Player runs touching cues together, ends clearly, and repeats starred 
 test('the Player hides its controls, jumps, and keeps its place through a pause, settings and reopening', async ({
   app,
 }) => {
-  const cues = [0, 1, 2].map((index) => [
-    index * 42_000,
-    index * 42_000 + 30_000,
-    `Speech ${index + 1} ${'goes on and on '.repeat(14)}`,
-  ]);
+  // The first two outlast the test.
+  const cues = [
+    [0, 40_000],
+    [42_000, 100_000],
+    [110_000, 120_000],
+  ].map((times, index) => [...times, `Speech ${index + 1} ${'goes on and on '.repeat(14)}`]);
   const seconds = async () => (await app.video()).currentTime;
   await app.importMovie(film('plain.mp4'), srt(cues));
   await app.tap('Star line 1');
   await openPlayer(app);
   await expect(app.button('Show controls')).toBeVisible();
   await expect(app.button('Pause')).toBeHidden();
-  await app.tap('Show controls');
-  await app.page.getByRole('slider', { name: 'Jump to line' }).click();
+  await tapControl(app, app.page.getByRole('slider', { name: 'Jump to line' }));
   await expect.poll(seconds).toBeGreaterThan(43);
 
   await expect(app.button('Show controls')).toBeVisible();
