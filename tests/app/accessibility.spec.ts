@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { speech } from '../harness/learner';
 import { expect, test } from './fixtures';
+import { tapControl } from './player';
 
 async function expectAccessible({ page }) {
   // A sheet is still fading in for a moment, which would read as poor contrast.
@@ -39,7 +40,9 @@ test('no screen has a serious accessibility fault or a control under 44 points',
   await app.tap('Movie menu');
   await check(app.button(/Rename/));
   await app.tap(/Open Landscape Player/);
-  await check(app.button('Pause'));
+  // Paused, it keeps its controls for as long as the check takes.
+  await tapControl(app, 'Pause');
+  await check(app.button('Play'));
   await app.tap('Back');
 
   await app.openLine("I'll be back.");
@@ -49,8 +52,8 @@ test('no screen has a serious accessibility fault or a control under 44 points',
   await check(app.button(/All lines/));
   await app.tap('Close');
   await app.say(speech('be-back.rms'));
-  await app.unfoldAttempts();
-  await check(app.result);
+  await app.tap('1 attempt, lately 67 percent');
+  await check(app.button('Play take 1'));
   await app.tap(/^back, correct/);
   await check(app.button('Actor: back'));
   await expect(app.text('/bæk/')).toBeVisible();
@@ -90,6 +93,7 @@ test('the line, Retry and the score are all in view at 390x844, and the video su
     await expect(app.button('Retry')).toBeInViewport({ ratio: 1 });
     await expect(score).toBeInViewport({ ratio: 1 });
     await expect(app.result.getByText('You', { exact: true })).toBeInViewport({ ratio: 1 });
+    await expect(app.text(/^Every word was clear/)).toBeInViewport({ ratio: 1 });
   }
   expect(await video.evaluate(({ isConnected }) => isConnected)).toBe(true);
 });

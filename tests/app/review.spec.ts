@@ -28,7 +28,7 @@ test('a review comes back to a skipped line and ends on a summary, and no slip l
   await app.say(speech('see-you-tomorrow.slt'));
   await app.tap('Again');
   await app.tap('Change to Got it');
-  await expect(app.text('Stage 1. Due in 2 days, Mar 6.')).toBeVisible();
+  await expect(app.text('Due in 2 days, Mar 6')).toBeVisible();
 
   await app.page.setViewportSize({ width: 844, height: 390 });
   await app.say(speech('different-line.rms'));

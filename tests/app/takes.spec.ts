@@ -11,15 +11,38 @@ async function openTyped(app, ...lines) {
   await app.openLine(lines[0]);
 }
 
-/** The dots of the typical stress come from the engine. */
-const engineStarted = (app) => expect(app.button(/, strong$/).first()).toBeVisible();
-
+/** Two taps that are 100 ms apart by the page's clock, however long the first takes to draw. */
 const doubleTap = (control) =>
   control.evaluate(async (element) => {
+    const firstMs = performance.now();
     element.click();
     await new Promise((resolve) => setTimeout(resolve, 100));
+    performance.now = () => firstMs + 100;
     element.click();
+    delete performance.now;
   });
+
+/**
+ * Starts a take of "See you tomorrow" and waits until it stands still in the pause after the words. A take's clocks
+ * count samples, so with none arriving it stays open for as long as the test needs.
+ */
+async function sayAndHold(app) {
+  await app.page.evaluate(() => {
+    const Worklet = AudioWorkletNode;
+    window.AudioWorkletNode = function (context, ...rest) {
+      window.AudioWorkletNode = Worklet;
+      const worklet = new Worklet(context, ...rest);
+      let samplesLeft = 4.5 * context.sampleRate;
+      worklet.port.addEventListener('message', (event) => {
+        samplesLeft -= event.data.length;
+        if (samplesLeft < 0) Object.defineProperty(event, 'data', { value: new Float32Array() });
+      });
+      return worklet;
+    };
+  });
+  await app.startSaying(speech('see-you-tomorrow.slt'));
+  await expect(app.text('3 s')).toBeVisible();
+}
 
 test('a silent take and a different line each get their own message, and are kept unscored', async ({
   app,
@@ -57,8 +80,7 @@ test('the result comes before the take ends, and a double tap on Stop or Retry i
   app,
 }) => {
   await openTyped(app, 'See you tomorrow');
-  await engineStarted(app);
-  await app.startSaying(speech('see-you-tomorrow.slt'));
+  await sayAndHold(app);
   await expect(app.result.getByText('100%', { exact: true })).toBeVisible();
   await doubleTap(app.button('Stop recording'));
   await app.unfoldAttempts();
@@ -78,8 +100,8 @@ test('a take outlives a force-quit before its end, a hung engine and a damaged m
   await app.unfoldAttempts();
   await expect(app.button(/^Take 1.*Scoring…/)).toBeVisible();
 
-  await app.startSaying(speech('see-you-tomorrow.slt'));
-  await expect(app.text('3 s')).toBeVisible();
+  await sayAndHold(app);
+  await expect.poll(app.storedFiles).toHaveLength(2);
   // Unlike closing the page, this gives the app no warning.
   await (
     await app.page.context().newCDPSession(app.page)
@@ -110,6 +132,7 @@ test('a swapped sound is named, and the word and the comparison can be heard', a
     }),
   );
   const heard = () => app.page.evaluate(() => window.heardSeconds);
+  const spoken = () => app.page.evaluate(() => window.spoken.map(({ text }) => text));
   await openTyped(app, 'I want a bowl of rice');
   await app.say(speech('bowl-of-lice.slt'));
   await expect(app.text(/The r sounded like l/)).toBeVisible();
@@ -119,28 +142,41 @@ test('a swapped sound is named, and the word and the comparison can be heard', a
   await app.tap('You: rice');
   await expect.poll(heard).toHaveLength(1);
   await app.tap('Voice: rice');
+  await expect.poll(spoken).toEqual(['rice']);
   await app.tap('Close');
   await app.tap(/^Compare/);
   await expect.poll(heard).toHaveLength(2);
   const [word, sentence] = await heard();
   expect(word).toBeLessThan(0.9);
   expect(sentence).toBeGreaterThan(1.2);
-  expect(await app.page.evaluate(() => window.spoken.map(({ text }) => text))).toEqual([
-    'rice',
-    'I want a bowl of rice',
-  ]);
+  expect(await spoken()).toEqual(['rice', 'I want a bowl of rice']);
+
+  await app.button(/^Compare/).evaluate(async (button) => {
+    button.click();
+    while (!speechSynthesis.speaking) await new Promise((resolve) => setTimeout(resolve));
+    button.click();
+  });
+  await expect(app.button(/^Compare/)).toBeVisible();
+  expect(await heard()).toHaveLength(2);
 });
 
 test('rotating gives two columns, and keeps a take, a replay and an open word', async ({ app }) => {
   await openTyped(app, 'See you tomorrow');
-  const saying = app.say(speech('see-you-tomorrow.slt'));
-  await expect(app.page.getByRole('img', { name: 'Live waveform' })).toBeVisible();
+  await sayAndHold(app);
   await app.page.setViewportSize(LANDSCAPE);
-  await saying;
+  await expect(app.page.getByRole('region')).toHaveCount(2);
+  await app.page.getByRole('img', { name: 'Live waveform' }).click();
   await expect(app.result.getByText('100%', { exact: true })).toBeInViewport();
   expect((await app.result.boundingBox()).x).toBeGreaterThan(LANDSCAPE.width / 2 - 20);
   expect((await app.button('Retry').boundingBox()).x).toBeLessThan(LANDSCAPE.width / 2);
 
+  // The replay lasts until it is stopped.
+  await app.page.evaluate(() => {
+    HTMLAudioElement.prototype.play = function () {
+      this.loop = true;
+      return HTMLMediaElement.prototype.play.call(this);
+    };
+  });
   await app.unfoldAttempts();
   await app.tap('Play take 1');
   await app.page.setViewportSize(PORTRAIT);
@@ -157,7 +193,7 @@ test('on its side, with the result scrolled, a refused microphone is explained i
   await app.page.setViewportSize(LANDSCAPE);
   await openTyped(app, 'See you tomorrow');
   await app.say(speech('see-you-tomorrow.slt'));
-  await app.unfoldAttempts();
+  await app.tap('1 attempt, lately 100 percent');
   await app.button('Play take 1').scrollIntoViewIfNeeded();
   await app.page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
@@ -169,10 +205,9 @@ test('on its side, with the result scrolled, a refused microphone is explained i
 
 test('changing line ends a take, whose result goes to its own line', async ({ app }) => {
   await openTyped(app, 'See you tomorrow', '[door slams]', 'Good night');
-  const saying = app.say(speech('see-you-tomorrow.slt'));
-  await expect(app.text('4 s')).toBeVisible();
+  await sayAndHold(app);
   await app.tap('Next line');
-  await saying;
+  await expect(app.button('Record')).toBeVisible();
   await expect(app.page.getByRole('heading', { name: 'Line 3 of 3' })).toBeVisible();
   await expect(app.text(/Tap a word/)).toBeVisible();
 

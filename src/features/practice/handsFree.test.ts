@@ -75,6 +75,16 @@ test('a call that ends a take stops it, and the take is kept', async () => {
   expect([state().handsFreeTry, await scores(0)]).toEqual([null, [67]]);
 });
 
+test('in a review it waits for the verdict, and then goes on with the next line', async () => {
+  const { state, scores, change, lines } = await startRun([3, 4], { moveOn: null, typed: true });
+  await wait(20_000);
+  expect(state()).toMatchObject({ handsFreeTry: null, target: { text: LINES[0] } });
+
+  change({ lines: [lines[1]], opensHandsFree: true });
+  await wait(20_000);
+  expect([await scores(1), state().handsFreeTry]).toEqual([[100], null]);
+});
+
 test('a word said well leads back to its line', async () => {
   const { session, room, state, scores } = await openPractice(LINES);
   session.practise(session.aroundWord(2).drills[0].scope);

@@ -126,12 +126,12 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
   }
 
   /** A target starts to play as it opens. A voice that has failed is not tried again unasked. */
-  function open(scope: Scope): void {
+  function open(scope: Scope, handsFree = state.current().handsFreeTry !== null): void {
     const target = targetOf(passage(), scope);
     void results.open(target).then(scoreIfLeftUnscored);
     change({ scope, target, passes: 0 });
     const audible = speakerFor(target, wantedSpeaker) === 'actor' || (target.speakable && !voiceHasFailed);
-    if (state.current().handsFreeTry !== null) startHandsFree();
+    if (handsFree && target.speakable) startHandsFree();
     else if (audible) listen(wantedSpeaker);
     else stop();
   }
@@ -166,15 +166,16 @@ export function createPracticeSession(initial: Surroundings): PracticeSession {
     stop,
     scoreAgain,
 
-    begin: () => open(WHOLE_LINE),
+    begin: () => open(WHOLE_LINE, surroundings.opensHandsFree),
 
     update(next) {
       const isNewLine = next.lines[0].id !== surroundings.lines[0].id;
       surroundings = next;
       if (!isNewLine) return refreshTarget();
       laterReadings = [];
-      if (state.current().handsFreeTry === null) wantedSpeaker = 'actor';
-      open(WHOLE_LINE);
+      const handsFree = next.opensHandsFree || state.current().handsFreeTry !== null;
+      if (!handsFree) wantedSpeaker = 'actor';
+      open(WHOLE_LINE, handsFree);
     },
 
     practise(scope) {

@@ -89,6 +89,8 @@ export interface Surroundings {
   speed: number;
   /** Opens the next line for a hands-free run. Null where the run should end. */
   moveOn: (() => void) | null;
+  /** The line opens with a hands-free run, as after a verdict has interrupted one. */
+  opensHandsFree: boolean;
   devices: Devices;
 }
 

@@ -6,6 +6,8 @@ export interface ReviewRun {
   day: Day;
   startedAt: string;
   lines: LineAddress[];
+  /** The line whose verdict led to the open one, if one did. */
+  justJudgedId?: string;
 }
 
 export interface ReviewedLine extends Favourite {

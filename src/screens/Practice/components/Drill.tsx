@@ -10,6 +10,7 @@ import { isTaking } from '../../../features/practice';
 import type { Line, Movie } from '../../../types/library';
 import { usePractice, type Practice } from '../hooks/usePractice';
 import { useWordGuides } from '../hooks/useWordGuides';
+import { VerdictBar } from '../review/VerdictBar';
 import { SyncStatus } from '../timing';
 import { Column } from './Column';
 import { Dock } from './Dock';
@@ -35,12 +36,14 @@ interface DrillProps {
 function shownResult({ onShow, phase, session }: Practice): ShownResult | null {
   if (onShow.kind !== 'score') return null;
   const { age, attemptId, score, earlierBest, hasRecording } = onShow;
+  const comparing = phase.name === 'replaying' && phase.replay.of === 'comparison';
+  const toggleComparing = comparing ? session.stop : () => session.compare(attemptId, score);
   return {
     score,
     earlierBest,
     awaiting: age !== 'old' ? null : isTaking(phase) ? 'Listening…' : 'Scoring…',
-    comparing: phase.name === 'replaying' && phase.replay.of === 'comparison',
-    onCompare: hasRecording ? () => session.compare(attemptId, score) : null,
+    comparing,
+    onCompare: hasRecording ? toggleComparing : null,
   };
 }
 
@@ -75,7 +78,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
 
   const result = shownResult(practice);
   const words = { text: target.text, lit: session.litWord, onWord: openWord };
-  const prompt = <Prompt practice={practice} line={line} />;
+  const prompt = <Prompt practice={practice} />;
   const notices = (
     <>
       <ReturnToLine practice={practice} />
@@ -115,6 +118,7 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
             {!landscape && feedback}
           </Column>
           {!landscape && prompt}
+          <VerdictBar practice={practice} />
           <Dock practice={practice} filmRunning={running} />
         </View>
         {landscape && (

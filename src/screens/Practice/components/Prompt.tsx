@@ -4,10 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, shared, Words } from '../../../components/basics';
 import { SPACE } from '../../../constants/theme';
 import { HANDS_FREE_TRIES } from '../../../features/practice';
-import type { Line } from '../../../types/library';
 import type { Practice } from '../hooks/usePractice';
-import { useReviewRun } from '../review/useReviewRun';
-import { VerdictButtons } from '../review/VerdictButtons';
 import { MicrophoneBanner } from './MicrophoneBanner';
 
 /** Whose turn it is, in a hands-free run or a loop with a gap. */
@@ -25,17 +22,14 @@ function TurnCue({ yours, handsFreeTry }: { yours: boolean; handsFreeTry: number
 }
 
 /** What the learner must see however the columns are scrolled. */
-export function Prompt({ practice, line }: { practice: Practice; line: Line }): ReactElement | null {
-  const { phase, handsFreeTry, target, results } = practice;
-  const inReview = useReviewRun() !== null;
+export function Prompt({ practice }: { practice: Practice }): ReactElement | null {
+  const { phase, handsFreeTry } = practice;
   const inGap = phase.name === 'listening' && phase.inGap;
 
   let prompt: ReactElement;
   if (phase.name === 'denied') prompt = <MicrophoneBanner />;
   else if (handsFreeTry !== null || inGap)
     prompt = <TurnCue yours={inGap || phase.name === 'recording'} handsFreeTry={handsFreeTry} />;
-  else if (inReview && target.part === null && !results.awaited)
-    prompt = <VerdictButtons line={line} attempts={results.attempts} />;
   else return null;
 
   // It scrolls only when very large text would push the controls off the screen.

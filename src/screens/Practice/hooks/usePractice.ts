@@ -34,8 +34,8 @@ export interface Practice extends PracticeView {
 
 /** Runs a practice session while the screen is in view, and keeps it told of the line and the settings. */
 export function usePractice(lines: Line[], line: Line, film: Movie | null, controls: FilmControls): Practice {
-  const { loop, speed, hideText, subtitleLang } = useSettings().settings;
-  const inReview = useReviewRun() !== null;
+  const { loop, speed, handsFree, hideText, subtitleLang } = useSettings().settings;
+  const review = useReviewRun();
   const actor = useOpenLine(line).words;
   const surroundings: Surroundings = {
     lines: useMemo(() => sentenceFrom(lines, line.index), [lines, line.index]),
@@ -44,6 +44,7 @@ export function usePractice(lines: Line[], line: Line, film: Movie | null, contr
     loop,
     speed,
     moveOn: null,
+    opensHandsFree: handsFree && !!review?.justJudgedId,
     devices: useDevices(controls),
   };
 
@@ -51,9 +52,9 @@ export function usePractice(lines: Line[], line: Line, film: Movie | null, contr
   const view = useSyncExternalStore(session.view.subscribe, session.view.current);
 
   // Next passes over joined lines. A review keeps its own order, and waits for a verdict before moving on.
-  const lastJoined = inReview ? line : (surroundings.lines[view.scope.lineCount - 1] ?? line);
+  const lastJoined = review ? line : (surroundings.lines[view.scope.lineCount - 1] ?? line);
   const steps = { ...useSteps(lines, line), next: useSteps(lines, lastJoined).next };
-  useLayoutEffect(() => session.update({ ...surroundings, moveOn: inReview ? null : steps.next }));
+  useLayoutEffect(() => session.update({ ...surroundings, moveOn: review ? null : steps.next }));
 
   const startMs = view.target.range?.startMs ?? null;
   useEffect(() => controls.restAt(startMs), [controls, startMs]);

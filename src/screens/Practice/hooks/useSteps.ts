@@ -39,13 +39,13 @@ export function useSteps(lines: Line[], line: Line): Steps {
         next: opening(nearestSpoken(lines, line.index, 1)),
       };
     }
-    const index = review.run.lines.findIndex(({ lineId }) => lineId === line.id);
-    const onlyOneLeft = review.isLast && line.starred && !review.reviewed;
+    const isOpen = ({ lineId }: LineAddress): boolean => lineId === line.id;
+    const onlyOneLeft = review.isLast && line.starred && !review.reviewed.some(isOpen);
     return {
-      position: index + 1,
+      position: review.run.lines.findIndex(isOpen) + 1,
       total: review.run.lines.length,
-      previous: opening(review.run.lines[index - 1]),
-      next: onlyOneLeft ? null : review.moveOn,
+      previous: review.moveBack,
+      next: onlyOneLeft ? null : () => review.moveOn(),
     };
   }, [navigation, lines, line, review]);
 }

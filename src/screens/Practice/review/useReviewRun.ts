@@ -2,7 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useFavourites } from '../../../context/libraryQueries';
-import { nextInRun, reviewedInRun, type ReviewRun } from '../../../features/review';
+import { nextInRun, reviewedInRun, type ReviewedLine, type ReviewRun } from '../../../features/review';
+import type { LineAddress } from '../../../types/library';
 import { useStack, type ScreenProps } from '../../navigation/routes';
 
 /** The review that Practice was opened for, or null when it was opened on a movie's lines. */
@@ -13,10 +14,12 @@ interface PlaceInReview {
   run: ReviewRun;
   /** No other line awaits a verdict. */
   isLast: boolean;
-  /** This line has had its verdict. */
-  reviewed: boolean;
+  /** The lines that have had their verdict. */
+  reviewed: ReviewedLine[];
   /** Opens the next line that awaits a verdict or, after the last, the summary. */
-  moveOn(): void;
+  moveOn(justJudgedId?: string): void;
+  /** Opens the line before this one in the review. Null at its first. */
+  moveBack: (() => void) | null;
 }
 
 /** Where a line stands in the review, or null outside one. */
@@ -28,12 +31,16 @@ export function usePlaceInReview(lineId: string): PlaceInReview | null {
   return useMemo(() => {
     if (!run || !favourites) return null;
     const next = nextInRun(run, lineId, favourites);
+    const previous = run.lines[run.lines.findIndex((line) => line.lineId === lineId) - 1];
+    const open = (address: LineAddress, justJudgedId?: string): void =>
+      navigation.setParams({ ...address, review: { ...run, justJudgedId } });
     return {
       run,
       isLast: next === null,
-      reviewed: reviewedInRun(run, favourites).some((line) => line.lineId === lineId),
-      moveOn: () =>
-        next ? navigation.setParams(next) : navigation.replace('ReviewSummary', { review: run }),
+      reviewed: reviewedInRun(run, favourites),
+      moveOn: (justJudgedId) =>
+        next ? open(next, justJudgedId) : navigation.replace('ReviewSummary', { review: run }),
+      moveBack: previous ? () => open(previous) : null,
     };
   }, [navigation, run, favourites, lineId]);
 }

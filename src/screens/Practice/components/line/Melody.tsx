@@ -2,11 +2,12 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { useWindowShape } from '../../../../components/layout';
 import { COLOURS } from '../../../../constants/theme';
 import { melodyPath, type LineWord, type PitchRange } from '../../../../features/attempts';
 import type { PitchContour } from '../../../../types/delivery';
 
-const HEIGHT = 30;
+const HEIGHT = { usual: 30, short: 22 };
 /** The actor's is a broad band for the learner's thin line to stay inside. */
 const STROKES = { actor: 7, user: 2.5 };
 const INSET = STROKES.actor / 2 + 1;
@@ -17,16 +18,21 @@ export const Melody = memo(function Melody({
   range,
 }: Pick<LineWord, 'melody'> & { range: PitchRange }): ReactElement {
   const [width, setWidth] = useState(0);
+  const height = useWindowShape().short ? HEIGHT.short : HEIGHT.usual;
   const pathOf = (contour: PitchContour): string =>
-    melodyPath(contour, range, width - 2 * INSET, HEIGHT - 2 * INSET);
+    melodyPath(contour, range, width - 2 * INSET, height - 2 * INSET);
 
   return (
-    <View aria-hidden style={styles.room} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      style={[styles.room, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {melody && width > 0 && (
         <Svg
           width={width}
-          height={HEIGHT}
-          viewBox={`${-INSET} ${-INSET} ${width} ${HEIGHT}`}
+          height={height}
+          viewBox={`${-INSET} ${-INSET} ${width} ${height}`}
           style={styles.drawing}
         >
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -40,7 +46,7 @@ export const Melody = memo(function Melody({
 });
 
 const styles = StyleSheet.create({
-  room: { alignSelf: 'stretch', height: HEIGHT, marginHorizontal: 2 },
+  room: { alignSelf: 'stretch', marginHorizontal: 2 },
   // Out of the flow, or the drawing would hold its word at the width that it once had.
   drawing: { position: 'absolute' },
 });

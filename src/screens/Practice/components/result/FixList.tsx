@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, shared, Tappable, Words } from '../../../../components/basics';
-import { Group } from '../../../../components/layout';
-import { SPACE } from '../../../../constants/theme';
+import { Group, useWindowShape } from '../../../../components/layout';
+import { SPACE, TARGET } from '../../../../constants/theme';
 import { listFixes, praiseFor, type Fix, type LineWord } from '../../../../features/attempts';
 import type { Score } from '../../../../types/scoring';
 import { Marked } from '../line/Marked';
@@ -22,8 +22,10 @@ function FixRow({
   fix: { title, detail, word },
   onWord,
 }: { fix: Fix } & Pick<FixListProps, 'onWord'>): ReactElement {
+  const { short } = useWindowShape();
+  const row = [shared.row, short ? styles.shortRow : styles.row];
   const wording = (
-    <View style={shared.fill}>
+    <View style={[shared.fill, short && [shared.wrappingRow, styles.sideBySide]]}>
       <Words type="strong" numberOfLines={2}>
         <Marked runs={title} />
       </Words>
@@ -32,9 +34,9 @@ function FixRow({
       </Words>
     </View>
   );
-  if (!word) return <View style={[shared.row, styles.row]}>{wording}</View>;
+  if (!word) return <View style={row}>{wording}</View>;
   return (
-    <Tappable onPress={() => onWord(word)} style={[shared.row, styles.row]}>
+    <Tappable onPress={() => onWord(word)} style={row}>
       {wording}
       <Icon name="chevron-forward" colour="supporting" size={18} />
     </Tappable>
@@ -73,4 +75,9 @@ export function FixList({ text, score, onWord }: FixListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.m }, praise: { gap: SPACE.s } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.m },
+  shortRow: { minHeight: TARGET, paddingVertical: SPACE.xs },
+  sideBySide: { alignItems: 'baseline', rowGap: 0 },
+  praise: { gap: SPACE.s },
+});

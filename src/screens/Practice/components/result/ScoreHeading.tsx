@@ -16,10 +16,13 @@ export function ScoreHeading({
   comparing,
   onCompare,
 }: ShownResult): ReactElement {
-  const { short } = useWindowShape();
+  const { landscape, short } = useWindowShape();
+  // A phone on its side has width to spare, and needs the height for what to fix.
+  const low = landscape && short;
+  const heading = [styles.heading, low && styles.low];
   if (awaiting) {
     return (
-      <View style={styles.heading}>
+      <View style={heading}>
         <Words type="header" colour="supporting" maxFontSizeMultiplier={1.4}>
           {awaiting}
         </Words>
@@ -34,7 +37,7 @@ export function ScoreHeading({
     ...(pace === null ? [] : [`Pace\u00a0${pace.toFixed(1)}×`]),
   ];
   return (
-    <View style={styles.heading}>
+    <View style={heading}>
       <View style={shared.fill}>
         <View style={[shared.wrappingRow, styles.score]}>
           <Words type={short ? 'line' : 'score'} colour="blueText" maxFontSizeMultiplier={1.2}>
@@ -56,6 +59,7 @@ export function ScoreHeading({
         disabled={!onCompare}
         repeatable
         onPress={onCompare}
+        style={low && styles.captionBeside}
       />
     </View>
   );
@@ -64,5 +68,7 @@ export function ScoreHeading({
 const styles = StyleSheet.create({
   // As tall as Compare even without it, so that the words stay put while the learner speaks.
   heading: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.xs, minHeight: 64 },
+  low: { minHeight: 48 },
   score: { columnGap: 6, rowGap: 0 },
+  captionBeside: { flexDirection: 'row-reverse', gap: SPACE.s },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared, Words } from '../../../../components/basics';
+import { useWindowShape } from '../../../../components/layout';
+import { SPACE } from '../../../../constants/theme';
 import { describeStressMatch, pitchRange } from '../../../../features/attempts';
 import type { Score } from '../../../../types/scoring';
 import { StressDot } from '../line/StressDot';
@@ -10,11 +12,14 @@ import { StressDot } from '../line/StressDot';
 export function StressKey({ score: { stress, delivery } }: { score: Score }): ReactElement {
   const names = { expected: stress.source === 'actor' ? 'Actor' : 'Typical', user: 'You' };
   const match = describeStressMatch(stress);
+  const { landscape, short } = useWindowShape();
+  const wrapping = [shared.wrappingRow, shared.centred, styles.rows];
+  const title = pitchRange(delivery) ? 'Pitch, estimated stress' : 'Estimated stress';
   return (
-    <View>
-      <View style={[shared.wrappingRow, shared.centred, styles.rows]}>
+    <View style={[wrapping, styles.apart]}>
+      <View style={[wrapping, shared.shrink]}>
         <Words type="caption" colour="supporting">
-          {pitchRange(delivery) ? 'Pitch, estimated stress' : 'Estimated stress'}
+          {landscape && short ? 'Estimate' : title}
         </Words>
         {(['expected', 'user'] as const).map((row) => (
           <View key={row} style={styles.row}>
@@ -35,6 +40,7 @@ export function StressKey({ score: { stress, delivery } }: { score: Score }): Re
 }
 
 const styles = StyleSheet.create({
-  rows: { marginBottom: 2, rowGap: 0 },
+  rows: { rowGap: 2 },
+  apart: { columnGap: SPACE.l },
   row: { alignItems: 'center', flexDirection: 'row' },
 });
