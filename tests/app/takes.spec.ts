@@ -48,6 +48,8 @@ test('a silent take and a different line each get their own message, and are kep
   app,
 }) => {
   await openTyped(app, 'I want a bowl of rice');
+  // Nothing here rests on the first words, so this test also covers the browser's own capture.
+  await app.page.evaluate(() => (window.hearsCaptureDevice = true));
   await app.say(SILENCE);
   await expect(app.text('No speech was heard')).toBeVisible();
 
