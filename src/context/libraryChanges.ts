@@ -44,8 +44,8 @@ function createChanges({ database, library, importer }: Services, cache: QueryCl
     addTypedLines: (title: string, lines: LineDraft[]) =>
       thenRefresh(library.addTypedLines(title, lines), ['movies']),
 
-    replaceVideo: (movie: Movie, video: OutsideFile) =>
-      thenRefresh(importer.replaceVideo(movie, video), ['movie', movie.id], ['movies']),
+    replaceVideo: (movie: Movie, video: OutsideFile, askToKeep: () => Promise<boolean>) =>
+      thenRefresh(importer.replaceVideo(movie, video, askToKeep), ['movie', movie.id], ['movies']),
 
     saveRevision: (revision: Revision, file?: Parameters<Library['saveRevision']>[1]) =>
       thenRefresh(library.saveRevision(revision, file), ...lineReads(revision.movieId)),

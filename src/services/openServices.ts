@@ -35,8 +35,7 @@ async function wireServices(): Promise<Services> {
   await claimStorage();
   const database = await prepareDatabase(await openSql(), randomUUID);
   const files = withNotedWrites(fileStore, database);
-  // The library only overwrites files that a row already points to.
-  const library = createLibrary(database, fileStore, randomUUID);
+  const library = createLibrary(database, files, randomUUID);
   const recogniser = createRecogniserHost();
 
   // Launch waits for neither. If one fails, the next launch or take does it again.

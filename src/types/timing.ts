@@ -52,3 +52,8 @@ export interface Timing {
   /** The engine that `misfit` and `searched` come from. Another may hear what it could not. */
   engineVersion: string | null;
 }
+
+/** What the learner has set by hand, which can outlast a replaced file where what listening found cannot. */
+export interface Adjustments extends Pick<Timing, 'nudged' | 'isUndone' | 'isTrackChosen'> {
+  offsetMs: number;
+}

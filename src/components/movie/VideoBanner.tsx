@@ -8,6 +8,8 @@ import { pickVideoFile } from '../../services/pickers';
 import type { Movie } from '../../types/library';
 import { Button } from '../controls';
 import { Banner } from '../feedback';
+import { Sheet } from '../layout';
+import { useTimingQuestion } from './useTimingQuestion';
 
 /** The banner of an MKV file, which gives subtitle practice only. */
 export const MKV_NOTICE = 'Playback unavailable; convert to MP4';
@@ -17,11 +19,12 @@ export function VideoBanner({ movie }: { movie: Movie }): ReactElement | null {
   const changes = useLibraryChanges();
   const toast = useToast();
   const uri = useVideoUri(movie);
+  const { askToKeep, question, keep } = useTimingQuestion();
   const reimport = useMutation({
     mutationFn: async () => {
       const video = await pickVideoFile();
       if (!video) return;
-      const { notices } = await changes.replaceVideo(movie, video);
+      const { notices } = await changes.replaceVideo(movie, video, askToKeep);
       if (notices.length > 0) toast.say(notices.join(' '));
     },
     onError: toast.fail,
@@ -41,6 +44,11 @@ export function VideoBanner({ movie }: { movie: Movie }): ReactElement | null {
         busy={reimport.isPending}
         onPress={() => reimport.mutate()}
       />
+      {question && (
+        <Sheet title="Re-import video" onClose={keep}>
+          {question}
+        </Sheet>
+      )}
     </Banner>
   );
 }

@@ -1,6 +1,7 @@
 export { FilmView } from './FilmView';
 export { LineText } from './LineText';
-export { LostLines } from './LostLines';
+export { RevisionLosses } from './RevisionLosses';
 export { SoundTrackChoice } from './SoundTrackChoice';
 export { StarButton } from './StarButton';
+export { useTimingQuestion } from './useTimingQuestion';
 export { MKV_NOTICE, VideoBanner } from './VideoBanner';

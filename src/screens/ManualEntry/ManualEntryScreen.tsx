@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Page, Sheet, TopBar } from '../../components/layout';
-import { LostLines } from '../../components/movie';
+import { RevisionLosses } from '../../components/movie';
 import { useLibraryChanges } from '../../context/libraryChanges';
 import { useLines, useMovie } from '../../context/libraryQueries';
 import { useServices } from '../../context/services';
@@ -46,7 +46,7 @@ function EditLines({ movieId }: { movieId: string }): ReactElement {
 
   async function saveOrAsk(title: string, drafts: LineDraft[]): Promise<void> {
     const revision = await library.draftRevision(movieId, drafts);
-    if (revision.lost.length > 0) setUnconfirmed({ title, revision });
+    if (revision.lost) setUnconfirmed({ title, revision });
     else await save(title, revision);
   }
 
@@ -58,10 +58,10 @@ function EditLines({ movieId }: { movieId: string }): ReactElement {
         saved={{ title: movie.title, text: formatTypedLines(lines) }}
         onSave={saveOrAsk}
       />
-      {unconfirmed && (
+      {unconfirmed?.revision.lost && (
         <Sheet title="Remove practised lines?" onClose={keepEditing}>
-          <LostLines
-            lines={unconfirmed.revision.lost}
+          <RevisionLosses
+            {...unconfirmed.revision.lost}
             action="Remove"
             onCancel={keepEditing}
             onConfirm={() => save(unconfirmed.title, unconfirmed.revision)}

@@ -7,22 +7,33 @@ import type {
   RevisedLine,
   SubtitleFormat,
 } from '../../types/library';
+import type { Adjustments } from '../../types/timing';
 import type { Connection, Sql } from './connection';
+import { readAdjustments, writeAdjustments } from './timingStore';
+
+/** A stored subtitle file that takes the place of a movie's own, and the adjustments that go with it. */
+interface NewSubtitles {
+  format: SubtitleFormat;
+  path: string;
+  adjustments: Adjustments;
+}
 
 export interface MovieStore {
   /** Stores a movie and all its lines, or nothing. */
   add(movie: Movie, lines: LineDraft[]): Promise<void>;
-  /** Makes these the movie's lines, and drops the others. `newFormat` says that they come from another file. */
-  setLines(id: string, lines: RevisedLine[], newFormat?: SubtitleFormat): Promise<void>;
+  /** Makes these the movie's lines, and drops the others. `source` is given when they come from another file. */
+  setLines(id: string, lines: RevisedLine[], source?: NewSubtitles): Promise<void>;
   find(id: string): Promise<Movie | null>;
   findSample(): Promise<Movie | null>;
   /** Newest first. */
   list(today: Day): Promise<MovieSummary[]>;
   rename(id: string, title: string): Promise<void>;
   setSubtitleOffset(id: string, offsetMs: number): Promise<void>;
+  adjustments(id: string): Promise<Adjustments>;
   attachVideo(
     id: string,
     video: Pick<Movie, 'videoPath' | 'videoFormat' | 'durationMs' | 'audioTrack'>,
+    adjustments: Adjustments,
   ): Promise<void>;
   /** Removes the movie and all rows under it, and gives the files that they pointed to. */
   remove(id: string): Promise<string[]>;
@@ -91,7 +102,7 @@ export function createMovieStore(connection: Connection, newId: () => string): M
         await putLines(sql, movie.id, lines);
       }),
 
-    setLines: (id, lines, newFormat) =>
+    setLines: (id, lines, source) =>
       connection.transaction(async (sql) => {
         await sql.runAsync(
           'DELETE FROM lines WHERE movieId = ? AND id NOT IN (SELECT value FROM json_each(?))',
@@ -105,11 +116,13 @@ export function createMovieStore(connection: Connection, newId: () => string): M
           Number(lines.some(({ textKo }) => textKo !== null)),
           id,
         ]);
-        if (newFormat)
-          await sql.runAsync('UPDATE movies SET subtitleFormat = ?, subtitleOffsetMs = 0 WHERE id = ?', [
-            newFormat,
-            id,
-          ]);
+        if (!source) return;
+        await sql.runAsync('UPDATE movies SET subtitleFormat = ?, subtitlePath = ? WHERE id = ?', [
+          source.format,
+          source.path,
+          id,
+        ]);
+        await writeAdjustments(sql, id, source.adjustments);
       }),
 
     find: (id) => findWhere('id = ?', id),
@@ -133,22 +146,24 @@ export function createMovieStore(connection: Connection, newId: () => string): M
     setSubtitleOffset: (id, offsetMs) =>
       connection.run('UPDATE movies SET subtitleOffsetMs = ? WHERE id = ?', offsetMs, id),
 
-    attachVideo: (id, { videoPath, videoFormat, durationMs, audioTrack }) =>
-      connection.run(
-        'UPDATE movies SET videoPath = ?, videoFormat = ?, durationMs = ?, audioTrack = ? WHERE id = ?',
-        videoPath,
-        videoFormat,
-        durationMs,
-        audioTrack,
-        id,
-      ),
+    adjustments: (id) => connection.transaction((sql) => readAdjustments(sql, id)),
+
+    attachVideo: (id, { videoPath, videoFormat, durationMs, audioTrack }, adjustments) =>
+      connection.transaction(async (sql) => {
+        await sql.runAsync(
+          'UPDATE movies SET videoPath = ?, videoFormat = ?, durationMs = ?, audioTrack = ? WHERE id = ?',
+          [videoPath, videoFormat, durationMs, audioTrack, id],
+        );
+        await writeAdjustments(sql, id, adjustments);
+      }),
 
     remove: (id) =>
       connection.transaction(async (sql) => {
         const files = await sql.getAllAsync<{ path: string | null }>(
           `SELECT videoPath AS path FROM movies WHERE id = ?
+           UNION SELECT subtitlePath FROM movies WHERE id = ?
            UNION SELECT audioPath FROM lines JOIN attempts ON lineId = lines.id WHERE movieId = ?`,
-          [id, id],
+          [id, id, id],
         );
         await sql.runAsync('DELETE FROM movies WHERE id = ?', [id]);
         return files.flatMap(({ path }) => path ?? []);

@@ -1,5 +1,5 @@
 import { UNHEARD } from '../../features/timing';
-import type { Timing } from '../../types/timing';
+import type { Adjustments, Timing } from '../../types/timing';
 import type { Connection, Sql } from './connection';
 
 /** Gives the parts of a timing that are to change. */
@@ -25,6 +25,26 @@ async function apply(sql: Sql, movieId: string, change: TimingChange): Promise<T
     movieId,
   ]);
   return timing;
+}
+
+/** A movie's adjustments, inside a transaction. */
+export async function readAdjustments(sql: Sql, movieId: string): Promise<Adjustments> {
+  const [movie] = await sql.getAllAsync<{ offsetMs: number }>(
+    'SELECT subtitleOffsetMs AS offsetMs FROM movies WHERE id = ?',
+    [movieId],
+  );
+  const { nudged, isUndone, isTrackChosen } = timingOf(await sql.getAllAsync(SELECT, [movieId]));
+  return { offsetMs: movie?.offsetMs ?? 0, nudged, isUndone, isTrackChosen };
+}
+
+/** Sets a movie's adjustments, inside the transaction that replaces one of its files. */
+export async function writeAdjustments(
+  sql: Sql,
+  movieId: string,
+  { offsetMs, ...timing }: Adjustments,
+): Promise<void> {
+  await sql.runAsync('UPDATE movies SET subtitleOffsetMs = ? WHERE id = ?', [offsetMs, movieId]);
+  await apply(sql, movieId, () => timing);
 }
 
 /** What is kept beside each movie's parsed times. A trigger forgets it when the video or subtitles are replaced. */

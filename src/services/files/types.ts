@@ -41,5 +41,5 @@ export interface FileStore {
 /** Where each kind of file is kept. */
 export const FOLDERS = { videos: 'videos', subtitles: 'subtitles', takes: 'takes' } as const;
 
-/** Where the copy of a movie's subtitle file is kept. The database's triggers know this too. */
+/** Where a movie's first subtitle file is kept, and how the paths of later ones begin. Triggers know this too. */
 export const subtitlePath = (movieId: string): string => `${FOLDERS.subtitles}/${movieId}`;

@@ -175,6 +175,21 @@ test('replacing the video keeps the lines, and keeps the old film until a good o
   expect(await contents()).toEqual({ ...before, files: [`subtitles/${movie.id}`, videoPath] });
 });
 
+test.each([
+  ['the same length keeps a shift unasked', 'plain.mp4', undefined, 2000],
+  ['another length keeps it if the learner says so', 'plain.mov', true, 2000],
+  ['another length resets it if the learner says so', 'plain.mov', false, 0],
+])('a video of %s', async (_, name, answer, subtitleOffsetMs) => {
+  const { files, importer, movies, request } = await setUp();
+  const { movie } = await importer.importMovie(request());
+  await movies.setSubtitleOffset(movie.id, 2000);
+
+  const askToKeep = jest.fn(async () => answer);
+  await importer.replaceVideo(movie, files.offer(name, film(name)), askToKeep);
+  expect(askToKeep).toHaveBeenCalledTimes(answer === undefined ? 0 : 1);
+  expect(await movies.find(movie.id)).toMatchObject({ subtitleOffsetMs });
+});
+
 test('warns on iOS that an untagged track beside a dub may not be the one that plays', async () => {
   const { files, importer, request } = await setUp();
   const video = files.offer('a.m4v', film('untagged-beside-dub.mp4'));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { adjustmentsForVideo } from '../../features/entry';
 import type { LineDraft, Movie } from '../../types/library';
 import type { MovieStore } from '../database';
 import { StorageFullError } from '../files/storageFull';
@@ -27,8 +28,15 @@ export interface Importer {
   importMovie(request: ImportRequest): Promise<Imported>;
   /** Gives the sample that is already there, if there is one. */
   importSample(): Promise<Movie>;
-  /** Attaches another film to a movie, keeping its lines and progress. The old film stays until the new one is in. */
-  replaceVideo(movie: Movie, video: OutsideFile): Promise<Pick<Imported, 'notices'>>;
+  /**
+   * Attaches another film to a movie, keeping its lines and progress. The old film stays until the new one is in.
+   * `askToKeep` is called if times that the learner set may not fit it.
+   */
+  replaceVideo(
+    movie: Movie,
+    video: OutsideFile,
+    askToKeep: () => Promise<boolean>,
+  ): Promise<Pick<Imported, 'notices'>>;
   /** Reads subtitles to replace a movie's own. Stores nothing. */
   readSubtitles(file: OutsideFile): Promise<SubtitleFile>;
   /** The same lines, with a second file's Korean in place of any that they had. Stores nothing. */
@@ -41,7 +49,7 @@ export interface Importer {
 
 interface ImporterParts {
   files: FileStore;
-  movies: Pick<MovieStore, 'add' | 'find' | 'findSample' | 'attachVideo'>;
+  movies: Pick<MovieStore, 'add' | 'find' | 'findSample' | 'adjustments' | 'attachVideo'>;
   newId?: () => string;
 }
 
@@ -98,14 +106,15 @@ export function createImporter({ files, movies, newId = randomUUID }: ImporterPa
       return sampleUnderWay;
     },
 
-    async replaceVideo({ id }, video) {
+    async replaceVideo({ id }, video, askToKeep) {
       const { stored, notices } = await storeVideo(files, video, newId());
       await saveOrUndo(
         async () => {
           // Read again, since the movie may have changed or gone while the film was being copied.
           const current = await movies.find(id);
           if (!current) throw new Error('it has been deleted');
-          await movies.attachVideo(id, stored);
+          const old = await movies.adjustments(id);
+          await movies.attachVideo(id, stored, await adjustmentsForVideo(old, current, stored, askToKeep));
           if (current.videoPath) await files.remove(current.videoPath).catch(() => undefined);
         },
         () => [files.giveBack(video, stored.videoPath)],

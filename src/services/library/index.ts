@@ -1,17 +1,27 @@
-import { reviseLines } from '../../features/entry';
+import { adjustmentsForSubtitles, reviseLines } from '../../features/entry';
 import { describeFailure } from '../../features/format';
 import type { Line, LineDraft, Movie, RevisedLine, SubtitleFormat } from '../../types/library';
+import type { Adjustments } from '../../types/timing';
 import type { Database } from '../database';
 import { FOLDERS, subtitlePath, type FileStore } from '../files/types';
 
 export { withNotedWrites } from './notedFiles';
 
+/** What the learner made that new lines would drop. */
+export interface Losses {
+  /** Those with a star, an attempt or a nudge. */
+  lines: Line[];
+  /** A shift of all lines, or 0. */
+  offsetMs: number;
+}
+
 /** New lines for a movie, yet to be saved. */
 export interface Revision {
   movieId: string;
   lines: RevisedLine[];
-  /** The lines with a star or an attempt that saving would drop. */
-  lost: Line[];
+  adjustments: Adjustments;
+  /** Null when saving would drop nothing. */
+  lost: Losses | null;
 }
 
 export interface Library {
@@ -39,8 +49,8 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
   }
 
   /** Includes any that an earlier try failed to remove. */
-  const removeLooseRecordings = async (): Promise<void> =>
-    removeAll((await database.looseFiles.list()).filter((path) => path.startsWith(FOLDERS.takes)));
+  const removeLoose = async (prefix: string): Promise<void> =>
+    removeAll((await database.looseFiles.list()).filter((path) => path.startsWith(prefix)));
 
   return {
     async addTypedLines(title, lines) {
@@ -64,16 +74,31 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
     async draftRevision(movieId, drafts) {
       const before = await database.lines.list(movieId);
       const lines = reviseLines(before, drafts);
-      const atRisk = new Set<string | undefined>(await database.lines.withProgress(movieId));
+      const old = await database.movies.adjustments(movieId);
+      const adjustments = adjustmentsForSubtitles(old, before, lines);
+
+      const progressed = await database.lines.withProgress(movieId);
+      const atRisk = new Set<string | undefined>([...progressed, ...Object.keys(old.nudged)]);
       for (const { id } of lines) atRisk.delete(id);
-      return { movieId, lines, lost: before.filter(({ id }) => atRisk.has(id)) };
+      const lost = {
+        lines: before.filter(({ id }) => atRisk.has(id)),
+        offsetMs: old.offsetMs - adjustments.offsetMs,
+      };
+      return {
+        movieId,
+        lines,
+        adjustments,
+        lost: lost.lines.length > 0 || lost.offsetMs !== 0 ? lost : null,
+      };
     },
 
-    async saveRevision({ movieId, lines }, file) {
-      if (file) await files.write(subtitlePath(movieId), file.bytes);
-      await database.movies.setLines(movieId, lines, file?.format);
-      // A dropped line's recording that resists is left to the next sweep.
-      await removeLooseRecordings().catch(() => undefined);
+    async saveRevision({ movieId, lines, adjustments }, file) {
+      // A path of its own leaves the old copy whole until the rows point to this one.
+      const path = `${subtitlePath(movieId)}-${newId()}`;
+      if (file) await files.write(path, file.bytes);
+      await database.movies.setLines(movieId, lines, file && { format: file.format, path, adjustments });
+      // A file that resists is left to the next sweep.
+      await Promise.allSettled([subtitlePath(movieId), FOLDERS.takes].map(removeLoose));
     },
 
     async deleteMovie(id) {
@@ -84,7 +109,7 @@ export function createLibrary(database: Database, files: FileStore, newId: () =>
 
     async deleteRecordings() {
       await database.attempts.forgetAudio();
-      await removeLooseRecordings().catch((cause: unknown) => {
+      await removeLoose(FOLDERS.takes).catch((cause: unknown) => {
         throw new Error(`Some recordings could not be deleted (${describeFailure(cause)}). Try again.`, {
           cause,
         });

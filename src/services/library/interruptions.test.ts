@@ -12,7 +12,7 @@ import { createTakeKeeper } from '../takes';
 jest.mock('../importing/sampleFiles', () => ({}));
 jest.mock('../importing/subtitleFile', () => ({
   loadSubtitles: async () => ({
-    bytes: new Uint8Array(1),
+    bytes: new Uint8Array(2),
     format: 'srt',
     notices: [],
     lines: ['One', 'Two'].map((textEn) => ({ startMs: 0, endMs: 1, textEn, textKo: null })),
@@ -59,6 +59,13 @@ async function saveTake({ database, takes }, movie) {
   await database.attempts.saveResult(attemptId, SCORED);
 }
 
+async function replaceSubtitles({ library }, movie) {
+  const revision = await library.draftRevision(movie.id, [
+    { startMs: 0, endMs: 1, textEn: 'Two', textKo: null },
+  ]);
+  await library.saveRevision(revision, { format: 'vtt', bytes: new Uint8Array(1) });
+}
+
 /** What a relaunch finds, having checked that rows and files agree. */
 async function stateAfterRelaunch(device) {
   const { sql } = device;
@@ -67,16 +74,20 @@ async function stateAfterRelaunch(device) {
   await launch(device);
   const column = async (query) =>
     (await sql.getAllAsync(query)).flatMap((row) => Object.values(row)[0] ?? []);
-  const movieIds = await column('SELECT id FROM movies');
+  const copies = await column(`SELECT ifnull(subtitlePath, 'subtitles/' || id) FROM movies`);
   const paths = await column('SELECT videoPath FROM movies UNION SELECT audioPath FROM attempts');
-  expect([...device.files.stored.keys()].sort()).toEqual(
-    [...paths, ...movieIds.map((id) => `subtitles/${id}`)].sort(),
+  expect([...device.files.stored.keys()].sort()).toEqual([...paths, ...copies].sort());
+  // Each subtitle file here has one byte a line.
+  expect(copies.map((path) => device.files.stored.get(path).length)).toEqual(
+    await column('SELECT lineCount FROM movies'),
   );
   const { movies, lines, attempts, wordResults } = await countRows({ sql });
   return `${movies} movies, ${lines} lines, ${attempts} attempts, ${wordResults} words, ${paths.length} media`;
 }
 
 const BEFORE = '1 movies, 2 lines, 1 attempts, 4 words, 2 media';
+const REPLACED = '1 movies, 1 lines, 0 attempts, 0 words, 1 media';
+const DELETED = '0 movies, 0 lines, 0 attempts, 0 words, 0 media';
 
 test.each([
   ['an import', importFilm, [BEFORE, '2 movies, 4 lines, 1 attempts, 4 words, 3 media']],
@@ -95,10 +106,12 @@ test.each([
       '1 movies, 2 lines, 2 attempts, 8 words, 3 media',
     ],
   ],
+  ['a delete', (app, movie) => app.library.deleteMovie(movie.id), [BEFORE, DELETED]],
+  ['replacing subtitles', replaceSubtitles, [BEFORE, REPLACED]],
   [
-    'a delete',
-    (app, movie) => app.library.deleteMovie(movie.id),
-    [BEFORE, '0 movies, 0 lines, 0 attempts, 0 words, 0 media'],
+    'a delete after that',
+    (app, movie) => replaceSubtitles(app, movie).then(() => app.library.deleteMovie(movie.id)),
+    [BEFORE, REPLACED, DELETED],
   ],
   [
     'deleting recordings',

@@ -13,13 +13,15 @@ interface FileChoiceProps {
   /** Each picker, by its button's label. The first is the main one. */
   pickers: Record<string, () => Promise<OutsideFile | null>>;
   onPicked: (file: OutsideFile) => Promise<void>;
+  /** Shown in place of the pickers while `onPicked` waits for an answer. */
+  question?: ReactElement | null;
 }
 
 /** Whether a `FileChoice` is at work. Its sheet must stay open meanwhile, or a refusal would go unseen. */
 export const useIsTakingFile = (): boolean => useIsMutating(TAKING_FILE) > 0;
 
 /** A sheet's content that asks for a file, and shows why one was refused. */
-export function FileChoice({ explanation, pickers, onPicked }: FileChoiceProps): ReactElement {
+export function FileChoice({ explanation, pickers, onPicked, question }: FileChoiceProps): ReactElement {
   const { mutate, isPending, variables, error } = useMutation({
     ...TAKING_FILE,
     mutationFn: async (label: string) => {
@@ -28,6 +30,7 @@ export function FileChoice({ explanation, pickers, onPicked }: FileChoiceProps):
     },
   });
 
+  if (question) return question;
   return (
     <>
       {error ? <Banner tone="error" title={error.message} /> : <Words>{explanation}</Words>}

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { LostLines } from '../../../components/movie';
+import { RevisionLosses, useTimingQuestion } from '../../../components/movie';
 import { useLibraryChanges } from '../../../context/libraryChanges';
 import { useServices } from '../../../context/services';
 import { useToast } from '../../../context/toast';
 import { countOf } from '../../../features/format';
 import type { OutsideFile } from '../../../services/files/types';
+import type { Losses } from '../../../services/library';
 import { pickSubtitleFile, pickVideoFile, pickVideoFromLibrary } from '../../../services/pickers';
-import type { Line, Movie } from '../../../types/library';
+import type { Movie } from '../../../types/library';
 import { FileChoice } from './FileChoice';
 
 interface StepProps {
@@ -19,9 +20,10 @@ interface StepProps {
 export function ReplaceVideo({ movie, onDone }: StepProps): ReactElement {
   const changes = useLibraryChanges();
   const toast = useToast();
+  const { askToKeep, question } = useTimingQuestion();
 
   async function replace(video: OutsideFile): Promise<void> {
-    const { notices } = await changes.replaceVideo(movie, video);
+    const { notices } = await changes.replaceVideo(movie, video, askToKeep);
     onDone();
     toast.say(['Video replaced.', ...notices].join(' '));
   }
@@ -31,6 +33,7 @@ export function ReplaceVideo({ movie, onDone }: StepProps): ReactElement {
       explanation="Choose an MP4, MOV or MKV file. Your lines, stars and scores are kept."
       pickers={{ 'Choose video': pickVideoFile, 'Choose from photo library': pickVideoFromLibrary }}
       onPicked={replace}
+      question={question}
     />
   );
 }
@@ -40,7 +43,7 @@ export function ReplaceSubtitles({ movie, onDone }: StepProps): ReactElement {
   const { importer, library } = useServices();
   const changes = useLibraryChanges();
   const toast = useToast();
-  const [unconfirmed, setUnconfirmed] = useState<{ lost: Line[]; save: () => Promise<void> } | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<{ lost: Losses; save: () => Promise<void> } | null>(null);
 
   async function replaceOrAsk(picked: OutsideFile): Promise<void> {
     const file = await importer.readSubtitles(picked);
@@ -50,13 +53,13 @@ export function ReplaceSubtitles({ movie, onDone }: StepProps): ReactElement {
       onDone();
       toast.say(['Subtitles replaced.', ...file.notices].join(' '));
     }
-    if (revision.lost.length > 0) setUnconfirmed({ lost: revision.lost, save });
+    if (revision.lost) setUnconfirmed({ lost: revision.lost, save });
     else await save();
   }
 
   if (unconfirmed)
     return (
-      <LostLines lines={unconfirmed.lost} action="Replace" onCancel={onDone} onConfirm={unconfirmed.save} />
+      <RevisionLosses {...unconfirmed.lost} action="Replace" onCancel={onDone} onConfirm={unconfirmed.save} />
     );
   return (
     <FileChoice
