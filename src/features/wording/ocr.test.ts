@@ -10,6 +10,7 @@ it.each([
   ['AII right, PIease Iook at GIen.', 'All right, Please look at Glen.'],
   ["lT'S THE FBl, THlS TlME", "IT'S THE FBI, THIS TIME"],
   ["l-l-l don't, l-l'm not", "I-I-I don't, I-I'm not"],
+  ['Show the F.B.l. your l.D.', 'Show the F.B.I. your I.D.'],
 ])('mends %s', (read, mended) => {
   expect(mendOcr(read)).toBe(mended);
   expect(mendOcr(mended)).toBe(mended);
@@ -17,6 +18,7 @@ it.each([
 
 it.each([
   'A 5 lb bag, 2 l of milk and a llama',
+  'Fiat S.r.l. and Acme l.l.c.',
   'Henry III, Rocky II and WWII',
   'McIntosh, MacIntyre and LinkedIn',
   "the boys' room, the girls' t-shirts and the workers' re-election",

@@ -18,10 +18,11 @@ const I_FOR_FIRST_L = /^I(?=[aeiouy])(?!ago|ain|an(?![deg])|euan|eyasu|o(?:$|di|
 /** No English word starts with "l" and a consonant: "lt", "lsn't". */
 const L_FOR_FIRST_I = /^l(?=[b-df-hj-np-tv-xzA-Z])/;
 
-/** A lone "l" is a litre, an initial, the French article or a starred-out word in these places. */
+/** A lone "l" is a litre, one of some small initials, the French article or a starred-out word in these places. */
 const isMeantAsL = (before: string, after: string): boolean =>
-  /(?:\d ?|\b[a-z]\.|\*|letter )$/i.test(before) ||
-  /^(?:['’](?![md]\b|ve\b|[lI]{2}\b)[a-zÀ-ɏ]|\.[a-z]\.|\*)/i.test(after);
+  /(?:\d ?|\b[a-z]\.|\*|[Ll]etter )$/.test(before) ||
+  /^(?:\.[a-z]\.|\*)/.test(after) ||
+  /^['’](?![md]\b|ve\b|[lI]{2}\b)[a-zÀ-ɏ]/i.test(after);
 
 function mendWord(word: string, before: string, after: string): string {
   if (REAL_WORD.test(word) || INSIDE_A_CODE.test(before)) return word;
