@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { describeFailure } from '../features/format';
 import { createRequiredContext } from './requiredContext';
@@ -15,12 +16,15 @@ export interface ToastMessage {
   action?: ToastAction;
 }
 
+type Edge = 'top' | 'bottom';
+
 interface Toast {
   say(text: string, action?: ToastAction): void;
   /** Made to be passed to `catch`. */
   fail(failure: unknown): void;
   /** Closes the toast or, given a text, only one that says it. */
   close(text?: string): void;
+  showAt(edge: Edge): void;
 }
 
 const SHORTEST_MS = 3000;
@@ -32,6 +36,7 @@ export { useToast };
 
 export interface ToastViewProps {
   message: ToastMessage | null;
+  edge: Edge;
   onClose: () => void;
 }
 
@@ -43,11 +48,13 @@ interface ToastProviderProps {
 /** Shows one short message at a time, over everything else. */
 export function ToastProvider({ children, view: View }: ToastProviderProps): ReactElement {
   const [message, setMessage] = useState<ToastMessage | null>(null);
+  const [edge, showAt] = useState<Edge>('top');
   const toast = useMemo<Toast>(
     () => ({
       say: (text, action) => setMessage({ text, failed: false, action }),
       fail: (failure) => setMessage({ text: describeFailure(failure), failed: true }),
       close: (text) => setMessage((shown) => (text && text !== shown?.text ? shown : null)),
+      showAt,
     }),
     [],
   );
@@ -62,7 +69,18 @@ export function ToastProvider({ children, view: View }: ToastProviderProps): Rea
   return (
     <ToastContext value={toast}>
       {children}
-      <View message={message} onClose={toast.close} />
+      <View message={message} edge={edge} onClose={toast.close} />
     </ToastContext>
+  );
+}
+
+/** Moves toasts to the bottom while a screen whose controls are all at the top is in view. */
+export function useToastsAtBottom(): void {
+  const { showAt } = useToast();
+  useFocusEffect(
+    useCallback(() => {
+      showAt('bottom');
+      return () => showAt('top');
+    }, [showAt]),
   );
 }

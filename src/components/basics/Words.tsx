@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { COLOURS, TYPE } from '../../constants/theme';
 
@@ -17,10 +17,22 @@ export function Words({ type = 'body', colour = 'text', centred, style, ...text 
   return (
     <Text
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       // React Native maps aria-live for a View, but not for a Text.
       accessibilityLiveRegion={Platform.OS === 'android' && text['aria-live'] ? 'polite' : undefined}
       {...text}
-      style={[TYPE[type], { color: COLOURS[colour] }, centred && { textAlign: 'center' }, style]}
+      style={[
+        styles.wholeWords,
+        TYPE[type],
+        { color: COLOURS[colour] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }
+
+// Browsers and iOS otherwise break Korean between any two syllables.
+const styles = StyleSheet.create({
+  wholeWords: Platform.OS === 'web' ? ({ wordBreak: 'keep-all' } as TextStyle) : {},
+});

@@ -36,8 +36,8 @@ export function useTimingQuestion(): TimingQuestion {
           fit it.
         </Words>
         <View style={shared.row}>
-          <Button label="Reset times" kind="danger" onPress={() => asked.answer(false)} style={shared.fill} />
           <Button label="Keep times" kind="outline" onPress={keep} style={shared.fill} />
+          <Button label="Reset times" kind="danger" onPress={() => asked.answer(false)} style={shared.fill} />
         </View>
       </>
     ),

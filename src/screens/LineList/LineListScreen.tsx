@@ -8,6 +8,7 @@ import { SPACE } from '../../constants/theme';
 import { useMovie } from '../../context/libraryQueries';
 import { useSettings } from '../../context/settings';
 import { useFilmIndex, useFilmLines } from '../../context/timing';
+import { useToastsAtBottom } from '../../context/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { LineRows } from './components/LineRows';
 import { MovieMenu, type MenuStep } from './components/MovieMenu';
@@ -19,6 +20,7 @@ export function LineListScreen({ route: { params } }: ScreenProps<'LineList'>): 
   const movie = useMovie(params.movieId);
   const lines = useFilmLines(params.movieId);
   useFilmIndex(movie);
+  useToastsAtBottom();
   const { settings, changeSettings } = useSettings();
   const { landscape, short } = useWindowShape();
   const [query, setQuery] = useState('');
