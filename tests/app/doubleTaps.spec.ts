@@ -97,7 +97,7 @@ test('double taps on a search, a sound track and the offer to replace a film act
 });
 
 test('in Practice, double taps open and reset once, while steps and nudges all count', async ({ app }) => {
-  const { tap } = clumsy(app);
+  const { tap, choose } = clumsy(app);
   await app.tap('Load Sample Movie');
   await tap(/The last train leaves/, 'Practice menu', /Subtitle timing/);
   await app.button('1 s later').dblclick();
@@ -107,7 +107,11 @@ test('in Practice, double taps open and reset once, while steps and nudges all c
   await app.button('Next line').click({ clickCount: 3 });
   await expect(app.page.getByRole('heading', { name: 'Line 4 of 10' })).toBeVisible();
   await tap(/^pocket/, 'Close', /^pocket/, 'Practise “pocket”', 'Back to the line');
-  await tap('Practice menu', /All lines/, 'Back', /Continue Learning/, 'Back');
+  await tap('Practice menu', /Subtitle timing/);
+  await app.tap('1 s later');
+  await tap('Close', 'Practice menu', /All lines/, 'Movie menu', /Replace video/);
+  await choose('Choose video', film('plain.mp4'));
+  await tap('Reset times', 'Back', /Continue Learning/, 'Back');
 
   await app.importMovie(
     film('plain.mkv'),

@@ -54,7 +54,7 @@ test('deleting a movie leaves no file, favourite or Continue card of it', async 
   await app.tap('Star line 1');
   await app.say(speech('see-you-tomorrow.slt'));
   await expect(app.result).toBeVisible();
-  expect(await app.storedFiles()).toHaveLength(3);
+  await expect.poll(app.storedFiles).toHaveLength(3);
 
   await app.tap('Back');
   await app.tap('Movie menu');
