@@ -19,7 +19,8 @@ const LANGUAGES = { en: 'EN', ko: 'KO' };
 export function LineListScreen({ route: { params } }: ScreenProps<'LineList'>): ReactElement {
   const movie = useMovie(params.movieId);
   const lines = useFilmLines(params.movieId);
-  useFilmIndex(movie);
+  // Reading the film's index holds the JavaScript thread, so the rows go first.
+  useFilmIndex(lines && movie);
   useToastsAtBottom();
   const { settings, changeSettings } = useSettings();
   const { landscape, short } = useWindowShape();
