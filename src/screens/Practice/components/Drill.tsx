@@ -11,7 +11,7 @@ import type { Line, Movie } from '../../../types/library';
 import { usePractice, type Practice } from '../hooks/usePractice';
 import { useWordGuides } from '../hooks/useWordGuides';
 import { VerdictBar } from '../review/VerdictBar';
-import { SyncStatus } from '../timing';
+import { MisfitBanner, SyncStatus } from '../timing';
 import { Column } from './Column';
 import { Dock } from './Dock';
 import { Feedback } from './Feedback';
@@ -81,13 +81,15 @@ export function Drill({ movie, lines, line, uri }: DrillProps): ReactElement {
   const prompt = <Prompt practice={practice} />;
   const notices = (
     <>
+      {/* A learner who practises on regardless needs the room for the line and its result. */}
+      {!results.fresh && !results.awaited && <MisfitBanner movie={movie} />}
       <ReturnToLine practice={practice} />
       <TakeNotice practice={practice} />
     </>
   );
   const feedback = (
     <>
-      <SyncStatus movie={movie} lineFound={!!target.actor} />
+      <SyncStatus movieId={movie.id} lineFound={!!target.actor} />
       <Feedback
         practice={practice}
         attemptsOpen={attemptsOpen}

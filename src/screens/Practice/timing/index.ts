@@ -1,2 +1,3 @@
+export { MisfitBanner } from './MisfitBanner';
 export { SyncStatus } from './SyncStatus';
 export { TimingSheet } from './TimingSheet';
