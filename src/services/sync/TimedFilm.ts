@@ -68,9 +68,10 @@ export class TimedFilm {
     return this.script.heardOn(this.movie.audioTrack);
   }
 
-  /** Nothing is known yet of whether the subtitles are in step. */
-  get isUnheard(): boolean {
-    return [this.heard, this.timing.anchors, this.timing.searched].every(({ length }) => length === 0);
+  /** Nothing is known yet of whether the subtitles are in step. The sample's are. */
+  get isUnchecked(): boolean {
+    const { heard, movie, timing } = this;
+    return !movie.isSample && [heard, timing.anchors, timing.searched].every(({ length }) => length === 0);
   }
 
   get isAutomatic(): boolean {

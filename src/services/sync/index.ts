@@ -46,7 +46,7 @@ export function createSync(needs: SyncNeeds): Sync {
     if (!opened) return onWords(null);
     const index = opened.script.indexOf(line.id);
     // A film's first line needs a dictation anyway. Taking it first saves studying the wrong place.
-    if (opened.isUnheard && opened.isMovable(index)) {
+    if (opened.isUnchecked && opened.isMovable(index)) {
       showSearch(signal);
       // The line is studied even if this fails, as it will again in the search.
       await listenAround(opened, index).catch(() => undefined);

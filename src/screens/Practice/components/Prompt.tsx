@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, shared, Words } from '../../../components/basics';
+import { useWindowShape } from '../../../components/layout';
 import { SPACE } from '../../../constants/theme';
 import { HANDS_FREE_TRIES } from '../../../features/practice';
 import type { Practice } from '../hooks/usePractice';
@@ -25,10 +26,11 @@ function TurnCue({ yours, handsFreeTry }: { yours: boolean; handsFreeTry: number
 export function Prompt({ practice }: { practice: Practice }): ReactElement | null {
   const { phase, handsFreeTry } = practice;
   const inGap = phase.name === 'listening' && phase.inGap;
+  const givesWayToAdvice = useWindowShape().short && phase.name === 'result';
 
   let prompt: ReactElement;
   if (phase.name === 'denied') prompt = <MicrophoneBanner />;
-  else if (handsFreeTry !== null || inGap)
+  else if (inGap || (handsFreeTry !== null && !givesWayToAdvice))
     prompt = <TurnCue yours={inGap || phase.name === 'recording'} handsFreeTry={handsFreeTry} />;
   else return null;
 
