@@ -2,6 +2,7 @@ import { test as base, expect as baseExpect } from '@playwright/test';
 
 import { createDevice, serveApp } from '../harness/launch';
 import { learnerAt } from '../harness/learner';
+import { steadyMicrophone } from './steadyMicrophone';
 import { installSystemVoices } from './systemVoices';
 
 /** Long enough for the engine to start on a busy machine. */
@@ -35,6 +36,7 @@ export const test = base.extend({
       });
       context.on('weberror', (failure) => faults.push(`Uncaught: ${failure.error().message}`));
       await context.addInitScript(installSystemVoices);
+      await steadyMicrophone(context, device);
       await prepare?.(context);
       const [page] = context.pages();
       await page.goto(server.origin);
