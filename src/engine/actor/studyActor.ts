@@ -1,4 +1,7 @@
+import { meanBy } from 'es-toolkit';
+
 import { SAMPLE_RATE } from '../../constants/audio';
+import { lengthOf } from '../../features/looping/ranges';
 import { judgeWords } from '../../features/scoring';
 import { parseWording, type Wording } from '../../features/wording';
 import type { ActorWord, TimeRange, WordResult } from '../../types/scoring';
@@ -11,6 +14,8 @@ import { choosePassages, CUE_SLACK_MS, type Passage } from './passage';
 /** Subtitles drop the odd word, and music blurs others, so not every word need be found or clear. */
 const LEAST_SHARE_PLACED = 0.75;
 const LEAST_SHARE_CLEAR = 0.5;
+/** Nobody keeps up this pace. A short line that was not said gets squeezed into a neighbour's syllable. */
+const SHORTEST_MEAN_WORD_MS = 75;
 
 function shifted(window: TimeRange | null, ms: number): TimeRange | null {
   return window && { startMs: Math.round(window.startMs + ms), endMs: Math.round(window.endMs + ms) };
@@ -47,7 +52,10 @@ async function findLine(
     const words = all.slice(passage.wordsBefore, passage.wordsBefore + count);
     const placed = placedInCue(words, clip.cue);
     const clear = placed.filter(({ status }) => status === 'correct');
-    const saysLine = placed.length >= LEAST_SHARE_PLACED * count && clear.length >= LEAST_SHARE_CLEAR * count;
+    const isSpeakable =
+      meanBy(placed, ({ window }) => (window ? lengthOf(window) : 0)) >= SHORTEST_MEAN_WORD_MS;
+    const saysLine =
+      isSpeakable && placed.length >= LEAST_SHARE_PLACED * count && clear.length >= LEAST_SHARE_CLEAR * count;
     if (saysLine && placed.length > mostPlaced) [best, mostPlaced] = [words, placed.length];
     if (mostPlaced === count) break;
   }
