@@ -5,9 +5,9 @@ import { createRecogniser } from './recogniser';
 import { dictateClip } from './sync/dictateClip';
 import type { Engine, ReadModelFile } from './types';
 
-/** Loads the models and joins the recogniser to the Scorer. */
-export async function createEngine(readFile: ReadModelFile): Promise<Engine> {
-  const recogniser = await createRecogniser(readFile);
+/** Loads the models and joins the recogniser to the Scorer. `collectGarbage` is called now and then in a long take. */
+export async function createEngine(readFile: ReadModelFile, collectGarbage?: () => void): Promise<Engine> {
+  const recogniser = await createRecogniser(readFile, collectGarbage);
   const scorer = createScorer(recogniser.pronounce);
   return {
     async scoreTake({ samples, text, actor, playbackRate }) {

@@ -5,7 +5,7 @@ import type { EngineRequest } from '../../types/engineMessages';
 import { answer } from './answer';
 import { listenToApp, tellApp } from './appLink';
 import { UndecodableError } from './decodeCut';
-import { nudgeCollector } from '../nudgeCollector';
+import { nudgeCollector } from './nudgeCollector';
 import type { EngineWorker } from './worker';
 
 /** A library's own message, such as "ERROR_CODE: 7", tells a learner nothing. */

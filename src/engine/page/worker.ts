@@ -2,9 +2,9 @@
 import { expose } from 'comlink';
 
 import { createEngine } from '..';
-import { nudgeCollector } from '../nudgeCollector';
 import type { Engine, ReadModelFile } from '../types';
 import { capWasmMemory } from './capWasmMemory';
+import { nudgeCollector } from './nudgeCollector';
 
 /** What the worker offers the page. `start` comes first. */
 export interface EngineWorker extends Engine {
@@ -20,7 +20,7 @@ const thenClearUp = <Result>(work: Promise<Result>): Promise<Result> =>
 expose({
   async start(readFile) {
     capWasmMemory();
-    engine = await thenClearUp(createEngine(readFile));
+    engine = await thenClearUp(createEngine(readFile, nudgeCollector));
   },
   scoreTake: (take) => thenClearUp(engine.scoreTake(take)),
   guideWords: (text) => engine.guideWords(text),

@@ -7,8 +7,11 @@ import { dictate, type Models, recognise } from './recognise';
 import { loadDictionary } from './sounds/dictionary';
 
 /** Loads the speech models. The same code runs in Node and in the engine page's worker. */
-export async function createRecogniser(readFile: ReadModelFile): Promise<Recogniser> {
-  const moonshine = await loadMoonshine(readFile);
+export async function createRecogniser(
+  readFile: ReadModelFile,
+  collectGarbage?: () => void,
+): Promise<Recogniser> {
+  const moonshine = await loadMoonshine(readFile, collectGarbage);
   const phoneModel = await loadPhoneModel(await readFile('phone_model.onnx'));
   const dictionary = await loadDictionary(readFile);
   const models: Models = {

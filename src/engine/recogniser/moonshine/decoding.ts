@@ -1,7 +1,6 @@
 import { mapKeys, range } from 'es-toolkit';
 import { type InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
-import { nudgeCollector } from '../../nudgeCollector';
 import { Prediction } from './prediction';
 import { START_TOKEN, VOCABULARY_SIZE } from './vocabulary';
 
@@ -49,6 +48,7 @@ export class Decoding {
   constructor(
     private readonly decoder: InferenceSession,
     private readonly audioCache: Cache,
+    private readonly collectGarbage?: () => void,
   ) {}
 
   /**
@@ -57,7 +57,7 @@ export class Decoding {
    */
   async predict(tokens: number[], likelyNext: number[] = []): Promise<Prediction[]> {
     if (performance.now() - this.collectedAt > COLLECT_EVERY_MS) {
-      nudgeCollector();
+      this.collectGarbage?.();
       this.collectedAt = performance.now();
     }
     const text = [START_TOKEN, ...tokens, ...likelyNext];

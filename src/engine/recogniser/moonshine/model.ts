@@ -19,7 +19,10 @@ export const openSession = (file: Uint8Array): Promise<InferenceSession> =>
   InferenceSession.create(file, { intraOpNumThreads: 1 });
 
 /** Starts the ONNX runtime and loads Moonshine. */
-export async function loadMoonshine(readFile: ReadModelFile): Promise<Moonshine> {
+export async function loadMoonshine(
+  readFile: ReadModelFile,
+  collectGarbage?: () => void,
+): Promise<Moonshine> {
   env.wasm.numThreads = 1;
   env.wasm.wasmBinary = await readFile('onnxruntime.wasm');
   const encoder = await openSession(await readFile('moonshine_encoder.onnx'));
@@ -38,7 +41,7 @@ export async function loadMoonshine(readFile: ReadModelFile): Promise<Moonshine>
   const silence = await project((await encode(new Float32Array(SAMPLE_RATE)))[ENCODER_LAYERS.length - 1]);
   return {
     encode,
-    decode: async (frames) => new Decoding(decoder, await project(frames)),
-    decodeSilence: () => new Decoding(decoder, silence),
+    decode: async (frames) => new Decoding(decoder, await project(frames), collectGarbage),
+    decodeSilence: () => new Decoding(decoder, silence, collectGarbage),
   };
 }
