@@ -10,32 +10,33 @@ import { cropToSpeech } from '../../../src/engine/recogniser/speech';
 import { decodeAll } from '../../lib/takes';
 import { Random } from '../random';
 import type { Context, Stage } from '../stage';
-import { FOLDS, HELD_OUT_FOLD, type Recording } from './manifest';
+import { FOLDS, type Recording } from './manifest';
 import { inNoise, noiseAlone, withTalker } from './noise';
 import { synthesise } from './synthetic';
 
 const JOBS = 12;
 const FILES_A_DECODING = 40;
 const NOISE_CLIPS = 120;
-/** A learner's ratings are of the take as it was, so it is always kept, and only some get a noisy twin. */
-const LEARNER_TWIN_CHANCE = 0.25;
 /** Film lines are short, and the decoder is slow. */
 const MOST_JUDGED_WORDS = 18;
 
 /** One augmented copy of a recording, encoded. */
 export interface Clip extends Pick<Recording, 'id' | 'corpus' | 'fold' | 'text' | 'ratings'> {
+  /** From 0. A learner's first copy is the take as it was rated. */
+  copy: number;
   background: 'none' | 'noise' | 'talker';
   /** One for each frame. */
   faint: boolean[];
   /** Each frame's phone class, where that is known without aligning. */
   classes?: number[];
-  /** The judges learn from it, so the decoder's input is kept too. */
+  /** The judges may learn from it, so the decoder's input is kept too. */
   isJudged: boolean;
 }
 
 interface Augmentation {
   recording: Recording;
   id: string;
+  copy: number;
   random: Random;
   background: Clip['background'];
   /** How much faster it plays, and the ffmpeg filter that makes it so. */
@@ -48,9 +49,9 @@ function augment(recording: Recording, copy: number): Augmentation {
   const id = `${recording.id}-${copy}`;
   const random = new Random(id);
   if (copy === 0 && (recording.ratings || random.chance(0.4))) {
-    return { recording, id, random, background: 'none', speed: 1, filter: 'anull' };
+    return { recording, id, copy, random, background: 'none', speed: 1, filter: 'anull' };
   }
-  const pitch = recording.ratings ? 1 : Math.round(random.between(88, 115)) / 100;
+  const pitch = Math.round(random.between(88, 115)) / 100;
   const tempo =
     !recording.ratings && !recording.phones && random.chance(0.35) ? random.between(0.72, 0.95) : 1;
   const filters = [
@@ -61,22 +62,17 @@ function augment(recording: Recording, copy: number): Augmentation {
       ? [`lowpass=f=${random.between(3500, 7000)},highpass=f=${random.between(80, 300)}`]
       : []),
   ];
-  const background = random.chance(0.15)
-    ? 'talker'
-    : recording.ratings || random.chance(0.7)
-      ? 'noise'
-      : 'none';
-  return { recording, id, random, background, speed: pitch * tempo, filter: filters.join() };
+  const background = random.chance(0.15) ? 'talker' : random.chance(0.7) ? 'noise' : 'none';
+  return { recording, id, copy, random, background, speed: pitch * tempo, filter: filters.join() };
 }
 
 async function store(plan: Augmentation, samples: Float32Array, context: Context): Promise<Clip[]> {
-  const { id, background, speed, recording } = plan;
+  const { id, copy, background, speed, recording } = plan;
   const { corpus, fold, text, ratings, phones } = recording;
   const speech = cropToSpeech(samples);
   if (!speech) return [];
   const { features, encoded, faint } = await encodeFrames(speech.samples, context.moonshine);
-  const isUnheard = !!ratings || fold === HELD_OUT_FOLD || corpus === 'noise';
-  const isJudged = isUnheard && corpus !== 'garbled' && text.split(' ').length <= MOST_JUDGED_WORDS;
+  const isJudged = corpus !== 'garbled' && text.split(' ').length <= MOST_JUDGED_WORDS;
   writeFileSync(context.fileOf(encode, `${id}.features`), features);
   if (isJudged) writeFileSync(context.fileOf(encode, `${id}.encoded`), encoded);
   const classAt = (frame: number): number => {
@@ -84,7 +80,7 @@ async function store(plan: Augmentation, samples: Float32Array, context: Context
     return classOf(phones?.find(({ endMs }) => middleMs < endMs)?.phone ?? 'SIL');
   };
   const classes = phones && faint.map((_, frame) => classAt(frame));
-  return [{ id, corpus, fold, text, ratings, background, faint, classes, isJudged }];
+  return [{ id, corpus, fold, text, ratings, copy, background, faint, classes, isJudged }];
 }
 
 /** Augments every recording, and stores what Moonshine's encoder makes of it. */
@@ -96,10 +92,7 @@ export const encode: Stage<Clip[]> = {
     const recordings = [...context.manifests, ...context.resultsOf(synthesise).flat()];
     const plans = recordings
       .filter((_, at) => at % JOBS === job)
-      .flatMap((recording) => {
-        const twins = Number(!!recording.ratings && new Random(recording.id).chance(LEARNER_TWIN_CHANCE));
-        return range(recording.copies + twins).map((copy) => augment(recording, copy));
-      });
+      .flatMap((recording) => range(recording.copies).map((copy) => augment(recording, copy)));
 
     const clips: Clip[] = [];
     for (const batch of chunk(new Random(`batches ${job}`).shuffled(plans), FILES_A_DECODING)) {

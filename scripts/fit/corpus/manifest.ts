@@ -7,8 +7,6 @@ import { readRows } from '../../lib/takes';
 
 /** Speakers are dealt into folds, so that the judges learn from a phone model that never heard them. */
 export const FOLDS = 4;
-/** The one fold that the native network leaves out. */
-export const HELD_OUT_FOLD = 0;
 
 /** What experts made of a learner's take. */
 export interface Ratings {

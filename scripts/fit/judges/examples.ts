@@ -77,13 +77,16 @@ export async function drawExamples(
     extraAt === undefined ? null : said.words.filter((word) => placeOf(word) < extraAt).length;
   examineGaps(analysis, said).forEach((gap, index) => {
     const at = said.words.at(index)?.written ?? words.length - 1;
-    if (gap.words.length > 0 && isNew(at)) add('isExtra', gap.features, Number(index === faultyGap), index);
+    // Where an "a" is not taken for an added vowel, it is as well called an extra.
+    if (gap.words.length > 0 && isNew(at) && kind !== 'vowel')
+      add('isExtra', gap.features, Number(index === faultyGap), index);
   });
 
   if (kind === 'extra' || kind === 'missing') return;
   examinePronunciation(analysis, said.words).forEach(({ features, suspects }, index) => {
     const at = placeOf(said.words[index]);
-    if (isNew(at) && kind !== 'misread') add('isWellSaid', features, qualityOf(trial, words[at]), at);
+    if (isNew(at) && kind !== 'misread' && kind !== 'vowel')
+      add('isWellSaid', features, qualityOf(trial, words[at]), at);
     labelSuspects(trial, words[at], suspects).forEach((isWrong, nth) => {
       if (isWrong !== null) add('isWrongSound', suspects[nth].features, Number(isWrong), at);
     });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { groupBy, range, upperFirst } from 'es-toolkit';
+import { groupBy, meanBy, partition, range, upperFirst } from 'es-toolkit';
 
 import { analyse } from '../../../src/engine/recogniser/analysis';
 import { type Question, valuesOf } from '../../../src/engine/recogniser/judges/judge';
@@ -17,9 +17,9 @@ import { AlteredDictionary } from './misreading';
 import { withRememberingDecoder } from './rememberingDecoder';
 import { headword, type Trial, TrialMaker } from './trials';
 
-const JOBS = 4;
-/** More of one corpus's few voices would only drown the rest. */
-const MOST_NATIVE_CLIPS_A_CORPUS = 350;
+const JOBS = 8;
+/** About 35 minutes: more of one corpus would drown the rest. Learners' takes, as they were rated, come on top. */
+const MOST_FRAMES_A_CORPUS = 90_000;
 
 /** One thing to judge, and the right answer from 0 to 1. */
 export interface Example {
@@ -37,13 +37,16 @@ export interface Example {
 }
 
 function judgedClips(clips: Clip[]): Clip[] {
-  const corpora = groupBy(
+  const [rated, others] = partition(
     clips.filter(({ isJudged }) => isJudged),
-    ({ corpus }) => corpus,
+    ({ ratings, copy }) => !!ratings && copy === 0,
   );
-  return Object.entries(corpora).flatMap(([corpus, all]) =>
-    all[0].ratings ? all : new Random(corpus).shuffled(all).slice(0, MOST_NATIVE_CLIPS_A_CORPUS),
+  const sampled = Object.entries(groupBy(others, ({ corpus }) => corpus)).flatMap(([corpus, all]) =>
+    new Random(corpus)
+      .shuffled(all)
+      .slice(0, MOST_FRAMES_A_CORPUS / meanBy(all, ({ faint }) => faint.length)),
   );
+  return [...rated, ...sampled];
 }
 
 /** Tries clips that the phone model has not heard against right and altered lines, and records the evidence. */
@@ -62,9 +65,7 @@ export const gather: Stage<Example[]> = {
     const examples: Example[] = [];
 
     for (const clip of clips.filter((_, at) => at % JOBS === job)) {
-      const { id, text, ratings } = clip;
-      // The native clips are all of one fold, so they are dealt out again.
-      const fold = ratings ? clip.fold : new Random(text).below(FOLDS);
+      const { id, text, ratings, fold } = clip;
       const speech = ratings ? 'learner' : text.includes(' ') ? 'native' : 'word';
       const encoded = new Float32Array(
         new Uint8Array(readFileSync(context.fileOf(encode, `${id}.encoded`))).buffer,

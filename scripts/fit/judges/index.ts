@@ -1,4 +1,4 @@
-import type { JudgeWeights, Question } from '../../../src/engine/recogniser/judges/judge';
+import type { Judge, Question } from '../../../src/engine/recogniser/judges/judge';
 import type { Stage } from '../stage';
 import { gather } from './gather';
 import { chooseThreshold, OPERATING_POINTS, summarise } from './operatingPoints';
@@ -6,10 +6,10 @@ import { crossValidate } from './training';
 
 const QUESTIONS = Object.keys(OPERATING_POINTS) as Question[];
 
-/** A judge whose log-odds are above 0 at its operating point, and how it did in cross-validation. */
+/** A judge, and how it did in cross-validation. */
 export interface FittedJudge {
   question: Question;
-  judge: JudgeWeights;
+  judge: Judge;
   saysYes: ReturnType<typeof summarise>;
 }
 
@@ -21,15 +21,18 @@ export const fitJudges: Stage<FittedJudge> = {
   async run(job, context) {
     const question = QUESTIONS[job];
     const point = OPERATING_POINTS[question];
+    // The two judges of sounds learn from the same examples, differently weighted.
+    const asked = question === 'isWrongSoundAlone' ? 'isWrongSound' : question;
     const examples = context
       .resultsOf(gather)
       .flat()
-      .filter((example) => example.question === question);
+      .filter((example) => example.question === asked)
+      .map((example) => ({ ...example, question }));
     const { judge, scored } = await crossValidate(examples);
     const threshold = chooseThreshold(scored, point);
     return {
       question,
-      judge: { ...judge, bias: judge.bias - threshold },
+      judge: { ...judge, threshold },
       saysYes: summarise(scored, threshold),
     };
   },

@@ -5,19 +5,20 @@ import { share } from '../../benchmarks/share';
 import type { Example } from './gather';
 import type { Scored } from './training';
 
-/** A judge's threshold is set so that it says yes to `share` of the learners' words, gaps or takes of one kind. */
-interface OperatingPoint extends Pick<Example, 'kind'> {
+/** A judge's threshold is set so that it says yes to `share` of the words, gaps or takes of one kind. */
+interface OperatingPoint extends Pick<Example, 'speech' | 'kind'> {
   isYes: boolean;
   share: number;
 }
 
 /** These are chosen, not fitted: each trades false alarms against misses. */
 export const OPERATING_POINTS: Record<Question, OperatingPoint> = {
-  isThisLine: { kind: 'own', isYes: true, share: 0.9935 },
-  isMissing: { kind: 'own', isYes: false, share: 0.009 },
-  isExtra: { kind: 'extra', isYes: true, share: 0.893 },
-  isWellSaid: { kind: 'own', isYes: true, share: 0.96 },
-  isWrongSound: { kind: 'own', isYes: false, share: 0.044 },
+  isThisLine: { speech: 'learner', kind: 'own', isYes: true, share: 0.992 },
+  isMissing: { speech: 'learner', kind: 'own', isYes: false, share: 0.008 },
+  isExtra: { speech: 'learner', kind: 'extra', isYes: true, share: 0.905 },
+  isWellSaid: { speech: 'learner', kind: 'own', isYes: true, share: 0.963 },
+  isWrongSound: { speech: 'learner', kind: 'own', isYes: false, share: 0.047 },
+  isWrongSoundAlone: { speech: 'word', kind: 'own', isYes: false, share: 0.058 },
 };
 
 /** Between these, experts' ratings of a word are neither a yes nor a no. */
@@ -34,8 +35,8 @@ function logOddsOf(scored: Scored[], isYes: boolean): number[] {
 
 /** The log-odds above which a judge should say yes. */
 export function chooseThreshold(scored: Scored[], point: OperatingPoint): number {
-  const learners = scored.filter(({ speech, kind }) => speech === 'learner' && kind === point.kind);
-  return quantile(logOddsOf(learners, point.isYes), 1 - point.share) ?? 0;
+  const chosen = scored.filter(({ speech, kind }) => speech === point.speech && kind === point.kind);
+  return quantile(logOddsOf(chosen, point.isYes), 1 - point.share) ?? 0;
 }
 
 /** How often a judge says yes when it should not, and when it should, for each kind of speech and trial. */

@@ -8,11 +8,11 @@ import { startBackend } from '../learning/backend';
 import { Dense, descend } from '../learning/descent';
 import { Random } from '../random';
 import type { Example } from './gather';
-import { weightOf } from './weighting';
+import { weightsOf } from './weighting';
 
 const HIDDEN_UNITS = 24;
 const BATCH_SIZE = 512;
-const SCHEDULE = { steps: 1500, peakRate: 0.01, weightDecay: 0.15 };
+const SCHEDULE = { steps: 4000, peakRate: 0.01, weightDecay: 0.3 };
 
 const rounded = (value: number): number => Number(value.toFixed(4));
 
@@ -20,7 +20,7 @@ function trainJudge(examples: Example[], random: Random): JudgeWeights {
   const { features } = examples[0];
   const means = features.map((_, at) => mean(examples, ({ values }) => values[at]) ?? 0);
   const spreads = features.map((_, at) => deviation(examples, ({ values }) => values[at]) || 1);
-  const weightUpTo = cumsum(examples, weightOf);
+  const weightUpTo = cumsum(weightsOf(examples));
   const layers = [new Dense(features.length, HIDDEN_UNITS, random), new Dense(HIDDEN_UNITS, 1, random)];
   descend(
     layers,

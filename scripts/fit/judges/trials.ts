@@ -5,7 +5,7 @@ import { tokenise } from '../../../src/engine/recogniser/moonshine/vocabulary';
 import type { Dictionary } from '../../../src/engine/recogniser/sounds/dictionary';
 import { applyEdit, editsOf } from '../../../src/engine/recogniser/sounds/edits';
 import type { WordInContext } from '../../../src/engine/recogniser/sounds/nativeVariants';
-import { likeness, type Phones } from '../../../src/engine/recogniser/sounds/phones';
+import { likeness, type Phones, SCHWA } from '../../../src/engine/recogniser/sounds/phones';
 import type { Clip } from '../corpus/encode';
 import { rareWord, vocabularyOf } from '../corpus/words';
 import { Random } from '../random';
@@ -33,7 +33,9 @@ export interface Trial {
 type Alteration = Pick<Trial, 'words' | 'extraAt'> | null;
 
 /** How often a good clip is also tried with each fault. */
-const CHANCES = { missing: 0.6, extra: 0.55, replaced: 0.15, near: 0.3, misread: 0.8 };
+const CHANCES = { missing: 0.6, extra: 0.55, replaced: 0.15, near: 0.3, misread: 0.8, vowel: 1 };
+/** A sentence can be misread in several words at once. A word alone needs a trial for each fault. */
+const LONE_WORD_TRIALS = ['near', 'misread', 'misread'];
 const WRONG_LINE_CHANCE = 0.3;
 const MISREAD_WORD_CHANCE = 0.4;
 const LEAST_ACCURACY_TO_ALTER = 7;
@@ -69,9 +71,12 @@ export class TrialMaker {
   trialsOf(clip: Clip): Trial[] {
     const random = new Random(`trials ${clip.id}`);
     const isGood = !clip.ratings || clip.ratings.accuracy >= LEAST_ACCURACY_TO_ALTER;
-    const faults = Object.entries(CHANCES).filter(([, chance]) => isGood && random.chance(chance));
+    const faults = Object.entries(CHANCES).flatMap(([kind, chance]) =>
+      isGood && random.chance(chance) ? kind : [],
+    );
+    if (!clip.text.includes(' ')) faults.push(...LONE_WORD_TRIALS);
     const kinds = clip.text
-      ? ['own', ...faults.map(([kind]) => kind), ...(random.chance(WRONG_LINE_CHANCE) ? ['wrong'] : [])]
+      ? ['own', ...faults, ...(random.chance(WRONG_LINE_CHANCE) ? ['wrong'] : [])]
       : ['wrong', 'wrong'];
     return (kinds as Trial['kind'][]).flatMap((kind) => {
       const line = kind === 'own' ? { words: wordsOf(clip) } : this[kind](wordsOf(clip), random, clip);
@@ -150,6 +155,15 @@ export class TrialMaker {
       return { ...word, misreading: (isChosen && inventMisreading(said, random)) || undefined };
     });
     return altered.some(({ misreading }) => misreading) ? { words: altered } : null;
+  }
+
+  /** "Like a" is "like" with a vowel added, when the line lacks the "a". */
+  private vowel(words: TrialWord[], _: Random, clip: Clip): Alteration {
+    const at = words.slice(1).map(headword).indexOf('a');
+    const line = words.toSpliced(at + 1, 1);
+    const due = this.asSaid(line, at, clip);
+    const misreading = due && explain(due.phones, { ...due, phones: [...due.phones, SCHWA] }).at(0);
+    return misreading ? { words: line.with(at, { ...line[at], misreading }) } : null;
   }
 
   private wrong(words: TrialWord[], random: Random): Alteration {

@@ -11,12 +11,9 @@ import type { Context, Stage } from '../stage';
 import { type FittedNetwork, phoneModelFile } from './network';
 import { framewise, type LabelledClip, type Recipe, trainPhoneNetwork } from './training';
 
-/** The features that come from the encoder, without the spectrum. */
-export const ENCODER_COLUMNS = range(SPECTRUM_SIZE, FEATURE_COUNT);
-
 /** It sees no neighbouring frames, so that boundaries cannot drift from one round to the next. */
 const ALIGNER: Recipe = {
-  columns: ENCODER_COLUMNS,
+  columns: range(SPECTRUM_SIZE, FEATURE_COUNT),
   width: 128,
   dilations: [],
   objective: framewise,

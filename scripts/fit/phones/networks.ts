@@ -1,12 +1,12 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { withoutStress } from '../../../src/features/phones';
 import { FEATURE_COUNT } from '../../../src/engine/recogniser/phones/frameFeatures';
 import { PHONE_CLASSES } from '../../../src/engine/recogniser/sounds/phones';
 import { type Clip, encode } from '../corpus/encode';
-import { FOLDS, HELD_OUT_FOLD } from '../corpus/manifest';
+import { FOLDS } from '../corpus/manifest';
 import type { Context, Stage } from '../stage';
-import { align, type ClipAlignment, ENCODER_COLUMNS, labelled } from './alignment';
+import { align, type ClipAlignment, labelled } from './alignment';
 import { ctc } from './ctc';
 import { type FittedNetwork, phoneModelFile } from './network';
 import { type FrameTarget, framewise, type Recipe, trainPhoneNetwork } from './training';
@@ -18,30 +18,31 @@ const NATIVE: Recipe = {
   dilations: [1, 1],
   objective: ctc,
   dropout: 0.25,
-  steps: 6000,
+  steps: 4000,
   peakRate: 0.003,
   weightDecay: 0.05,
 };
 
+/** It sees a third of a second to either side, which rates a word better than its own frames do. */
 const TOLERANT: Recipe = {
-  columns: ENCODER_COLUMNS,
-  width: 96,
-  dilations: [1, 3],
+  columns: range(FEATURE_COUNT),
+  width: 128,
+  dilations: [1, 2, 4, 8],
   objective: framewise,
   dropout: 0.2,
-  steps: 2500,
+  steps: 4000,
   peakRate: 0.003,
   weightDecay: 0.1,
 };
 
 /** Learners are what the tolerant networks are for, and garbled speech is all that the native one knows of faults. */
 function repeatsOf({ ratings, corpus }: Clip, recipe: Recipe): number {
-  if (recipe === TOLERANT) return ratings ? 6 : 1;
+  if (recipe === TOLERANT) return ratings ? 3 : 1;
   return ratings ? 0 : corpus === 'garbled' ? 3 : 1;
 }
 
 /** Only well-said words teach what a phone sounds like. A native speaker's words all are. */
-function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
+export function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
   const [phone, word] = [classes[frame], words[frame]];
   if (phone === 0) return { phone };
   if (!ratings) return { phone, ratings: [0, 1, 0] };
@@ -55,13 +56,13 @@ function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: n
   };
 }
 
-/** Trains the native network, and then for each fold a tolerant one that has not heard it. */
+/** Trains a native and a tolerant network for each fold, on the speakers of the other folds. */
 export const trainNetworks: Stage<FittedNetwork> = {
   name: 'networks',
   source: __filename,
-  jobs: 1 + FOLDS,
+  jobs: 2 * FOLDS,
   run(job, context) {
-    const [recipe, leftOut] = job === 0 ? [NATIVE, HELD_OUT_FOLD] : [TOLERANT, job - 1];
+    const [recipe, leftOut] = [job < FOLDS ? NATIVE : TOLERANT, job % FOLDS];
     const [alignments] = context.resultsOf(align);
     const examples = context
       .resultsOf(encode)
@@ -76,8 +77,10 @@ export const trainNetworks: Stage<FittedNetwork> = {
   },
 };
 
-/** The phone model that ships or, given a fold, one that has not heard that fold's judged clips. */
+/** The phone model that ships or, given a fold, one that has not heard that fold. */
 export function assemblePhoneModel(context: Pick<Context, 'resultsOf'>, fold?: number): Uint8Array {
-  const [native, ...tolerant] = context.resultsOf(trainNetworks);
-  return phoneModelFile({ native: [native], tolerant: fold === undefined ? tolerant : [tolerant[fold]] });
+  const [native, tolerant] = chunk(context.resultsOf(trainNetworks), FOLDS).map((networks) =>
+    fold === undefined ? networks : [networks[fold]],
+  );
+  return phoneModelFile({ native, tolerant });
 }

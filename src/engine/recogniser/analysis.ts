@@ -32,6 +32,7 @@ export interface Analysis extends Pick<WordDecoder, 'forcedScores' | 'languagePr
 
 /** The frames that hold the nearest voice, and any softer words of the line. A television's talk falls outside. */
 function findForeground(phones: PhoneScores, wording: Wording, dictionary: Dictionary): Span {
+  if (!phones.faint.includes(true)) return { start: 0, end: phones.frameCount };
   const places = chooseReadings({ phones, dictated: [], dictionary }, wording).flatMap(
     ({ place }) => place ?? [],
   );

@@ -4,17 +4,20 @@ import { withoutStress } from '../../features/phones';
 import type { HeardWord } from '../../features/scoring/types';
 import type { WrongSound } from '../../types/sounds';
 import type { Analysis } from './analysis';
-import { oddsOf } from './evidence/rivals';
 import { examineSounds, type SoundEvidence, type SuspectSound } from './evidence/sounds';
 import { wordFeatures } from './evidence/words';
-import { ask, type Judges } from './judges/judge';
+import { ask, type Features, type Judge, type Judges } from './judges/judge';
 import { sigmoid } from './maths';
 import type { SaidWord } from './presence';
 
+/** Just under the pass mark, which is about where experts rate a word with one wrong sound. */
+const BEST_WITH_WRONG_SOUND = 0.49;
+/** A line rated above this sounds native, and each point more makes a fault in it less likely, in log-odds. */
+const NATIVE_LIKE = { rating: 3, doubt: 0.3 };
 /** In a word that is surely wrong somewhere, a sound is named on this much less evidence, as log-odds. */
-const NAMING_ALLOWANCE = 4;
-/** The judge knows which faults are common, but none is told unless the audio also favours it, by this many nats. */
-const LEAST_ODDS = 0.5;
+const NAMING_ALLOWANCE = 5;
+/** Experts agree with a third only one time in ten. */
+const MOST_NAMED = 2;
 /** What a sound became is said only if that is this certain. */
 const LEAST_CERTAINTY = 0.6;
 /** Other words were clearly said when Moonshine is this sure of them, and their phones fit this much better. */
@@ -32,11 +35,6 @@ export function examinePronunciation(analysis: Analysis, words: SaidWord[]): Sou
   }));
 }
 
-/** A word said alone is misheard more often, so there an unusual fault has to overcome its prior twice. */
-function marginOf(suspect: SuspectSound): number {
-  return oddsOf(suspect) - LEAST_ODDS + suspect.features.isAlone * Math.log(suspect.edit.prior);
-}
-
 function toWrongSound({ edit: { at, expected, heard }, certainty }: SuspectSound): WrongSound[] {
   if (!expected) return heard ? [{ kind: 'added', at, expected: null, heard: withoutStress(heard) }] : [];
   if (certainty < LEAST_CERTAINTY) return [{ kind: 'unclear', at, expected, heard: null }];
@@ -44,21 +42,32 @@ function toWrongSound({ edit: { at, expected, heard }, certainty }: SuspectSound
   return [{ kind: 'swapped', at, expected, heard: withoutStress(heard) }];
 }
 
+/** The rating that experts would give a word, in proportion to the lowest that passes, which is a half. */
+export function rateWord(features: Features, isWellSaid: Judge): number {
+  const { threshold } = isWellSaid;
+  return Math.min(1, sigmoid(ask(isWellSaid, features) + threshold) / sigmoid(threshold) / 2);
+}
+
 /** Judges one word of the line. A wrong sound brings its confidence below a half. */
 export function judgePronunciation(
   { text, dictated }: SaidWord,
   { suspects, dictatedContrast, features }: SoundEvidence,
-  { isWrongSound, isWellSaid }: Judges,
+  { isWrongSound, isWrongSoundAlone, isWellSaid }: Judges,
+  isLoneWord: boolean,
 ): Verdict {
+  const doubt = NATIVE_LIKE.doubt * Math.max(0, features.rating - NATIVE_LIKE.rating);
+  const judgeSound = (evidence: Features): number =>
+    isLoneWord ? ask(isWrongSoundAlone, evidence) : ask(isWrongSound, evidence) - doubt;
   const ranked = suspects
     .map((suspect) => ({
       ...suspect,
-      logOdds: Math.min(ask(isWrongSound, suspect.features), marginOf(suspect)),
+      // The judge knows which faults are common, but none is told unless the audio also favours it.
+      logOdds: Math.min(judgeSound(suspect.features), suspect.contrast),
     }))
     .sort((a, b) => b.logOdds - a.logOdds);
   const surest = ranked.at(0);
-  const wellSaid = sigmoid(ask(isWellSaid, features));
-  const confidence = surest && surest.logOdds > 0 ? wellSaid / (1 + wellSaid) : wellSaid;
+  const hasWrongSound = !!surest && surest.logOdds > 0;
+  const confidence = Math.min(rateWord(features, isWellSaid), hasWrongSound ? BEST_WITH_WRONG_SOUND : 1);
   if (confidence >= 0.5) return { confidence, soundedLike: null, wrongSounds: null };
 
   const isClear = sumBy(dictated, (word) => word.logProbability) > CLEARLY_SAID.logProbability;
@@ -70,9 +79,9 @@ export function judgePronunciation(
   ) {
     return { confidence, soundedLike: asDictated, wrongSounds: null };
   }
-  const named = ranked.filter(
-    ({ logOdds, phones }) => logOdds > -NAMING_ALLOWANCE && phones === surest?.phones,
-  );
+  const named = ranked
+    .filter(({ logOdds, phones }) => logOdds > -NAMING_ALLOWANCE && phones === surest?.phones)
+    .slice(0, MOST_NAMED);
   if (named.length === 0) return { confidence, soundedLike: null, wrongSounds: null };
   return {
     confidence,

@@ -10,12 +10,11 @@ import { examineGaps } from './evidence/gaps';
 import { lineFeatures } from './evidence/line';
 import { encodeFrames } from './frames';
 import { ask, type Judges } from './judges/judge';
-import { sigmoid } from './maths';
 import { FIRST_FRAME_MS, FRAME_MS, type Moonshine } from './moonshine';
 import { alignWords, SKIP_COST, STRAY_COST } from './phones/align';
 import type { Span } from './phones/phoneScores';
 import { addExtras, dropMissing, examineLine } from './presence';
-import { examinePronunciation, judgePronunciation } from './pronunciation';
+import { examinePronunciation, judgePronunciation, rateWord } from './pronunciation';
 import { cropToSpeech } from './speech';
 
 /** Everything that is loaded once. */
@@ -86,8 +85,8 @@ export async function recognise(
     const { text, place, extraChance } = words[at];
     const word = { text, window: analysis.windowOf(place) };
     if (source === 'take' && !extraChance)
-      return { ...word, ...judgePronunciation(words[at], evidence, judges) };
-    const confidence = extraChance ?? sigmoid(ask(judges.isWellSaid, evidence.features));
+      return { ...word, ...judgePronunciation(words[at], evidence, judges, wording.words.length === 1) };
+    const confidence = extraChance ?? rateWord(evidence.features, judges.isWellSaid);
     return { ...word, confidence, soundedLike: null, wrongSounds: null };
   });
 

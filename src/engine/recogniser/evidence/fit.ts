@@ -3,6 +3,7 @@ import { range, sum } from 'es-toolkit';
 import { isVowel } from '../../../features/phones';
 import { average } from '../maths';
 import { alignWords, type PlacedWord, WORST_FIT } from '../phones/align';
+import { likelihoodIn } from '../phones/likelihood';
 import { BADLY_SAID, MARKED, type PhoneScores, type Span, TAKE_RATING } from '../phones/phoneScores';
 import { classOf, type Phones, SILENCE } from '../sounds/phones';
 
@@ -82,16 +83,32 @@ interface Neighbour {
 /** The words before and after some place in a line. */
 export type Sides = [Neighbour[], Neighbour[]];
 
-/** Aligns some words in the room between the nearest placed words of `before` and `after`, which may give way. */
+/** The nearest placed word on each side, if there is one, and the frames from the first to the second. */
+function nearest([before, after]: Sides, frameCount: number): [...Sides, Span] {
+  const previous = before.filter(({ place }) => place).slice(-1);
+  const next = after.filter(({ place }) => place).slice(0, 1);
+  return [previous, next, { start: previous[0]?.place?.start ?? 0, end: next[0]?.place?.end ?? frameCount }];
+}
+
+/** How much likelier the frames between two words are with one of some pronunciations than with nothing, in nats. */
+export function gainBetween(scores: PhoneScores, sides: Sides, sounds: Phones[]): number {
+  const [previous, next, span] = nearest(sides, scores.frameCount);
+  const [before, after] = [previous, next].map(
+    ([word]) => word?.place?.phones.map(({ phone }) => phone) ?? [],
+  );
+  const likelihood = likelihoodIn(scores, span);
+  const [empty, ...filled] = [[], ...sounds].map((phones) => likelihood([...before, ...phones, ...after]));
+  return Math.max(...filled) - empty || 0;
+}
+
+/** Aligns some words in the room between the nearest placed words, which may give way. */
 export function tryBetween(
   scores: PhoneScores,
-  [before, after]: Sides,
+  sides: Sides,
   words: Phones[][],
   strayCost?: number,
 ): { score: number; places: (PlacedWord | null)[] } {
-  const previous = before.filter(({ place }) => place).slice(-1);
-  const next = after.filter(({ place }) => place).slice(0, 1);
-  const span = { start: previous[0]?.place?.start ?? 0, end: next[0]?.place?.end ?? scores.frameCount };
+  const [previous, next, span] = nearest(sides, scores.frameCount);
   const sounds = [...previous.map((word) => word.sounds), ...words, ...next.map((word) => word.sounds)];
   const { score, path } = alignWords(scores, sounds, { span, strayCost });
   return { score, places: words.map((_, at) => path[previous.length + at]?.place ?? null) };

@@ -7,7 +7,7 @@ import type { DictatedWord } from '../moonshine';
 import { alignWords, LEAST_PAUSE_FRAMES } from '../phones/align';
 import type { PhoneScores } from '../phones/phoneScores';
 import { editsOf } from '../sounds/edits';
-import { measureFit, type Sides, speechFrames, tryBetween } from './fit';
+import { gainBetween, measureFit, type Sides, speechFrames, tryBetween } from './fit';
 import { dictatedIn, type Examination, overallFeatures } from './words';
 
 /** Stray speech is looked for twice: where it fits a little better than the line, and where it fits far better. */
@@ -16,6 +16,8 @@ const STRAY_COSTS = { loose: 1, strict: 2.5 };
 const LONGEST_ADDED_SOUND = 12;
 /** What an extra sound is called when Moonshine made no word of it. */
 const FILLER: DictatedWord = { text: 'uh', logProbability: -10 };
+/** The words that most often slip in, and that dictation most often overlooks. */
+const LITTLE_WORDS = 'a the to is it in of and i you'.split(' ');
 
 /** The gap before one of the line's words, or after the last. */
 export interface Gap {
@@ -60,7 +62,8 @@ function addedSoundScore(phones: PhoneScores, sides: Sides): number {
 
 /** The evidence that something was added in each gap of a run of words. */
 export function examineGaps(analysis: Analysis, examination: Examination): Gap[] {
-  const { phones, dictionary } = analysis;
+  const { phones, nativePhones, dictionary } = analysis;
+  const littleWords = LITTLE_WORDS.map((word) => dictionary.soundsOf(word)[0]);
   const { words } = examination;
   const overall = overallFeatures(analysis, words);
   const sounds = words.map((word) => word.sounds);
@@ -97,6 +100,8 @@ export function examineGaps(analysis: Analysis, examination: Examination): Gap[]
       isFiller: Number(spare[0] === FILLER),
       spareForced: average(spare, ({ logProbability }) => squash(logProbability)),
       spareGain: squash(filled.score - empty.score || 0),
+      nativeSpareGain: squash(gainBetween(nativePhones, sides, [spareSounds.flatMap(([first]) => first)])),
+      littleWordGain: squash(gainBetween(nativePhones, sides, littleWords)),
       spareFit: average(spareFits, (fit) => fit.overPhones),
       spareFaint: average(spareFrames, Number),
       takeFaint,

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { Features } from '../judges/judge';
 import type { Analysis } from '../analysis';
 import { average, squash } from '../maths';
+import { likelihoodIn } from '../phones/likelihood';
 import { speechFrames } from './fit';
 import { examine, overallFeatures, type WordEvidence } from './words';
 
@@ -12,7 +13,10 @@ const gain = (words: WordEvidence[]): number => squash(average(words, ({ forced,
 export async function lineFeatures(analysis: Analysis, line: WordEvidence[]): Promise<Features> {
   const placed = line.filter(({ place }) => place);
   const said = placed.length < line.length ? (await examine(analysis, placed, true)).words : line;
-  const { phones, dictated } = analysis;
+  const { phones, nativePhones, dictated, dictionary } = analysis;
+  const likelihood = likelihoodIn(nativePhones, { start: 0, end: phones.frameCount });
+  const nativeFit = likelihood(line.flatMap(({ sounds }) => sounds[0]));
+  const dictatedPhones = dictated.flatMap(({ text }) => dictionary.soundsOf(text)[0]);
   const speech = speechFrames(phones).length;
   const covered = sumBy(said, ({ place }) => (place ? speechFrames(phones, place).length : 0));
   const wellFitted = said.filter(({ fit }) => fit.overPhones > -1.5);
@@ -25,6 +29,9 @@ export async function lineFeatures(analysis: Analysis, line: WordEvidence[]): Pr
     lineFit: average(line, ({ fit }) => fit.overPhones),
     frameFit: average(said, ({ fit }) => fit.overFrames),
     need: squash(sumBy(said, ({ need }) => Math.max(-20, need)) / (1 + covered)),
+    lineNativeNeed: average(line, ({ nativeNeed }) => squash(nativeNeed)),
+    nativeFit: squash(nativeFit / phonesIn(line)),
+    dictatedContrast: squash(likelihood(dictatedPhones) - nativeFit || 0),
     logDictatedExactly: Math.log1p(phonesIn(said.filter(({ likeness }) => likeness === 1))),
     logWellFitted: Math.log1p(phonesIn(wellFitted)),
     shareWellFitted: phonesIn(wellFitted) / phonesIn(line),

@@ -5,7 +5,7 @@ import { LEAST_PAUSE_FRAMES, type PlacedWord } from '../phones/align';
 import { type Likelihood, likelihoodIn } from '../phones/likelihood';
 import type { PhoneScores, Span } from '../phones/phoneScores';
 import { applyEdit, type Edit, editsOf } from '../sounds/edits';
-import { isNativeVariant } from '../sounds/nativeVariants';
+import { isNativeVariant, type WordInContext } from '../sounds/nativeVariants';
 import { type Phones } from '../sounds/phones';
 
 /** Room for an added vowel, in a pause or at the end of the take. */
@@ -25,8 +25,8 @@ export interface Room {
   span: Span;
   before: Phones;
   after: Phones;
-  isAfterPause: boolean;
-  isBeforePause: boolean;
+  /** The phones that run on to the word, with no pause between. */
+  touching: Pick<WordInContext, 'before' | 'after'>;
 }
 
 /** A word's pronunciation with one sound wrong. */
@@ -51,8 +51,10 @@ export function roomAround(place: PlacedWord, words: FoundWord[], frameCount: nu
     },
     before: before.map(({ phone }) => phone),
     after: after.map(({ phone }) => phone),
-    isAfterPause: before.every(({ end }) => place.start - end >= LEAST_PAUSE_FRAMES),
-    isBeforePause: after.every(({ start }) => start - place.end >= LEAST_PAUSE_FRAMES),
+    touching: {
+      before: before.findLast(({ end }) => place.start - end < LEAST_PAUSE_FRAMES)?.phone,
+      after: after.find(({ start }) => start - place.end < LEAST_PAUSE_FRAMES)?.phone,
+    },
   };
 }
 
@@ -69,17 +71,14 @@ export const oddsOf = ({ contrast, edit }: Rival): number => contrast + Math.log
 export function searchRivals({ text, sounds }: FoundWord, room: Room, likelihood: Likelihood): Rival[] {
   const listed = new Set(sounds.map((phones) => phones.map(withoutStress).join()));
   const own = Math.max(...sounds.map(likelihood));
-  const touching = {
-    before: room.isAfterPause ? undefined : room.before.at(-1),
-    after: room.isBeforePause ? undefined : room.after[0],
-  };
   const tried = sounds.flatMap((phones) =>
     editsOf(phones).flatMap((edit) => {
       const edited = applyEdit(phones, edit);
       const gain = likelihood(edited) - own;
       if (!(gain > HOPELESS && gain < Infinity)) return [];
       const isNative =
-        listed.has(edited.map(withoutStress).join()) || isNativeVariant(edit, { text, phones, ...touching });
+        listed.has(edited.map(withoutStress).join()) ||
+        isNativeVariant(edit, { text, phones, ...room.touching });
       return { phones, edit, gain, isNative };
     }),
   );

@@ -1,4 +1,4 @@
-import { groupBy, mean, sumBy, uniqBy } from 'es-toolkit';
+import { clamp, groupBy, mean, sumBy, uniqBy } from 'es-toolkit';
 
 import { isVowel } from '../../../features/phones';
 import type { Analysis } from '../analysis';
@@ -8,7 +8,7 @@ import { type PlacedWord, WORST_FIT } from '../phones/align';
 import { SLACK_FRAMES } from '../phones/likelihood';
 import { MARKED, type PhoneScores, type Span } from '../phones/phoneScores';
 import { applyEdit } from '../sounds/edits';
-import { likeness, mannerFeatures, type Phones } from '../sounds/phones';
+import { identityFeatures, likeness, mannerFeatures, type Phones } from '../sounds/phones';
 import { around, meanOutput, phoneTrack, takeRating, tryBetween } from './fit';
 import { likelihoodInRoom, oddsOf, type Rival, roomAround, searchRivals } from './rivals';
 import type { WordEvidence } from './words';
@@ -65,10 +65,12 @@ function kindFeatures({ edit, phones }: Rival): Features {
   return {
     ...mannerFeatures('expected', expected),
     ...mannerFeatures('heard', heard),
+    ...identityFeatures('expected', expected),
+    ...identityFeatures('heard', heard),
     logPrior: Math.log(prior),
     isInitial: Number(at === 0),
     isFinal: Number(!next),
-    isBeforeVowel: Number(!!next && isVowel(next)),
+    isBeforeStress: Number(!!next?.endsWith('1')),
     logPhones: Math.log(phones.length),
   };
 }
@@ -92,8 +94,8 @@ function examineWord(analysis: Analysis, words: WordEvidence[], at: number): Sou
       dictatedContrast: squash(dictatedContrast),
     },
   });
-  // A name has no one right way to be said.
-  if (!word.place || word.isName || word.written === null) return summarise([], 0, 0);
+  const isSoundedOut = word.isName && dictionary.lookUp(word.text).length === 0;
+  if (!word.place || isSoundedOut || word.written === null) return summarise([], 0, 0);
 
   const room = roomAround(word.place, words, phones.frameCount);
   const [native, tolerant] = [nativePhones, phones].map((scores) => likelihoodInRoom(scores, room));
@@ -104,11 +106,13 @@ function examineWord(analysis: Analysis, words: WordEvidence[], at: number): Sou
     word.likeness < 1 && word.dictated.length > 0
       ? [word.dictated.flatMap(({ text }) => dictionary.soundsOf(text)[0])]
       : [];
-  const slots = Object.values(
-    groupBy(searchRivals(word, room, native), ({ edit }) => `${edit.at} ${!edit.expected}`),
+  // A name's vowels have no one right way to be said, so only the commonest faults of its consonants count.
+  const rivals = searchRivals(word, room, native).filter(
+    ({ edit }) => !word.isName || (edit.prior === 1 && !isVowel(edit.expected ?? '')),
   );
-  const suspects = slots.slice(0, SUSPECTS_A_WORD).flatMap((rivals): SuspectSound[] => {
-    const { rival, certainty } = likeliestOf(rivals);
+  const slots = Object.values(groupBy(rivals, ({ edit }) => `${edit.at} ${!edit.expected}`));
+  const suspects = slots.slice(0, SUSPECTS_A_WORD).flatMap((slot): SuspectSound[] => {
+    const { rival, certainty } = likeliestOf(slot);
     const { expected, heard } = rival.edit;
     const edited = applyEdit(rival.phones, rival.edit);
     const place = placeOf([edited]);
@@ -118,6 +122,7 @@ function examineWord(analysis: Analysis, words: WordEvidence[], at: number): Sou
     const features = {
       ...kindFeatures(rival),
       contrast: squash(rival.contrast),
+      odds: clamp(oddsOf(rival), NO_RIVAL, -NO_RIVAL),
       certainty,
       behindFirst: squash(oddsOf(slots[0][0]) - oddsOf(rival)),
       tolerantContrast: squash(tolerant(edited) - ownTolerant),
@@ -128,8 +133,8 @@ function examineWord(analysis: Analysis, words: WordEvidence[], at: number): Sou
       rivalFit: squash(native(edited)),
       pace: word.fit.logFramesAPhone,
       isDictated: Number(isDictated),
-      isAfterPause: Number(room.isAfterPause),
-      isBeforePause: Number(room.isBeforePause),
+      isAfterPause: Number(!room.touching.before),
+      isBeforePause: Number(!room.touching.after),
     };
     return [{ ...rival, certainty, isDictated, features }];
   });

@@ -1,13 +1,13 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 import { pairBySound, type Pairing } from '../compare';
 import type { Features } from '../judges/judge';
 import type { Analysis } from '../analysis';
 import { average, squash } from '../maths';
 import { type DictatedWord, tokenise } from '../moonshine';
-import { alignWords, type PlacedWord, SKIP_COST, STRAY_COST } from '../phones/align';
+import { alignWords, type PlacedWord, SKIP_COST, STRAY_COST, WORST_FIT } from '../phones/align';
 import type { SpokenWord } from '../readings';
-import { around, measureFit, type PhoneFit, takeRating, tryBetween } from './fit';
+import { around, gainBetween, measureFit, type PhoneFit, takeRating, tryBetween } from './fit';
 
 /** A word that is listened for, and what Moonshine expects of it from the text alone. */
 export interface ExpectedWord extends SpokenWord {
@@ -23,8 +23,9 @@ export interface WordEvidence extends ExpectedWord {
   likeness: number;
   place: PlacedWord | null;
   fit: PhoneFit;
-  /** How much worse the take aligns without the word, in nats. */
+  /** How much worse the take fits without the word, in nats, by the tolerant networks and the native ones. */
   need: number;
+  nativeNeed: number;
 }
 
 /** The evidence on a run of words. */
@@ -71,6 +72,7 @@ export async function examine(
       likeness,
       fit: measureFit(phones, word.place ?? present.places[0]),
       need: present.score - absent.score || 0,
+      nativeNeed: gainBetween(analysis.nativePhones, around(placed, at), word.sounds),
     };
   });
   return { words: evidence, pairings };
@@ -82,6 +84,7 @@ export function overallFeatures({ phones }: Analysis, words: WordEvidence[]): Fe
     meanForced: average(words, ({ forced }) => squash(forced)),
     meanLikeness: average(words, ({ likeness }) => likeness),
     meanFit: average(words, ({ fit }) => fit.overPhones),
+    meanNativeNeed: average(words, ({ nativeNeed }) => squash(nativeNeed)),
     meanBadlySaid: average(words, ({ fit }) => fit.badlySaid),
     pace: average(words, ({ fit }) => fit.logFramesAPhone),
     rating: takeRating(phones),
@@ -104,6 +107,8 @@ export function wordFeatures(analysis: Analysis, words: WordEvidence[]): Feature
       isUndictated: Number(word.dictated.length === 0),
       dictatedForced: squash(sumBy(word.dictated, (it) => it.logProbability)),
       need: squash(word.need),
+      nativeNeed: squash(word.nativeNeed),
+      nativeNeedAPhone: clamp(word.nativeNeed / word.sounds[0].length, WORST_FIT, -WORST_FIT),
       isUnplaced: Number(!word.place),
       logPhones: Math.log(word.sounds[0].length),
       logTokens: Math.log(tokenise(word.spelling).length),

@@ -8,11 +8,17 @@ export interface JudgeWeights {
   bias: number;
 }
 
+/** A judge, with the log-odds above which it says yes. */
+export interface Judge extends JudgeWeights {
+  threshold: number;
+}
+
 /** The questions that are each put to a fitted judge. */
-export type Question = 'isMissing' | 'isExtra' | 'isThisLine' | 'isWrongSound' | 'isWellSaid';
+export type Question =
+  'isMissing' | 'isExtra' | 'isThisLine' | 'isWrongSound' | 'isWrongSoundAlone' | 'isWellSaid';
 
 /** One judge for each question. */
-export type Judges = Record<Question, JudgeWeights>;
+export type Judges = Record<Question, Judge>;
 
 /** The named features, in order. A judge that lacked one would answer no to everything, so that is an error. */
 export function valuesOf(features: Features, names: string[]): number[] {
@@ -32,6 +38,6 @@ export function logOddsOf(judge: JudgeWeights, values: number[]): number {
   return logOdds;
 }
 
-/** A judge's answer as log-odds: above 0 is yes. */
-export const ask = (judge: JudgeWeights, features: Features): number =>
-  logOddsOf(judge, valuesOf(features, judge.features));
+/** A judge's log-odds, less its threshold: above 0 is yes. */
+export const ask = (judge: Judge, features: Features): number =>
+  logOddsOf(judge, valuesOf(features, judge.features)) - judge.threshold;

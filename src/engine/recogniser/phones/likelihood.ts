@@ -24,15 +24,25 @@ export function advance(reached: Float64Array): void {
   }
 }
 
+const knownChances = new WeakMap<PhoneScores, Float64Array>();
+
+/** Each frame's chance of each class, against the likeliest's. Every word and gap of a take asks for them. */
+function chancesOf(scores: PhoneScores): Float64Array {
+  const chances =
+    knownChances.get(scores) ??
+    new Float64Array(scores.frameCount * PHONE_CLASSES.length).map((_, at) => {
+      const [frame, phone] = [Math.floor(at / PHONE_CLASSES.length), at % PHONE_CLASSES.length];
+      const fit = phone === SILENCE ? scores.pauseFit(frame) : scores.fit(frame, phone);
+      return Math.exp(Math.max(WORST_FIT, fit));
+    });
+  knownChances.set(scores, chances);
+  return chances;
+}
+
 /** Prepares to score many rival pronunciations of the same frames, by the forward algorithm. */
 export function likelihoodIn(scores: PhoneScores, { start, end }: Span): Likelihood {
   const width = PHONE_CLASSES.length;
-  const chances = new Float64Array((end - start) * width).map((_, at) => {
-    const [frame, phone] = [start + Math.floor(at / width), at % width];
-    return Math.exp(
-      Math.max(WORST_FIT, phone === SILENCE ? scores.pauseFit(frame) : scores.fit(frame, phone)),
-    );
-  });
+  const chances = chancesOf(scores).subarray(start * width, end * width);
 
   return (phones) => {
     const states = ctcStates(phones.map(classOf));
@@ -47,6 +57,6 @@ export function likelihoodIn(scores: PhoneScores, { start, end }: Span): Likelih
       for (let state = 0; state < states.length; state++) reached[state] /= total;
       logScale += Math.log(total);
     }
-    return logScale + Math.log(reached[states.length - 1] + reached[states.length - 2]);
+    return logScale + Math.log(reached[states.length - 1] + (reached[states.length - 2] ?? 0));
   };
 }

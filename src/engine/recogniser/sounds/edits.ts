@@ -7,11 +7,11 @@ export interface Edit {
   at: number;
   expected: Phone | null;
   heard: string | null;
-  /** How readily a learner makes it, where 1 is a typical Korean fault. */
+  /** How readily a learner makes it, where 1 is one of the commonest Korean faults. */
   prior: number;
 }
 
-const PRIORS = { typical: 1, near: 0.25, remote: 0.01 };
+const PRIORS = { commonest: 1, typical: 0.5, near: 0.25, remote: 0.01 };
 
 const pairsIn = (table: string): [Phone, Phone][] =>
   table.split(',').flatMap((row) => {
@@ -19,20 +19,22 @@ const pairsIn = (table: string): [Phone, Phone][] =>
     return others.map((other): [Phone, Phone] => [phone, other]);
   });
 
-/** What Korean speakers put for sounds that Korean lacks, or does not tell apart. */
-const TYPICAL = pairsIn(`
-  R: L, L: R, F: P, P: F, V: B, TH: S T, DH: D, Z: JH S, ZH: JH, S: SH,
-  IH: IY, IY: IH, AE: EH, EH: AE, UH: UW, UW: UH, AO: OW, OW: AO, ER: AH, EY: EH`);
+/** What Korean speakers put for sounds that Korean lacks. */
+const COMMONEST = pairsIn('R: L, L: R, F: P, V: B, TH: S T, DH: D, Z: JH, ZH: JH, IH: IY, AE: EH, UH: UW');
+
+/** Their overcorrections, and other sounds that Korean does not tell apart. */
+const TYPICAL = pairsIn('P: F, Z: S, S: SH, DH: Z, IY: IH, EH: AE, UW: UH, AO: OW, OW: AO, ER: AH, EY: EH');
 
 /** Sounds that differ in one thing: voice, place or manner; or height, backness or glide. Each goes both ways. */
 const NEAR = pairsIn(`
   P: B T K F, T: D K TH CH S, K: G CH, B: D G M V, D: G N DH JH Z, G: JH NG K, M: N, N: NG L,
-  F: V TH HH S, V: DH W Z, TH: DH S, DH: Z L, S: Z SH, Z: ZH JH, SH: ZH CH, CH: JH, R: W Y, W: Y L,
+  F: V TH HH S, V: DH W Z, TH: DH S, DH: L, S: Z SH, Z: ZH JH, SH: ZH CH, CH: JH, R: W Y, W: Y L,
   IY: EY, IH: EH EY, EH: EY AH, AE: AA AH EY, AH: AA AO UH ER, AA: AO OW AW AY, OW: UW AH AW, AY: EY AE, OY: AO`);
 
 const SWAP_PRIORS = new Map([
   ...NEAR.flatMap(([a, b]) => [`${a} ${b}`, `${b} ${a}`]).map((pair) => [pair, PRIORS.near] as const),
   ...TYPICAL.map(([a, b]) => [`${a} ${b}`, PRIORS.typical] as const),
+  ...COMMONEST.map(([a, b]) => [`${a} ${b}`, PRIORS.commonest] as const),
 ]);
 
 /** How the vowel that opens a consonant can sound to an English ear. */
@@ -77,7 +79,7 @@ function additionsAfter(phones: Phones, after: number): Edit[] {
     ? []
     : [...(MANNERS.Sibilant.includes(phone) ? [] : [plural]), ...(phone === past ? [] : [past])];
   return [
-    ...vowels.map((vowel) => added(vowel, isTypical(vowel) ? PRIORS.typical : PRIORS.near)),
+    ...vowels.map((vowel) => added(vowel, isTypical(vowel) ? PRIORS.commonest : PRIORS.near)),
     ...endings.map((ending) => added(ending, PRIORS.near)),
   ];
 }

@@ -52,3 +52,9 @@ export function mannerFeatures(role: string, phone: string | null): Record<strin
     ]),
   );
 }
+
+/** Which phone it is, as a judge's features, so that each fault is weighed against how natives fare on it. */
+export function identityFeatures(role: string, phone: string | null): Record<string, number> {
+  const own = withoutStress(phone ?? '');
+  return Object.fromEntries([...VOWELS, ...CONSONANTS].map((it) => [role + it, Number(it === own)]));
+}
