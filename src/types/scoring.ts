@@ -19,7 +19,7 @@ export interface WordResult {
   /** What was heard in its place, or null when it is missing. */
   heard: string | null;
   status: WordStatus;
-  /** The chance that the expected word was said well. */
+  /** How well the expected word was said, from 0 to 1. A half passes. */
   confidence: number;
   /** Where the word lies in the take, when it could be placed. */
   window: TimeRange | null;

@@ -12,8 +12,8 @@ import type { SaidWord } from './presence';
 
 /** Just under the pass mark, which is about where experts rate a word with one wrong sound. */
 const BEST_WITH_WRONG_SOUND = 0.49;
-/** A line rated above this sounds native, and each point more makes a fault in it less likely, in log-odds. */
-const NATIVE_LIKE = { rating: 3, doubt: 0.3 };
+/** A line rated above this sounds native, and each point more adds this much doubt of a wrong vowel, in log-odds. */
+const NATIVE_LIKE = { rating: 3, doubt: 0.45 };
 /** In a word that is surely wrong somewhere, a sound is named on this much less evidence, as log-odds. */
 const NAMING_ALLOWANCE = 5;
 /** Experts agree with a third only one time in ten. */
@@ -33,6 +33,12 @@ export function examinePronunciation(analysis: Analysis, words: SaidWord[]): Sou
     ...sounds,
     features: { ...general[at], ...sounds.features },
   }));
+}
+
+/** Native accents differ most in their vowels, so in a line that sounds native an odd one is seldom a fault. */
+function doubtOf({ isDictated, features }: SuspectSound): number {
+  if (!features.expectedVowel || isDictated) return 0;
+  return NATIVE_LIKE.doubt * Math.max(0, features.rating - NATIVE_LIKE.rating);
 }
 
 function toWrongSound({ edit: { at, expected, heard }, certainty }: SuspectSound): WrongSound[] {
@@ -55,14 +61,15 @@ export function judgePronunciation(
   { isWrongSound, isWrongSoundAlone, isWellSaid }: Judges,
   isLoneWord: boolean,
 ): Verdict {
-  const doubt = NATIVE_LIKE.doubt * Math.max(0, features.rating - NATIVE_LIKE.rating);
-  const judgeSound = (evidence: Features): number =>
-    isLoneWord ? ask(isWrongSoundAlone, evidence) : ask(isWrongSound, evidence) - doubt;
+  const judgeSound = (suspect: SuspectSound): number =>
+    isLoneWord
+      ? ask(isWrongSoundAlone, suspect.features)
+      : ask(isWrongSound, suspect.features) - doubtOf(suspect);
   const ranked = suspects
     .map((suspect) => ({
       ...suspect,
       // The judge knows which faults are common, but none is told unless the audio also favours it.
-      logOdds: Math.min(judgeSound(suspect.features), suspect.contrast),
+      logOdds: Math.min(judgeSound(suspect), suspect.contrast),
     }))
     .sort((a, b) => b.logOdds - a.logOdds);
   const surest = ranked.at(0);

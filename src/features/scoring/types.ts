@@ -5,7 +5,7 @@ import type { Finding } from '../../types/sounds';
 export interface HeardWord {
   /** Lower case. A word of the line, however badly said, has the spelling of its reading. */
   text: string;
-  /** For a word of the line, the chance that it was said well; for an extra, that it was said. */
+  /** For a word of the line, how well it was said, where a half passes; for an extra, the chance that it was said. */
   confidence: number;
   window: TimeRange | null;
   /** What a doubtful word sounded like instead, when another word was clearly said. */

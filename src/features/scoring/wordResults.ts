@@ -11,7 +11,7 @@ const CORRECT_FROM = 0.5;
 
 type ReadingStep = Extract<Step, { reading: Reading }>;
 
-/** The chance that one spoken word of a reading was said well. */
+/** How well one spoken word of a reading was said. */
 function confidenceOf(step: ReadingStep): number {
   if (step.kind === 'omission') return 0;
   const { confidence } = step.heard;
