@@ -19,6 +19,7 @@ export async function createRecogniser(
     phoneModel,
     dictionary,
     judges,
+    collectGarbage,
     openDecoder: (encoded) => openWordDecoder(moonshine, encoded),
   };
   return {

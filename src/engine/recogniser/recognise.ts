@@ -21,7 +21,11 @@ import { cropToSpeech } from './speech';
 export interface Models extends AcousticModels {
   moonshine: Moonshine;
   judges: Judges;
+  collectGarbage?: () => void;
 }
+
+/** Each step on a line longer than this leaves tens of megabytes of garbage. */
+const LONG_LINE_WORDS = 25;
 
 /** A take has one voice near the microphone, whose accent matters. A film has many, at any level. */
 type Source = 'take' | 'film';
@@ -76,11 +80,14 @@ export async function recognise(
   if (!analysis) return { outcome: 'no-speech' };
   const transcript = analysis.dictated.map(({ text }) => text).join(' ');
 
+  const clearUp = wording.words.length > LONG_LINE_WORDS ? models.collectGarbage : undefined;
   const line = await examineLine(analysis, wording);
+  clearUp?.();
   const said = await dropMissing(analysis, line, judges);
   if (said.words.length === 0) return { outcome: 'different-line', transcript };
 
   const words = await addExtras(analysis, said.words, examineGaps(analysis, said), judges);
+  clearUp?.();
   const heard = examinePronunciation(analysis, words).map((evidence, at): HeardWord => {
     const { text, place, extraChance } = words[at];
     const word = { text, window: analysis.windowOf(place) };

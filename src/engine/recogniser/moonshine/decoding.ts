@@ -9,8 +9,8 @@ const HEADS = 8;
 const HEAD_SIZE = 36;
 /** Each token of a pass costs 128 KB of scores in a heap that never shrinks. */
 const MOST_TOKENS_A_PASS = 24;
-/** A usual take is done sooner than this. A long one would pile up 400 MB of garbage before its end. */
-const COLLECT_EVERY_MS = 250;
+/** A usual take is done before the first. A long one would pile up 400 MB of garbage before its end. */
+const COLLECT_AFTER_MS = { first: 250, next: 60 };
 
 type Cache = Record<string, Tensor>;
 
@@ -43,7 +43,7 @@ function truncate(cached: Tensor, length: number): Tensor {
 /** Runs the decoder over one piece of audio. Texts that begin alike share the work of their beginning. */
 export class Decoding {
   private readonly first = new Map<number, Step>();
-  private collectedAt = performance.now();
+  private collectAt = performance.now() + COLLECT_AFTER_MS.first;
 
   constructor(
     private readonly decoder: InferenceSession,
@@ -56,9 +56,9 @@ export class Decoding {
    * so any pass that is needed also works out those that are `likelyNext`, for a later call to find.
    */
   async predict(tokens: number[], likelyNext: number[] = []): Promise<Prediction[]> {
-    if (performance.now() - this.collectedAt > COLLECT_EVERY_MS) {
+    if (performance.now() > this.collectAt) {
       this.collectGarbage?.();
-      this.collectedAt = performance.now();
+      this.collectAt = performance.now() + COLLECT_AFTER_MS.next;
     }
     const text = [START_TOKEN, ...tokens, ...likelyNext];
     const steps: Step[] = [];
