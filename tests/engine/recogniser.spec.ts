@@ -68,6 +68,12 @@ test('a swap is heard only when the line has the other sound', async () => {
   expect(wellSaid(await hear(take, 'I want a bowl of lice'))).toBe('i want a bowl of lice');
 });
 
+test("a listed name's commonest wrong sounds are heard", async () => {
+  expect((await hear(speech('bowl-of-lice.slt'), 'I want a bowl of Rice'))[5]).toMatchObject({
+    wrongSounds: { sounds: [{ expected: 'R', heard: 'L' }] },
+  });
+});
+
 test('a name that the dictionary lacks is not doubted for that', async () => {
   expect(wellSaid(await hear(speech('see-you-tomorrow.slt'), 'See you, Tamorro'))).toBe('see you tamorro');
 });
