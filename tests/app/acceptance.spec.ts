@@ -20,10 +20,14 @@ test('check 2: an MP4 and an SRT of 120 cues list 120 lines with their times', a
   await expect(app.page.getByRole('heading', { name: 'plain' })).toBeVisible();
 
   const rows = new Set();
+  const numbersOf = (texts) => [...texts].map((text) => parseInt(text)).sort((a, b) => a - b);
+  await app.page.mouse.move(200, 400);
   await expect(async () => {
-    for (const row of await app.button(/This is cue/).allTextContents()) rows.add(row);
-    // Never past the rows that have been read, however slowly the next ones are drawn.
-    await app.text(`This is cue ${rows.size}.`).evaluateAll(([row]) => row?.scrollIntoView());
+    const drawn = await app.button(/This is cue/).allTextContents();
+    for (const row of drawn) rows.add(row);
+    // Rows that are drawn late can be scrolled past, so head for the first that is still unread.
+    const unread = numbersOf(rows).filter((number, at) => number === at + 1).length + 1;
+    await app.page.mouse.wheel(0, unread < numbersOf(drawn)[drawn.length >> 1] ? -600 : 600);
     expect(rows.size).toBe(120);
   }).toPass({ intervals: [100] });
   const clock = (at) => `${Math.floor(at / 60)}:${String(at % 60).padStart(2, '0')}`;
