@@ -23,7 +23,7 @@ const NATIVE: Recipe = {
   weightDecay: 0.05,
 };
 
-/** It sees a third of a second to either side, which rates a word better than its own frames do. */
+/** It sees a third of a second to either side, which rates a whole take better than a shorter reach does. */
 const TOLERANT: Recipe = {
   columns: range(FEATURE_COUNT),
   width: 128,
@@ -42,7 +42,7 @@ function repeatsOf({ ratings, corpus }: Clip, recipe: Recipe): number {
 }
 
 /** Only well-said words teach what a phone sounds like. A native speaker's words all are. */
-export function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
+function targetOf({ ratings }: Clip, { classes, words }: ClipAlignment, frame: number): FrameTarget {
   const [phone, word] = [classes[frame], words[frame]];
   if (phone === 0) return { phone };
   if (!ratings) return { phone, ratings: [0, 1, 0] };

@@ -43,18 +43,19 @@ export const MANNERS = {
   Voiceless: 'P T K S SH CH F TH HH'.split(' '),
 };
 
-/** How a phone is made, as a judge's features whose names begin with `role`. */
-export function mannerFeatures(role: string, phone: string | null): Record<string, number> {
-  return Object.fromEntries(
-    Object.entries(MANNERS).map(([manner, phones]) => [
-      role + manner,
-      Number(phones.includes(withoutStress(phone ?? ''))),
-    ]),
-  );
-}
+const IDENTITIES = Object.fromEntries([...VOWELS, ...CONSONANTS].map((phone) => [phone, [phone]]));
 
-/** Which phone it is, as a judge's features, so that each fault is weighed against how natives fare on it. */
-export function identityFeatures(role: string, phone: string | null): Record<string, number> {
-  const own = withoutStress(phone ?? '');
-  return Object.fromEntries([...VOWELS, ...CONSONANTS].map((it) => [role + it, Number(it === own)]));
-}
+const memberships =
+  (groups: Record<string, Phone[]>) =>
+  (role: string, phone: string | null): Record<string, number> => {
+    const own = withoutStress(phone ?? '');
+    return Object.fromEntries(
+      Object.entries(groups).map(([name, phones]) => [role + name, Number(phones.includes(own))]),
+    );
+  };
+
+/** How a phone is made, as a judge's features whose names begin with `role`. */
+export const mannerFeatures = memberships(MANNERS);
+
+/** Which phone it is, likewise, so that each fault is weighed against how natives fare on it. */
+export const identityFeatures = memberships(IDENTITIES);
